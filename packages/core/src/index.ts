@@ -1,0 +1,25 @@
+export { ADVICE_RULES, type AdviceCard, type AdviceRule } from './advice/card';
+export { nextDebtStep } from './advice/debt-rules';
+export { clamp, fromThousandths, INTEREST_UNITS_PER_KRONA, round, sumOf, toThousandths } from './arithmetic';
+export * from './day';
+export * from './lenders';
+export * from './limits';
+export * from './market/decide-rate';
+export { type LatestMarket, latestMarket, WHOLE_MARKET } from './market/latest';
+export * from './market/offers';
+export * from './peers';
+export * from './review';
+export { amortizationDemand } from './score/amortization';
+export type { Change } from './score/change';
+export { balanceOf, kindOf, type PartKind } from './score/parts';
+export * from './score/repayment';
+export * from './score/rules';
+export { marketBenchmark } from './score/score';
+export * from './score/snapshot';
+export * from './score/standing';
+export * from './text/format';
+export * from './text/parse';
+export * from './types';
+export * from './wording/problems';
+
+export type * from './schemas';

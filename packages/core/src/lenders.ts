@@ -1,0 +1,59 @@
+import type { Language } from './types';
+
+export const SIGN_METHODS = ['id_sign', 'login'] as const;
+export type SignMethod = (typeof SIGN_METHODS)[number];
+
+export interface Lender {
+  code: string;
+  name: string;
+  method: SignMethod;
+}
+
+// prettier-ignore
+const ID_SIGN_LENDERS = [
+  'Swedbank', 'Handelsbanken', 'Nordea', 'SEB', 'SBAB', 'Länsförsäkringar', 'Danske Bank', 'Skandia',
+  'ICA Banken', 'Ålandsbanken', 'Sparbanken Syd', 'Dalslands Sparbank', 'Falkenbergs Sparbank',
+  'Fryksdalens Sparbank', 'Hälsinglands Sparbank', 'Laholms Sparbank', 'Leksands Sparbank', 'Orusts Sparbank',
+  'Roslagens Sparbank', 'Sala Sparbank', 'Sparbanken Alingsås', 'Sparbanken i Enköping',
+  'Sparbanken i Karlshamn', 'Sparbanken Lidköping', 'Sparbanken Nord', 'Sparbanken Sjuhärad',
+  'Sparbanken Skaraborg', 'Sparbanken Skåne', 'Sörmlands Sparbank', 'Tjörns Sparbank', 'Ulricehamns Sparbank',
+  'Varbergs Sparbank', 'Westra Wermlands Sparbank', 'Ölands Bank',
+];
+
+// prettier-ignore
+const LOGIN_LENDERS = [
+  'Avanza', 'Bluestep', 'Hypoteket', 'Ikano Bank', 'JAK Medlemsbank', 'Landshypotek', 'Marginalen Bank',
+  'Nordax', 'Nordnet', 'Stabelo', 'Svea Bank',
+];
+
+/** Lower case without accents, for searching. */
+export const foldText = (text: string): string =>
+  text
+    .trim()
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+
+export const lenderCode = (name: string): string => foldText(name).replace(/\s+/g, '-');
+
+/** Lenders and loan numbers are the same when their keys are: case, accents, spaces and hyphens do not count. */
+export const matchKey = (text: string): string => foldText(text).replace(/[\s\u2010-\u2015\u2212-]/g, '');
+
+const listed = (names: string[], method: SignMethod) =>
+  names.map((name): Lender => ({ code: lenderCode(name), name, method }));
+
+export const LENDERS: readonly Lender[] = [
+  ...listed(ID_SIGN_LENDERS, 'id_sign'),
+  ...listed(LOGIN_LENDERS, 'login'),
+];
+
+const UNNAMED_LENDER_LABEL = { en: 'Other lender', sv: 'Annan långivare' };
+
+/** What is stored until the user names the lender. */
+export const UNNAMED_LENDER = UNNAMED_LENDER_LABEL.en;
+
+export const isUnnamedLender = (name: string): boolean =>
+  name === UNNAMED_LENDER_LABEL.en || name === UNNAMED_LENDER_LABEL.sv;
+
+export const lenderLabel = (name: string, language: Language): string =>
+  isUnnamedLender(name) ? UNNAMED_LENDER_LABEL[language] : name;

@@ -1,0 +1,16 @@
+import { advise } from './advice/advise';
+import type { AdviceCard } from './advice/card';
+import { mortgageOf, type Standing, standingOf } from './score/standing';
+import type { ReviewInput } from './types';
+
+export interface Review extends Standing {
+  advice: AdviceCard[];
+}
+
+/** The score, its figures and the advice for a household's open loans. Null with no loans. */
+export function reviewMortgage(input: ReviewInput): Review | null {
+  const mortgage = mortgageOf(input);
+  if (!mortgage) return null;
+  const standing = standingOf(mortgage);
+  return Object.assign(standing, { advice: advise(mortgage, standing) });
+}

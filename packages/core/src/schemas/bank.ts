@@ -1,0 +1,62 @@
+import * as z from 'zod';
+
+import { SIGN_METHODS } from '../lenders';
+
+const bankCode = z.string().min(1).max(60);
+
+export const bankSchema = z.object({
+  code: bankCode,
+  name: z.string(),
+  method: z.enum(SIGN_METHODS),
+  available: z.boolean().describe('This server can connect to it'),
+  demo: z.boolean().describe('The demo bank answers for it, with sample loans'),
+});
+
+export const connectRequestSchema = z.object({
+  bankCode,
+  platform: z.enum(['ios', 'android', 'web']).optional(),
+});
+
+export const signingSchema = z.object({
+  id: z.guid(),
+  link: z.string().describe("Opens BankID, or the bank's own page"),
+});
+
+export const signingStatusSchema = z.object({
+  status: z.enum(['pending', 'complete', 'failed', 'expired']),
+  message: z.string().optional(),
+});
+
+export const bankConnectionSchema = z.object({
+  id: z.guid(),
+  bankCode,
+  bankName: z.string(),
+  method: z.enum(SIGN_METHODS),
+  status: z.enum(['pending', 'active', 'failed', 'expired', 'revoked']),
+  sample: z.boolean(),
+  lastSyncAt: z.iso.datetime().nullable(),
+  error: z.string().nullable().describe("The last sync's failure or its unreadable loans, fit to show"),
+});
+
+export const syncResultSchema = z.object({
+  connections: z.array(z.object({ id: z.guid(), bankCode, ok: z.boolean(), message: z.string().optional() })),
+});
+
+export const notificationSchema = z.object({
+  id: z.guid(),
+  type: z.enum(['rate_change', 'consider_fixed', 'sync_failed']),
+  loanId: z.guid().nullable(),
+  body: z.string(),
+  sentAt: z.iso.datetime(),
+  read: z.boolean(),
+});
+
+export const markReadSchema = z.object({ ids: z.array(z.guid()).max(200) });
+
+export type Bank = z.infer<typeof bankSchema>;
+export type ConnectRequest = z.infer<typeof connectRequestSchema>;
+export type Signing = z.infer<typeof signingSchema>;
+export type SigningStatus = z.infer<typeof signingStatusSchema>;
+export type BankConnection = z.infer<typeof bankConnectionSchema>;
+export type SyncResult = z.infer<typeof syncResultSchema>;
+export type UserNotification = z.infer<typeof notificationSchema>;

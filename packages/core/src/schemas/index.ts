@@ -1,0 +1,8 @@
+// An entry point of its own, so that the app can show a score before it loads zod.
+export * from './account';
+export * from './bank';
+export * from './fields';
+export * from './loan';
+export * from './market';
+export * from './overview';
+export * from './typed';

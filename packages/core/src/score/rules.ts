@@ -1,0 +1,44 @@
+import type { RiskTolerance } from '../types';
+
+export const FULL_POINTS = 25;
+
+/** What a sub-score gets when a missing fact could move it either way. */
+export const UNKNOWN_POINTS = 12;
+
+/** Every threshold of the score. Shares are percentages, and each "above" is strict. */
+export const SCORE_RULES = {
+  /** Our assumption of how far p25 and p75 lie from the market's average, in thousandths of a point. */
+  marketSpread: 250,
+  /** A floating rate is a three-month binding, so a binding this short is priced as one and counts as ending. */
+  bindingEndsWithinDays: 90,
+  fixedShareRange: {
+    low: { from: 50, to: 100 },
+    medium: { from: 25, to: 75 },
+    high: { from: 0, to: 50 },
+  } satisfies Record<RiskTolerance, { from: number; to: number }>,
+  /** How far outside its range the fixed share is when the points run out. */
+  noDurationPointsOutside: 50,
+  ltv: { fullPoints: 50, noPoints: 85 },
+  /** Highest first. */
+  amortizationTiers: [
+    { aboveLtv: 70, percent: 2 },
+    { aboveLtv: 50, percent: 1 },
+  ],
+  /** Law until 1 April 2026, and still in older contracts. It counts in the target but not in the minimum. */
+  incomePoint: { aboveYearlyIncomes: 4.5, percent: 1, worthAskingAboveDebt: 1_000_000 },
+} as const;
+
+export type Grade = 'excellent' | 'good' | 'fair' | 'needsAttention';
+
+export function gradeOf(total: number): Grade {
+  if (total >= 85) return 'excellent';
+  if (total >= 70) return 'good';
+  return total >= 50 ? 'fair' : 'needsAttention';
+}
+
+export const SCORE_FIELD = {
+  rate: 'rateScore',
+  duration: 'durationScore',
+  debt: 'debtScore',
+  amortization: 'amortScore',
+} as const;
