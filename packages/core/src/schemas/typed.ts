@@ -7,7 +7,7 @@ import type { Problem } from '../wording/problems';
 function typed<Value>(parse: (text: string) => Value | null, unreadable: Problem, field: z.ZodType<Value>) {
   return z
     .string()
-    .transform((text, context) => {
+    .transform((text, context): unknown => {
       if (text.trim() === '') return null;
       const value = parse(text);
       if (value === null) context.addIssue({ code: 'custom', message: unreadable });
