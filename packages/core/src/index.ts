@@ -12,6 +12,8 @@ export * from './review';
 export { amortizationDemand } from './score/amortization';
 export type { Change } from './score/change';
 export { balanceOf, kindOf, type PartKind } from './score/parts';
+export * from './score/look-ahead';
+export * from './score/points';
 export * from './score/repayment';
 export * from './score/rules';
 export { marketBenchmark } from './score/score';
@@ -19,7 +21,9 @@ export * from './score/snapshot';
 export * from './score/standing';
 export * from './text/format';
 export * from './text/parse';
+export * from './text/shares';
 export * from './types';
+export * from './wording/advice';
 export * from './wording/problems';
 
 export type * from './schemas';

@@ -1,6 +1,6 @@
 import { advise } from './advice/advise';
 import type { AdviceCard } from './advice/card';
-import { mortgageOf, type Standing, standingOf } from './score/standing';
+import { reduceLoans, type Standing, standingOf } from './score/standing';
 import type { ReviewInput } from './types';
 
 export interface Review extends Standing {
@@ -9,8 +9,8 @@ export interface Review extends Standing {
 
 /** The score, its figures and the advice for a household's open loans. Null with no loans. */
 export function reviewMortgage(input: ReviewInput): Review | null {
-  const mortgage = mortgageOf(input);
-  if (!mortgage) return null;
+  if (input.loans.length === 0) return null;
+  const mortgage = reduceLoans(input);
   const standing = standingOf(mortgage);
   return Object.assign(standing, { advice: advise(mortgage, standing) });
 }

@@ -9,13 +9,15 @@ const { amortizationTiers, incomePoint } = SCORE_RULES;
 export const tierOf = (debt: number, propertyValue: number) =>
   amortizationTiers.find(({ aboveLtv }) => debt * 100 > propertyValue * aboveLtv);
 
-export const incomePercentOf = (debt: number, monthlyIncome: number | null): number =>
-  monthlyIncome !== null && debt > incomePoint.aboveYearlyIncomes * 12 * monthlyIncome
-    ? incomePoint.percent
-    : 0;
+/** The lowest monthly income at which the debt brings no income point. */
+export const incomeThatCovers = (debt: number): number =>
+  Math.ceil(debt / (incomePoint.aboveYearlyIncomes * 12));
+
+const incomePercentOf = (debt: number, monthlyIncome: number | null): number =>
+  monthlyIncome !== null && monthlyIncome < incomeThatCovers(debt) ? incomePoint.percent : 0;
 
 /** What `percent` of the debt a year comes to each month. */
-export const monthlyShare = (debt: number, percent: number): number => round((debt * percent) / 1200);
+const monthlyShare = (debt: number, percent: number): number => round((debt * percent) / 1200);
 
 const pointsFor = (payment: number, target: number) =>
   payment >= target ? FULL_POINTS : round((FULL_POINTS * payment) / target);

@@ -27,18 +27,3 @@ export const SCORE_RULES = {
   /** Law until 1 April 2026, and still in older contracts. It counts in the target but not in the minimum. */
   incomePoint: { aboveYearlyIncomes: 4.5, percent: 1, worthAskingAboveDebt: 1_000_000 },
 } as const;
-
-export type Grade = 'excellent' | 'good' | 'fair' | 'needsAttention';
-
-export function gradeOf(total: number): Grade {
-  if (total >= 85) return 'excellent';
-  if (total >= 70) return 'good';
-  return total >= 50 ? 'fair' : 'needsAttention';
-}
-
-export const SCORE_FIELD = {
-  rate: 'rateScore',
-  duration: 'durationScore',
-  debt: 'debtScore',
-  amortization: 'amortScore',
-} as const;

@@ -34,9 +34,8 @@ export interface Standing {
   debtFreeYear: number | null;
 }
 
-/** Null with no loans. */
-export function mortgageOf(input: ReviewInput): Mortgage | null {
-  if (input.loans.length === 0) return null;
+/** The input must have a loan. */
+export function reduceLoans(input: ReviewInput): Mortgage {
   const parts = input.loans.map((loan) => toPart(loan, input.today, input.market));
   return { input, parts, totals: totalsOf(parts) };
 }

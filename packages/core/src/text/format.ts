@@ -43,13 +43,6 @@ export const formatRate = (rate: number, language: Language): string => formatPe
 export const formatMeanRate = (rate: number, language: Language): string =>
   formatPercent(rate, language, 2, 2);
 
-/** A share that never rounds onto a threshold that it has not reached: 50.001 beside 50 reads `50.1 %`. */
-export function formatShare(percent: number, language: Language, thresholds: readonly number[]): string {
-  const rounded = round(percent * 10) / 10;
-  const hidesItsSide = thresholds.includes(rounded) && Math.abs(percent - rounded) > 1e-10;
-  return formatPercent(hidesItsSide ? rounded + Math.sign(percent - rounded) / 10 : rounded, language);
-}
-
 /** Puts a plus before a gain. The formatters already give a loss its minus. */
 export const withSign = (value: number, format: (value: number) => string = formatWhole): string =>
   (value > 0 ? '+' : '') + format(value);
