@@ -19,6 +19,7 @@ export * from './score/rules';
 export { marketBenchmark } from './score/score';
 export * from './score/snapshot';
 export * from './score/standing';
+export * from './score/stress';
 export * from './text/format';
 export * from './text/parse';
 export * from './text/shares';

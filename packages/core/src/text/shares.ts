@@ -7,11 +7,14 @@ const { ltv, amortizationTiers, fixedShareRange } = SCORE_RULES;
 const LTV_THRESHOLDS = [...amortizationTiers.map(({ aboveLtv }) => aboveLtv), ltv.noPoints, 100];
 const FIXED_SHARE_THRESHOLDS = Object.values(fixedShareRange).flatMap(({ from, to }) => [from, to]);
 
-/** One decimal, but never onto a threshold that the share is not at: 50.001 reads `50.1 %`. */
+const NEAR = { en: { over: 'just over', under: 'just under' }, sv: { over: 'drygt', under: 'knappt' } };
+
+/** One decimal, but a share never passes for a threshold that it is not at: 50.001 reads `just over 50 %`. */
 function formatShare(percent: number, language: Language, thresholds: readonly number[]): string {
   const rounded = round(percent * 10) / 10;
-  const side = thresholds.includes(rounded) ? Math.sign(percent - rounded) : 0;
-  return formatPercent(rounded + side / 10, language);
+  const text = formatPercent(rounded, language);
+  if (rounded === percent || !thresholds.includes(rounded)) return text;
+  return `${NEAR[language][percent > rounded ? 'over' : 'under']} ${text}`;
 }
 
 export const formatLtv = (percent: number, language: Language): string =>
@@ -25,6 +28,5 @@ export const formatFixedShare = (
   language: Language,
 ): string => formatShare(fixedShareOf(debts), language, FIXED_SHARE_THRESHOLDS);
 
-/** `25–75 %`, joined so that it never breaks across lines. */
 export const formatShareRange = ({ from, to }: { from: number; to: number }): string =>
-  `${from}\u2060–\u2060${to}\u00a0%`;
+  `${from}–${to}\u00a0%`;

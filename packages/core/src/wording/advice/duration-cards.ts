@@ -28,6 +28,12 @@ function decisionToday({ decision, say }: Subject): string | false {
   return decision.outcome === 'floating' ? say.decisionFloating : say.decisionNeutral;
 }
 
+function fixMoreTitle(subject: Subject): string {
+  const { say, review, card } = subject;
+  if (review.score.durationScore === FULL_POINTS) return say.almostInRangeTitle;
+  return (card.points ?? 0) < 0 ? say.fixingLosesTitle : say.fixMoreTitle(amountOf(subject));
+}
+
 function nextEndOf({ cardParts, language }: Subject): string {
   const [next] = bindingEndsOf(cardParts);
   return next ? formatDay(next, language) : '';
@@ -59,11 +65,11 @@ export const durationCards: WritersOf<'duration'> = {
   },
 
   'duration.fix-more': (subject) => {
-    const { say, input, review, parts, marketDates, language } = subject;
+    const { say, input, parts, marketDates, decision, language } = subject;
     const gap = fromThousandths(toThousandths(input.market['1y']) - toThousandths(input.market.floating));
     const amount = amountOf(subject);
     return {
-      title: review.score.durationScore === FULL_POINTS ? say.almostInRangeTitle : say.fixMoreTitle(amount),
+      title: fixMoreTitle(subject),
       sentences: [
         mixOf(subject),
         parts.some(({ kind }) => kind === 'ended') && say.updateFirst,
@@ -73,6 +79,7 @@ export const durationCards: WritersOf<'duration'> = {
           month: formatMonth(marketDates['1y'], language),
         }),
         decisionToday(subject),
+        decision?.confidence === 'low' && decision.outcome !== 'neutral' && say.decisionUncertain,
       ],
       effect: yearlyEffect(subject),
     };

@@ -56,8 +56,9 @@ export const en = {
   floatingSaves: 'If it floats, you save',
   floatingCosts: 'If it floats, it costs',
   mix: (f: Figures<'share' | 'tolerance' | 'range'>) =>
-    `${f.share} of your debt is fixed. With a ${f.tolerance} risk tolerance, ${f.range} gives full points.`,
+    `The fixed share of your debt is ${f.share}. With a ${f.tolerance} risk tolerance, ${f.range} gives full points.`,
   fixMoreTitle: (amount: string) => `Fixing ${amount} would steady your cost`,
+  fixingLosesTitle: 'Fixing more would steady your cost but lower your score',
   almostInRangeTitle: 'Your fixed share is just under the range',
   fixMore: (f: Figures<'amount' | 'gap' | 'month'>) =>
     `Fixing ${f.amount} for a year would move its rate by ${f.gap} percentage points, going by the averages for ${f.month}.`,
@@ -65,6 +66,7 @@ export const en = {
   decisionFixed: (term: string) => `Rate Decision points the same way today, to ${term} fixed.`,
   decisionFloating: 'Rate Decision points to floating today, so fixing buys calm, not a saving.',
   decisionNeutral: 'Rate Decision finds fixed and floating about even today.',
+  decisionUncertain: 'That result is uncertain.',
   floatMoreTitle: 'More is fixed than your risk tolerance calls for',
   floatMore: (f: Figures<'amount' | 'day'>) =>
     `You are ${f.amount} over. There is nothing to do now: when the next binding ends, on ${f.day}, you can let it float.`,

@@ -45,8 +45,10 @@ export const sv: Phrases = {
     `Med snitträntan för ${f.month}, ${f.rate}, ligger din månadskostnad kvar på ${f.before}.`,
   floatingSaves: 'Med rörlig ränta sparar du',
   floatingCosts: 'Med rörlig ränta kostar det',
-  mix: (f) => `${f.share} av din skuld är bunden. Med risknivå ${f.tolerance} ger ${f.range} full poäng.`,
+  mix: (f) =>
+    `Den bundna andelen av din skuld är ${f.share}. Med risknivå ${f.tolerance} ger ${f.range} full poäng.`,
   fixMoreTitle: (amount) => `Att binda ${amount} ger jämnare kostnad`,
+  fixingLosesTitle: 'Att binda mer ger jämnare kostnad men lägre poäng',
   almostInRangeTitle: 'Din bundna andel ligger precis under spannet',
   fixMore: (f) =>
     `Binder du ${f.amount} på ett år ändras räntan på den delen med ${f.gap} procentenheter, räknat på snitträntorna för ${f.month}.`,
@@ -56,6 +58,7 @@ export const sv: Phrases = {
   decisionFloating:
     'Kalkylen ”Binda eller rörligt?” pekar mot rörligt i dag, så att binda ger trygghet men ingen besparing.',
   decisionNeutral: 'Enligt kalkylen ”Binda eller rörligt?” står det ungefär lika i dag.',
+  decisionUncertain: 'Det resultatet är osäkert.',
   floatMoreTitle: 'Mer är bundet än din risknivå motiverar',
   floatMore: (f) =>
     `Du ligger ${f.amount} över. Du behöver inte göra något nu: när nästa bindningstid går ut, den ${f.day}, kan du låta räntan bli rörlig.`,
