@@ -1,0 +1,2 @@
+export { newcomerGuided, sessionEnded, sessionSlice, sessionStarted } from './slice';
+export { readToken, writeToken } from './token';

@@ -1,0 +1,3 @@
+export { useSignedIn, useStoreDispatch, useStoreSelector } from './hooks';
+export { keepFresh } from './keep-fresh';
+export { openStore, type Store } from './open';

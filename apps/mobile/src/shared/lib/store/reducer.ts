@@ -1,0 +1,14 @@
+import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
+
+import { answersSlice, api, offlineSlice } from '../api';
+import { sessionEnded, sessionSlice } from '../session';
+
+/** Kept on the device between launches, until the session ends. */
+export const KEPT_SLICES = [answersSlice] as const;
+
+const slices = combineSlices(api, sessionSlice, offlineSlice, ...KEPT_SLICES);
+
+export type StoreState = ReturnType<typeof slices>;
+
+export const rootReducer = (state: StoreState | undefined, action: UnknownAction): StoreState =>
+  slices(sessionEnded.match(action) && state ? { api: state.api } : state, action);

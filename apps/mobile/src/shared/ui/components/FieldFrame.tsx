@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { colors, radius, space } from '../theme';
+import { Text } from './Text';
+
+export interface FieldWords {
+  label: string;
+  /** The label is read out but not shown. */
+  hideLabel?: boolean;
+  hint?: string;
+  /** Takes the hint's place. */
+  error?: string;
+}
+
+interface Props extends FieldWords {
+  /** The id of the hint or error, for the control's `aria-describedby`. */
+  noteId: string;
+  focused: boolean;
+  readOnly?: boolean;
+  children: ReactNode;
+}
+
+/** What every field shares: the label above, the box, and the hint or error below. */
+export function FieldFrame({ label, hideLabel, hint, error, noteId, focused, readOnly, children }: Props) {
+  return (
+    <View style={styles.field}>
+      {!hideLabel && (
+        <Text aria-hidden variant="label">
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.box,
+          focused && styles.focused,
+          error !== undefined && styles.wrong,
+          readOnly && styles.readOnly,
+        ]}
+      >
+        {children}
+      </View>
+      {error === undefined ? (
+        hint !== undefined && (
+          <Text id={noteId} variant="caption">
+            {hint}
+          </Text>
+        )
+      ) : (
+        <Text key="error" id={noteId} role="alert" aria-live="polite" variant="caption" tone="error">
+          {error}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 48,
+    borderRadius: radius.input,
+    borderWidth: 1,
+    borderColor: colors.inputEdge,
+    backgroundColor: colors.card,
+  },
+  focused: { borderColor: colors.petrol, boxShadow: `0 0 0 1.5px ${colors.petrol}` },
+  wrong: { borderColor: colors.error },
+  readOnly: { borderColor: colors.hairline, backgroundColor: colors.tint },
+});
+
+export const CONTROL_STYLE = {
+  flex: 1,
+  minWidth: 0,
+  padding: space.md,
+  outlineStyle: 'solid',
+  outlineWidth: 0,
+} as const;

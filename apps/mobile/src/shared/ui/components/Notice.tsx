@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Mood, MOODS, radius, space } from '../theme';
+import { Text } from './Text';
+
+interface Props {
+  text: string;
+  title?: string;
+  /** An error is read out as soon as it appears. */
+  mood?: Mood;
+  /** Buttons, below the text. */
+  children?: ReactNode;
+}
+
+export function Notice({ text, title, mood = 'neutral', children }: Props) {
+  const { tone, ground, accent } = MOODS[mood];
+  return (
+    <View style={[styles.notice, { backgroundColor: ground, borderLeftColor: accent }]}>
+      {title !== undefined && (
+        <Text variant="capitals" tone={mood === 'neutral' ? 'secondary' : tone}>
+          {title}
+        </Text>
+      )}
+      <Text
+        variant="caption"
+        tone="text"
+        {...(mood === 'error' && { role: 'alert', 'aria-live': 'assertive' })}
+      >
+        {text}
+      </Text>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { gap: space.xs, padding: space.md, borderRadius: radius.input, borderLeftWidth: 4 },
+});
