@@ -1,1 +1,3 @@
 export * from './bands';
+export { percentileIn } from './percentile';
+export * from './sample';

@@ -1,0 +1,41 @@
+import type { ProfileChange, User } from '@mortgage-review/core';
+
+import { withdrawCode } from '../auth/sign-in';
+import { flag, type UserRow } from '../database/tables';
+import { withdrawMail } from '../mail/outbox';
+import { changeMortgage } from '../score/change-mortgage';
+import type { Services } from '../services';
+import { isoTime } from '../support/time';
+import { householdOf, updateUser, withUserLocked } from './queries';
+
+export const presentUser = (user: UserRow): User => ({
+  id: user.id,
+  email: user.email,
+  createdAt: isoTime(user.createdAt),
+  ...householdOf(user),
+  pushToken: user.pushToken,
+  notifyRateChange: Boolean(user.notifyRateChange),
+  notifyFixedAdvice: Boolean(user.notifyFixedAdvice),
+});
+
+export const changeProfile = (services: Services, userId: string, change: ProfileChange): Promise<User> =>
+  changeMortgage(services, userId, 'edit', async (trx, { user }) => {
+    const changed = { ...presentUser(user), ...change };
+    await updateUser(trx, userId, {
+      ...householdOf(changed),
+      pushToken: changed.pushToken,
+      notifyRateChange: flag(changed.notifyRateChange),
+      notifyFixedAdvice: flag(changed.notifyFixedAdvice),
+    });
+    return changed;
+  });
+
+export async function deleteAccount(services: Services, userId: string): Promise<void> {
+  await withUserLocked(services.db, userId, async (trx, user) => {
+    await withdrawCode(services, trx, user.email);
+    await withdrawMail(trx, userId);
+    // Every other table follows by its foreign key.
+    await trx.deleteFrom('users').where('id', '=', userId).execute();
+  });
+  await services.eraseDeleted();
+}

@@ -1,0 +1,31 @@
+import { formatDay, formatRate, isUnnamedLender, type Language } from '@mortgage-review/core';
+
+import type { Alert } from './alert';
+
+const en = {
+  loan: (lender: string | null) => (lender ? `your loan at ${lender}` : 'your loan'),
+  rateChange: (loan: string, rose: boolean, from: string, to: string) =>
+    `The rate on ${loan} has gone ${rose ? 'up' : 'down'} from ${from} to ${to}.`,
+  bindingEnds: (loan: string, day: string) =>
+    `The binding on ${loan} ends on ${day}. Time to compare fixed and floating.`,
+};
+
+const sv: typeof en = {
+  loan: (lender) => (lender ? `ditt lån hos ${lender}` : 'ditt lån'),
+  rateChange: (loan, rose, from, to) =>
+    `Räntan på ${loan} har ${rose ? 'höjts' : 'sänkts'} från ${from} till ${to}.`,
+  bindingEnds: (loan, day) =>
+    `Bindningstiden för ${loan} går ut den ${day}. Dags att jämföra bunden och rörlig ränta.`,
+};
+
+export function describeAlert(alert: Alert, language: Language): string {
+  const say = { en, sv }[language];
+  const loan = say.loan(isUnnamedLender(alert.lender) ? null : alert.lender);
+  if (alert.type === 'consider_fixed') return say.bindingEnds(loan, formatDay(alert.bindingEnd, language));
+  return say.rateChange(
+    loan,
+    alert.to > alert.from,
+    formatRate(alert.from, language),
+    formatRate(alert.to, language),
+  );
+}

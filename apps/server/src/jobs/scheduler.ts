@@ -1,0 +1,29 @@
+import { Cron } from 'croner';
+
+import { sendDueMail } from '../mail/outbox';
+import type { Services } from '../services';
+import { removeExpired } from './clean-up';
+import { runDailyJob } from './daily';
+
+/** Each looks in the database for what is due, so any server may run any of them at any time. */
+const JOBS = {
+  'The daily job': runDailyJob,
+  'The mail job': sendDueMail,
+  'The clean-up': removeExpired,
+};
+
+/** Runs once whatever is due. */
+export async function runDueJobs(services: Services): Promise<void> {
+  for (const [name, job] of Object.entries(JOBS)) await services.background.run(name, job(services));
+}
+
+/** Runs each job on its own, so that a slow bank delays no mail. Returns the way to stop. */
+export function startScheduler(services: Services): () => void {
+  const timers = Object.entries(JOBS).map(
+    ([name, job]) =>
+      new Cron('* * * * * *', { protect: true }, () => services.background.run(name, job(services)).then()),
+  );
+  // On the hour, so that servers which share a file change rates together.
+  timers.push(new Cron('0 * * * *', () => services.rates.reread()));
+  return () => timers.forEach((timer) => timer.stop());
+}

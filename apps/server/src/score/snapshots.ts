@@ -1,0 +1,66 @@
+import { randomUUID } from 'node:crypto';
+
+import {
+  causeWithoutEdit,
+  type ScoreSnapshot,
+  type SnapshotCause,
+  snapshotFigures,
+} from '@mortgage-review/core';
+
+import { updateUser } from '../account/queries';
+import { nextPosition, olderThan, PAGE_SIZE } from '../database/lists';
+import type { Db } from '../database/tables';
+import { isoTime } from '../support/time';
+import { type Assessment, pointsOf } from './assess';
+
+/** Newest first. */
+export async function listSnapshots(
+  db: Db,
+  userId: string,
+  before?: string,
+  limit = PAGE_SIZE,
+): Promise<ScoreSnapshot[]> {
+  const rows = await db
+    .selectFrom('score_snapshots')
+    .select(['id', 'computedAt', 'cause', 'score', 'figures'])
+    .where('userId', '=', userId)
+    .where(olderThan('score_snapshots', userId, before))
+    .orderBy('position', 'desc')
+    .limit(limit)
+    .execute();
+  return rows.map(({ id, computedAt, cause, score, figures }) => ({
+    id,
+    ...JSON.parse(score),
+    computedAt: isoTime(computedAt),
+    cause,
+    figures: JSON.parse(figures),
+  }));
+}
+
+/** With no `cause`, the points moved by themselves, and the figures tell why. */
+export async function recordSnapshot(
+  trx: Db,
+  userId: string,
+  assessment: Assessment,
+  computedAt: number,
+  cause?: SnapshotCause,
+): Promise<void> {
+  await updateUser(trx, userId, { recordedPoints: pointsOf(assessment) });
+  const { review, input } = assessment;
+  if (!review) return;
+
+  const figures = snapshotFigures(review, input.household);
+  const [previous] = cause ? [] : await listSnapshots(trx, userId, undefined, 1);
+  await trx
+    .insertInto('score_snapshots')
+    .values({
+      id: randomUUID(),
+      userId,
+      position: nextPosition('score_snapshots', userId),
+      computedAt,
+      cause: cause ?? causeWithoutEdit(previous?.figures ?? figures, figures),
+      score: JSON.stringify(review.score),
+      figures: JSON.stringify(figures),
+    })
+    .execute();
+}
