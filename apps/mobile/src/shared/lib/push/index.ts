@@ -1,0 +1,2 @@
+export { push } from './service';
+export type { PushMessage, PushPermission } from './types';
