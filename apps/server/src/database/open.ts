@@ -14,6 +14,10 @@ export interface Database {
   eraseDeleted(): Promise<void>;
 }
 
+/** Left to itself, the migrator takes another schema's tables for ours. */
+const currentSchema = async (db: Db) =>
+  (await sql<{ name: string }>`select current_schema() as name`.execute(db)).rows[0]?.name;
+
 /** Opens the database and brings it to this release's format. */
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {
   const isSqlite = 'file' in location;
@@ -21,7 +25,7 @@ export async function openDatabase(location: DatabaseLocation): Promise<Database
   try {
     const dialect = isSqlite ? sqliteDialect(location.file) : postgresDialect(location.url);
     const db = (opened = new Kysely<Tables>({ dialect }));
-    await migrate(db);
+    await migrate(db, isSqlite ? undefined : await currentSchema(db));
     return {
       db,
       async eraseDeleted() {

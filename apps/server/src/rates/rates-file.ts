@@ -38,7 +38,6 @@ function readLines(bytes: Buffer): Line[] {
       record_delimiter: ['\r\n', '\n', '\r'],
       bom: true,
       info: true,
-      trim: true,
       relax_column_count: true,
       relax_quotes: true,
       skip_records_with_empty_values: true,
@@ -57,14 +56,14 @@ function readDate(text: string) {
 }
 
 function readLender(text: string) {
-  if (text.includes('\uFFFD')) return undefined;
+  if (/["\uFFFD]/.test(text)) return undefined;
   return KNOWN_NAMES.get(matchKey(text)) ?? lenderField.safeParse(text.normalize()).data;
 }
 
 const readTerm = (text: string): Term | undefined => TERMS.find((term) => term === matchKey(text));
 
 function readRow({ record, info }: Line, header: string[]): MarketRate {
-  if (record.some((text, at) => text && !header[at]))
+  if (record.some((text, at) => text.trim() && !header[at]))
     throw new Error(`line ${info.lines}: more values than columns. Quote a rate that has a decimal comma`);
 
   function cell<Value>(
@@ -81,7 +80,7 @@ function readRow({ record, info }: Line, header: string[]): MarketRate {
     return value;
   }
   return {
-    lender: cell('lender', readLender, 'a name of 1 to 60 characters, in a file saved as UTF-8'),
+    lender: cell('lender', readLender, 'a plain name of 1 to 60 characters, in a file saved as UTF-8'),
     term: cell('term', readTerm, `one of ${TERMS.join(', ')}`),
     rate: cell(
       'rate',
