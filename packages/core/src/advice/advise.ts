@@ -1,9 +1,8 @@
-import { INTEREST_UNITS_PER_KRONA, round } from '../arithmetic';
 import { applyChange } from '../score/change';
 import type { Part } from '../score/parts';
 import { scoreTotals } from '../score/score';
 import type { Mortgage, Standing } from '../score/standing';
-import { interestOn, type Totals, wholePool } from '../score/totals';
+import { interestSaved } from '../score/totals';
 import { amortizationRules } from './amortization-rules';
 import { ADVICE_RULES, type AdviceCard, categoryOf, type Finding } from './card';
 import { debtRules } from './debt-rules';
@@ -12,13 +11,6 @@ import { rateRules } from './rate-rules';
 
 const rulesByName = { ...rateRules, ...durationRules, ...debtRules, ...amortizationRules };
 const RULES = ADVICE_RULES.map((rule) => ({ rule, category: categoryOf(rule), check: rulesByName[rule] }));
-
-/** Kronor a year: the interest on what was paid off, plus what new rates save on the rest. */
-export function interestSaved(before: Totals, after: Totals): number {
-  const [poolBefore, poolAfter] = [wholePool(before), wholePool(after)];
-  const byRates = round((poolBefore.interest - poolAfter.interest) / INTEREST_UNITS_PER_KRONA);
-  return byRates + interestOn(before.debt - after.debt, poolAfter);
-}
 
 const termsOf = ({ rate, kind, loan }: Part) =>
   kind === 'floating' ? `${rate}` : `${rate}@${loan.bindingEnd}`;

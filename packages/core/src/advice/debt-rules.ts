@@ -1,11 +1,6 @@
 import { tierOf } from '../score/amortization';
+import { nextDebtStep } from '../score/gaps';
 import type { RulesOf } from './card';
-
-/** The next threshold below the debt and the kronor down to it, or null once at the lowest. */
-export function nextDebtStep(debt: number, propertyValue: number): { ltv: number; amount: number } | null {
-  const ltv = tierOf(debt, propertyValue)?.aboveLtv;
-  return ltv === undefined ? null : { ltv, amount: debt - Math.floor((propertyValue * ltv) / 100) };
-}
 
 export const debtRules: RulesOf<'debt'> = {
   'debt.check-value': ({ input: { household }, totals }) =>

@@ -81,6 +81,7 @@ export const scoreSnapshotSchema = scoreSchema.extend({
     monthlyIncome: z.int().nullable(),
     riskTolerance: z.enum(RISK_TOLERANCES),
     benchmark: benchmarkSchema,
+    estimated: z.array(z.enum(CATEGORIES)),
   }),
 });
 

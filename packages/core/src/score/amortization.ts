@@ -9,6 +9,9 @@ const { amortizationTiers, incomePoint } = SCORE_RULES;
 export const tierOf = (debt: number, propertyValue: number) =>
   amortizationTiers.find(({ aboveLtv }) => debt * 100 > propertyValue * aboveLtv);
 
+/** The debt in yearly incomes. */
+export const debtToIncome = (debt: number, monthlyIncome: number): number => debt / (12 * monthlyIncome);
+
 /** The lowest monthly income at which the debt brings no income point. */
 export const incomeThatCovers = (debt: number): number =>
   Math.ceil(debt / (incomePoint.aboveYearlyIncomes * 12));

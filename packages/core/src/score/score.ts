@@ -20,7 +20,7 @@ function ratePoints({ balance, interest, marketInterest }: Pool, peers: PeerBenc
 }
 
 /** Full points inside the tolerance's range, and none 50 percentage points outside it. */
-function durationPoints(fixed: number, debt: number, tolerance: RiskTolerance): number {
+export function durationPoints(fixed: number, debt: number, tolerance: RiskTolerance): number {
   const { from, to } = SCORE_RULES.fixedShareRange[tolerance];
   const outside = fixed * 100 - clamp(fixed * 100, from * debt, to * debt);
   return pointsBetween(Math.abs(outside), 0, SCORE_RULES.noDurationPointsOutside * debt);

@@ -1,4 +1,4 @@
-import type { Benchmark, Household } from '../types';
+import type { Benchmark, Category, Household } from '../types';
 import type { Standing } from './standing';
 
 export const SNAPSHOT_CAUSES = ['edit', 'bank', 'benchmark', 'binding'] as const;
@@ -12,6 +12,7 @@ export interface SnapshotFigures extends Household {
   monthlyAmortization: number;
   amortizationTarget: number | null;
   benchmark: Benchmark;
+  estimated: Category[];
 }
 
 export const snapshotFigures = (standing: Standing, household: Household): SnapshotFigures => ({
@@ -24,6 +25,7 @@ export const snapshotFigures = (standing: Standing, household: Household): Snaps
   monthlyIncome: household.monthlyIncome,
   riskTolerance: household.riskTolerance,
   benchmark: standing.benchmark,
+  estimated: standing.estimated,
 });
 
 /** Why the points moved when neither the user nor the bank changed anything. */

@@ -1,10 +1,11 @@
 import { round } from '../arithmetic';
 import { debtPoints } from './score';
 import type { Standing } from './standing';
+import { monthlyInterestAt } from './totals';
 
 /** The monthly cost if every rate that is not fixed rises by so many percentage points. */
 export function ifRatesRise({ totalDebt, fixedDebt, monthlyCost }: Standing, percentagePoints: number) {
-  const extra = round(((totalDebt - fixedDebt) * percentagePoints) / 1200);
+  const extra = monthlyInterestAt(totalDebt - fixedDebt, percentagePoints);
   return { extra, monthlyCost: monthlyCost + extra };
 }
 

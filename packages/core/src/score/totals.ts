@@ -1,4 +1,4 @@
-import { INTEREST_UNITS_PER_KRONA, roundedShare } from '../arithmetic';
+import { INTEREST_UNITS_PER_KRONA, round, roundedShare, toThousandths } from '../arithmetic';
 import type { Part } from './parts';
 
 /** Some loan parts taken together. Both interests are sums of kronor times thousandths, so they stay exact. */
@@ -50,3 +50,13 @@ export const wholePool = ({ fixed, unfixed }: Totals): Pool => ({
 /** The interest on `amount` kronor at the pool's mean rate, in kronor for a year or for one of its `periods`. */
 export const interestOn = (amount: number, pool: Pool, periods = 1): number =>
   roundedShare(amount, pool.interest, pool.balance * INTEREST_UNITS_PER_KRONA * periods);
+
+/** Kronor a year: the interest on what was paid off, plus what new rates save on the rest. */
+export function interestSaved(before: Totals, after: Totals): number {
+  const [poolBefore, poolAfter] = [wholePool(before), wholePool(after)];
+  const byRates = round((poolBefore.interest - poolAfter.interest) / INTEREST_UNITS_PER_KRONA);
+  return byRates + interestOn(before.debt - after.debt, poolAfter);
+}
+
+export const monthlyInterestAt = (debt: number, rate: number): number =>
+  roundedShare(debt, toThousandths(rate), INTEREST_UNITS_PER_KRONA * 12);
