@@ -1,2 +1,7 @@
 // Every screen but Overview. They make one chunk, because Metro would load at launch whatever two chunks shared.
-export {};
+export * from '@/features/auth/screens';
+export * from '@/features/household/screens';
+export * from '@/features/loans/screens';
+export * from '@/features/profile/screens';
+export * from '@/features/advice/screens';
+export * from '@/features/rate-decision/screens';

@@ -6,7 +6,7 @@ import { Provider } from 'react-redux';
 
 import { newcomerGuided } from '@/shared/lib/session';
 import { useSignedIn, useStoreDispatch, useStoreSelector } from '@/shared/lib/store';
-import { colors, Toasts } from '@/shared/ui';
+import { colors, KeyboardRoot, Toasts } from '@/shared/ui';
 
 import { TabBar } from './TabBar';
 import { useLaunch } from './use-launch';
@@ -34,7 +34,9 @@ export function Root() {
     <Provider store={store}>
       <StatusBar style="dark" />
       <Toasts>
-        <SessionGate />
+        <KeyboardRoot>
+          <SessionGate />
+        </KeyboardRoot>
       </Toasts>
     </Provider>
   );

@@ -13,6 +13,7 @@ export { Tag } from './components/Tag';
 export { Text } from './components/Text';
 export { TextField } from './components/TextField';
 export { showToast, Toasts } from './components/toast';
+export { KeyboardRoot } from './screens/keyboard';
 export { Page } from './screens/Page';
 export { DetailScreen, ListScreen, TabScreen } from './screens/shells';
 export * from './theme';

@@ -1,2 +1,2 @@
-export { newcomerGuided, sessionEnded, sessionSlice, sessionStarted } from './slice';
+export { codeSent, newcomerGuided, sessionEnded, sessionSlice, sessionStarted } from './slice';
 export { readToken, writeToken } from './token';

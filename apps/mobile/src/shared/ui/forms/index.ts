@@ -1,3 +1,8 @@
 // Only for screens that load after the first one.
+export { changedFields } from './changed-fields';
+export { AmountField, DayField, FormField, useErrorText } from './FormField';
+export { FieldCard, FormScreen } from './FormScreen';
 export { RiskSelect } from './RiskSelect';
 export { Select } from './Select';
+export { KEEP_TYPING, useLeaveGuard } from './use-leave-guard';
+export { useSubmit } from './use-submit';

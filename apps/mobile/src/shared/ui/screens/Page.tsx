@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePageTitle } from '@/shared/lib/navigation';
 
 import { colors, COLUMN_WIDTH, space } from '../theme';
+import { AboveKeyboard } from './keyboard';
 
 /** The ground of every screen, clear of the status bar and the notch. */
 export function Page({ title, children }: { title: string; children: ReactNode }) {
@@ -17,13 +18,15 @@ export function Page({ title, children }: { title: string; children: ReactNode }
   );
 }
 
-/** Pinned below the content, clear of the home bar. */
+/** Pinned below the content, clear of the home bar and the keyboard. */
 export function Footer({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
-      <View style={[pageStyles.column, styles.footerContent]}>{children}</View>
-    </View>
+    <AboveKeyboard>
+      <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+        <View style={[pageStyles.column, styles.footerContent]}>{children}</View>
+      </View>
+    </AboveKeyboard>
   );
 }
 

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, space } from '../theme';
 import { DetailHeader, type DetailHeaderProps, TabHeader, type TabHeaderProps } from './headers';
+import { FieldScroller } from './keyboard';
 import { Footer, Page, pageStyles } from './Page';
 import { StatusStrips } from './StatusStrips';
 
@@ -28,7 +29,6 @@ const scrolling = ({ onRefresh, refreshing = false }: BodyProps, bottomInset: nu
     tabIndex: 0,
     style: styles.scroller,
     keyboardShouldPersistTaps: 'handled',
-    automaticallyAdjustKeyboardInsets: true,
     contentContainerStyle: [pageStyles.column, pageStyles.content, { paddingBottom: bottomInset + space.xl }],
     refreshControl: onRefresh && (
       <RefreshControl refreshing={refreshing} onRefresh={onRefresh} tintColor={colors.petrol} />
@@ -47,7 +47,9 @@ export function TabScreen(props: TabHeaderProps & BodyProps) {
   );
 }
 
-interface DetailProps extends DetailHeaderProps, BodyProps {
+export interface DetailProps extends DetailHeaderProps, BodyProps {
+  /** Replaces the title bar. */
+  header?: ReactNode;
   /** Stays in view above the scrolling content. */
   pinned?: ReactNode;
   /** Stays in view below it. */
@@ -58,7 +60,7 @@ function DetailFrame({ body, ...props }: DetailProps & { body: (bottomInset: num
   const { bottom } = useSafeAreaInsets();
   return (
     <Page title={props.title}>
-      <DetailHeader {...props} />
+      {props.header ?? <DetailHeader {...props} />}
       {props.pinned && <View style={[pageStyles.column, styles.pinned]}>{props.pinned}</View>}
       {body(props.footer ? 0 : bottom)}
       {props.footer && <Footer>{props.footer}</Footer>}
@@ -71,10 +73,10 @@ export function DetailScreen(props: DetailProps) {
     <DetailFrame
       {...props}
       body={(bottomInset) => (
-        <ScrollView {...scrolling(props, bottomInset)}>
+        <FieldScroller {...scrolling(props, bottomInset)}>
           <StatusStrips />
           {props.children}
-        </ScrollView>
+        </FieldScroller>
       )}
     />
   );
@@ -98,6 +100,7 @@ export function ListScreen<Item>({
       {...props}
       body={(bottomInset) => (
         <FlatList
+          automaticallyAdjustKeyboardInsets
           {...scrolling(props, bottomInset)}
           {...{ data, renderItem, keyExtractor, ListEmptyComponent }}
           ListHeaderComponentStyle={styles.listHead}

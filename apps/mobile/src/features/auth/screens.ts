@@ -1,0 +1,2 @@
+export { CodeScreen } from './CodeScreen';
+export { WelcomeScreen } from './WelcomeScreen';

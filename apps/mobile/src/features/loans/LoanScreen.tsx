@@ -1,0 +1,66 @@
+import { type Day, formatDay, formatKronor, kindOf, type Loan, stockholmDay } from '@mortgage-review/core';
+import { router } from 'expo-router';
+import Pencil from 'lucide-react-native/icons/pencil';
+
+import { useLanguage } from '@/shared/lib/i18n';
+import { Button, Card, DetailScreen, Notice, Rows, ValueRow } from '@/shared/ui';
+
+import { LoanSummary } from './LoanSummary';
+import { RateHistory } from './RateHistory';
+import { RemoveLoan } from './RemoveLoan';
+import { useLoanTexts } from './texts';
+import { WithLoan } from './WithLoan';
+
+function LoanFacts({ loan }: { loan: Loan }) {
+  const t = useLoanTexts();
+  const language = useLanguage();
+  const amount =
+    loan.monthlyAmortization === null ? t('detail.unknown') : formatKronor(loan.monthlyAmortization);
+  return (
+    <Card title={t('detail.facts')}>
+      <Rows>
+        <ValueRow
+          label={t('field.monthlyAmortization')}
+          value={loan.amortizationOverridden ? t('detail.overridden', { amount }) : amount}
+        />
+        <ValueRow label={t('field.rateType')} value={t(`rateType.${loan.rateType}`)} />
+        {loan.rateType === 'fixed' && loan.bindingEnd && (
+          <ValueRow label={t('field.bindingEnd')} value={formatDay(loan.bindingEnd, language)} />
+        )}
+        {loan.startDate && (
+          <ValueRow label={t('field.startDate')} value={formatDay(loan.startDate, language)} />
+        )}
+        <ValueRow label={t('detail.source')} value={t(`detail.${loan.source}`)} />
+        <ValueRow
+          label={t('detail.updated')}
+          value={formatDay(stockholmDay(new Date(loan.updatedAt)), language)}
+        />
+      </Rows>
+    </Card>
+  );
+}
+
+function LoanPage({ loan, today }: { loan: Loan; today: Day }) {
+  const t = useLoanTexts();
+  return (
+    <DetailScreen title={t('detail.title')}>
+      <Card raised>
+        <LoanSummary loan={loan} today={today} />
+        <Button
+          icon={Pencil}
+          label={t('detail.edit')}
+          onPress={() => router.navigate(`/loans/${loan.id}/edit`)}
+        />
+      </Card>
+      {kindOf(loan, today) === 'ended' && <Notice mood="warning" text={t('detail.ended')} />}
+      {loan.missingAtBank && <Notice mood="warning" text={t('detail.missing')} />}
+      <LoanFacts loan={loan} />
+      <RateHistory loanId={loan.id} />
+      <RemoveLoan loan={loan} onRemoved={() => router.dismissTo('/')} />
+    </DetailScreen>
+  );
+}
+
+export function LoanScreen() {
+  return <WithLoan>{(loan, today) => <LoanPage loan={loan} today={today} />}</WithLoan>;
+}

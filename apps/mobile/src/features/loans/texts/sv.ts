@@ -1,0 +1,70 @@
+import type { en } from './en';
+
+export const sv: typeof en = {
+  list: { title: 'Dina lån', add: 'Lägg till lån' },
+  field: {
+    lender: 'Långivare',
+    lenderName: 'Långivarens namn (valfritt)',
+    loanNumber: 'Lånenummer',
+    balance: 'Aktuell skuld',
+    rate: 'Ränta',
+    rateType: 'Räntetyp',
+    bindingEnd: 'Villkorsändringsdag',
+    monthlyAmortization: 'Amortering per månad',
+    startDate: 'Startdatum',
+  },
+  rateType: { floating: 'Rörlig (3 mån)', fixed: 'Bunden' },
+  tag: {
+    floating: 'Rörlig',
+    fixed: 'Bunden till {{day}}',
+    ended: 'Bindningen gick ut {{day}}',
+    sample: 'Exempel',
+    missing: 'Saknas hos banken',
+  },
+  detail: {
+    title: 'Lån',
+    edit: 'Ändra',
+    facts: 'Uppgifter',
+    unknown: 'Uppgift saknas',
+    overridden: '{{amount}} (din uppgift)',
+    source: 'Källa',
+    bank: 'Hämtat från banken',
+    manual: 'Ifyllt av dig',
+    updated: 'Uppdaterat',
+    history: 'Räntehistorik',
+    historyOffline: 'Historiken visas när servern går att nå.',
+    ended:
+      'Bindningstiden har gått ut, så lånet räknas som rörligt. Kontrollera att räntan fortfarande stämmer.',
+    missing:
+      'Lånet fanns inte med vid den senaste hämtningen från banken. Saknas det en gång till avslutas det.',
+  },
+  gone: {
+    title: 'Lånet finns inte kvar',
+    message: 'Det har tagits bort eller avslutats hos banken.',
+    action: 'Gå till Översikt',
+  },
+  editor: {
+    newTitle: 'Nytt lån',
+    title: 'Ändra lån',
+    intro:
+      'Det räcker med tre siffror från din låneavi. Har bolånet flera lånedelar lägger du till en i taget.',
+    rateHint: 'Det du betalar, efter eventuell rabatt.',
+    amortizationHint: 'Skriv 0 om du bara betalar ränta på den här delen.',
+    floatingHint: 'Tre månaders bindningstid räknas som rörlig ränta.',
+    dayPlaceholder: 'ÅÅÅÅ-MM-DD',
+    loanNumberHint: 'Används bara för att skilja dina lån åt.',
+    fromBank: 'Uppgifterna kommer från banken, så det är bara amorteringen som går att ändra.',
+    bankSays: 'Banken anger {{amount}}. Lämna fältet tomt för att använda det beloppet.',
+    bankSilent: 'Banken lämnar ingen uppgift. Du hittar beloppet på din låneavi.',
+    overridden: 'Det här är din egen uppgift. Töm fältet för att använda bankens igen.',
+    saved: 'Lånet är sparat',
+  },
+  remove: {
+    action: 'Ta bort lånet',
+    title: 'Vill du ta bort lånet?',
+    message: 'Lånet och räntehistoriken tas bort, och din poäng räknas om.',
+    bankMessage: 'Lånet och räntehistoriken tas bort från appen. Inget ändras hos banken.',
+    confirm: 'Ta bort',
+    done: 'Lånet är borttaget',
+  },
+};

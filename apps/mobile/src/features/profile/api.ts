@@ -1,0 +1,17 @@
+import { api } from '@/shared/lib/api';
+
+export const { useDeleteAccountMutation, useSendFeedbackMutation, useSignOutMutation } = api.injectEndpoints({
+  endpoints: (build) => ({
+    sendFeedback: build.mutation<void, { text: string }>({
+      query: (body) => ({ url: '/feedback', method: 'POST', body }),
+    }),
+    // The device is cleared whatever the server says, so a silent one is not worth a long wait.
+    signOut: build.mutation<void, void>({
+      query: () => ({ url: '/auth/sign-out', method: 'POST', timeout: 3000 }),
+    }),
+    // Waits for the banks to revoke their consents.
+    deleteAccount: build.mutation<void, void>({
+      query: () => ({ url: '/account', method: 'DELETE', timeout: 45_000 }),
+    }),
+  }),
+});

@@ -1,0 +1,3 @@
+export { FeedbackScreen } from './FeedbackScreen';
+export { PrivacyScreen } from './PrivacyScreen';
+export { ProfileScreen } from './ProfileScreen';

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useCommonTexts } from '@/shared/lib/i18n';
+
+import { Button, ButtonRow } from '../components/Button';
+import { Card } from '../components/Card';
+import { Notice } from '../components/Notice';
+import { type DetailProps, DetailScreen } from '../screens/shells';
+import { space } from '../theme';
+import type { Submission } from './use-submit';
+
+interface Props extends Omit<DetailProps, 'footer'> {
+  submission: Submission;
+  submitLabel?: string;
+  /** A second button beside the one that submits. */
+  otherAction?: ReactNode;
+}
+
+export function FormScreen({ submission, submitLabel, otherAction, ...screen }: Props) {
+  const t = useCommonTexts();
+  const footer = (
+    <>
+      {submission.failure !== undefined && <Notice mood="error" text={submission.failure} />}
+      <ButtonRow>
+        {otherAction}
+        <Button label={submitLabel ?? t('save')} busy={submission.busy} onPress={submission.submit} />
+      </ButtonRow>
+    </>
+  );
+  return <DetailScreen leave="close" footer={footer} {...screen} />;
+}
+
+export function FieldCard({ title, children }: { title?: string; children: ReactNode }) {
+  return (
+    <Card title={title} style={styles.fields}>
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ fields: { gap: space.lg } });

@@ -1,0 +1,47 @@
+import { useNavigation } from 'expo-router';
+import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { useCommonTexts } from '@/shared/lib/i18n';
+
+import { ConfirmDialog } from '../components/ConfirmDialog';
+import { useUnloadWarning } from './unload-warning';
+
+/** For a form with live `values`: fresh data fills only the fields that have not been typed in. */
+export const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true };
+
+interface LeaveGuard {
+  /** The question, to be rendered in the screen. */
+  dialog: ReactNode;
+  /** Navigates with no question, once the typing is saved. */
+  leave: (navigate: () => void) => void;
+}
+
+/** Asks before unsaved typing is lost, whether by a button, a swipe or the system's Back. */
+export function useLeaveGuard({ formState }: { formState: { dirtyFields: object } }): LeaveGuard {
+  const t = useCommonTexts();
+  const navigation = useNavigation();
+  const [held, setHeld] = useState<NavigationAction>();
+  const [exit, setExit] = useState<() => void>();
+  const guarding = Object.values(formState.dirtyFields).some(Boolean) && !exit;
+
+  usePreventRemove(guarding, ({ data }) => setHeld(data.action));
+  useUnloadWarning(guarding);
+  useEffect(() => exit?.(), [exit]);
+
+  const leave = (navigate: () => void) => setExit(() => () => void navigate());
+
+  const dialog = (
+    <ConfirmDialog
+      danger
+      visible={guarding && held !== undefined}
+      title={t('unsaved.title')}
+      message={t('unsaved.message')}
+      confirmLabel={t('unsaved.discard')}
+      cancelLabel={t('unsaved.keep')}
+      onConfirm={() => held && leave(() => navigation.dispatch(held))}
+      onCancel={() => setHeld(undefined)}
+    />
+  );
+  return { dialog, leave };
+}
