@@ -5,3 +5,5 @@ export * from '@/features/loans/screens';
 export * from '@/features/profile/screens';
 export * from '@/features/advice/screens';
 export * from '@/features/rate-decision/screens';
+export * from '@/features/connect/screens';
+export * from '@/features/alerts/screens';

@@ -4,6 +4,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 
+import { AlertDelivery } from '@/features/alerts';
 import { newcomerGuided } from '@/shared/lib/session';
 import { useSignedIn, useStoreDispatch, useStoreSelector } from '@/shared/lib/store';
 import { colors, KeyboardRoot, Toasts } from '@/shared/ui';

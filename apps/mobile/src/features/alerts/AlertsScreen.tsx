@@ -1,0 +1,67 @@
+import type { UserNotification } from '@mortgage-review/core';
+import { router } from 'expo-router';
+import Bell from 'lucide-react-native/icons/bell';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { formatMoment, useLanguage } from '@/shared/lib/i18n';
+import { Blank, Button, Card, colors, ListScreen, Loaded, space, Tag, Text } from '@/shared/ui';
+
+import { targetOf } from './target';
+import { useAlertTexts } from './texts';
+import { useAlertHistory } from './use-alert-history';
+
+const OLDER = 'older';
+
+const AlertCard = memo(function AlertCard({ alert, isNew }: { alert: UserNotification; isNew: boolean }) {
+  const t = useAlertTexts();
+  const language = useLanguage();
+  const target = targetOf(alert);
+  return (
+    <Card style={styles.card} onPress={target ? () => router.navigate(target) : undefined}>
+      <View style={styles.words}>
+        {isNew && <Tag label={t('unread')} />}
+        <Text variant="cardTitle">{t(`type.${alert.type}`)}</Text>
+        <Text>{alert.body}</Text>
+        <Text variant="caption">{formatMoment(alert.sentAt, language)}</Text>
+      </View>
+      {target && <ChevronRight size={18} color={colors.secondary} />}
+    </Card>
+  );
+});
+
+export function AlertsScreen() {
+  const t = useAlertTexts();
+  const { newest, alerts, isNew, hasOlder, loadOlder, loadingOlder } = useAlertHistory();
+  return (
+    <ListScreen<UserNotification | typeof OLDER>
+      title={t('title')}
+      data={hasOlder ? [...alerts, OLDER] : alerts}
+      keyExtractor={(item) => (item === OLDER ? item : item.id)}
+      renderItem={({ item }) =>
+        item === OLDER ? (
+          <Button
+            variant="outline"
+            label={t('older')}
+            busy={loadingOlder}
+            disabled={newest.offline}
+            onPress={loadOlder}
+          />
+        ) : (
+          <AlertCard alert={item} isNew={isNew(item)} />
+        )
+      }
+      ListEmptyComponent={
+        <Loaded answer={newest}>
+          {() => <Blank icon={Bell} title={t('empty.title')} message={t('empty.message')} />}
+        </Loaded>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center' },
+  words: { flex: 1, gap: space.xs },
+});

@@ -1,0 +1,30 @@
+import type { en } from './en';
+
+export const sv: typeof en = {
+  title: 'Notiser',
+  bellUnread: 'Notiser, det finns olästa',
+  unread: 'Ny',
+  older: 'Visa äldre',
+  empty: {
+    title: 'Inga notiser än',
+    message: 'Här hör vi av oss när en ränta ändras eller en bindningstid snart går ut.',
+  },
+  type: {
+    rate_change: 'Din ränta har ändrats',
+    consider_fixed: 'En bindningstid går snart ut',
+    sync_failed: 'Dina lån kunde inte uppdateras',
+  },
+  pushBody: 'Öppna appen för att läsa mer.',
+  settings: {
+    title: 'Notiser',
+    rateChange: 'Ränteändringar',
+    rateChangeHint: 'När banken ändrar en ränta',
+    fixedAdvice: 'Bindningstid går ut',
+    fixedAdviceHint: '90 dagar innan, så att du hinner välja bunden eller rörlig ränta',
+    allow: 'Tillåt notiser',
+    enable: 'Aktivera i inställningar',
+    denied: 'Notiser är avstängda för appen på den här enheten. De visas ändå i listan.',
+    deniedInBrowser:
+      'Notiser är avstängda i webbläsarens inställningar för den här sidan. De visas ändå i listan.',
+  },
+};

@@ -1,0 +1,73 @@
+import type { BankConnection } from '@mortgage-review/core';
+import { router } from 'expo-router';
+import ExternalLink from 'lucide-react-native/icons/external-link';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Plus from 'lucide-react-native/icons/plus';
+import { StyleSheet, View } from 'react-native';
+
+import { apiUrl, useFailureText } from '@/shared/lib/api';
+import { formatMoment, useLanguage } from '@/shared/lib/i18n';
+import { ButtonRow, Card, MenuRow, Notice, Rows, space, Text } from '@/shared/ui';
+
+import { useConnections } from './api';
+import { DisconnectButton, ReconnectButton } from './connection-buttons';
+import { useConnectTexts } from './texts';
+import { useOpenLink } from './use-start-signing';
+
+const demoBankPage = () => apiUrl().replace(/api$/, 'demo-bank');
+
+function ConnectedBank({ connection }: { connection: BankConnection }) {
+  const t = useConnectTexts();
+  const language = useLanguage();
+  const { bankName, status, lastSyncAt, error } = connection;
+  const synced = lastSyncAt && t('banks.synced', { moment: formatMoment(lastSyncAt, language) });
+  return (
+    <View style={styles.bank}>
+      <MenuRow
+        icon={Landmark}
+        label={bankName}
+        description={[t(`banks.status.${status}`), synced].filter(Boolean).join('. ')}
+      />
+      {error !== null && <Notice mood="warning" text={error} />}
+      <ButtonRow>
+        <ReconnectButton connection={connection} />
+        <DisconnectButton label={t('banks.disconnect')} connections={[connection]} />
+      </ButtonRow>
+    </View>
+  );
+}
+
+export function ConnectedBanks() {
+  const t = useConnectTexts();
+  const failureText = useFailureText();
+  const openLink = useOpenLink();
+  const { data, error, offline } = useConnections();
+  const connections = data?.filter(({ status }) => status !== 'revoked');
+  return (
+    <Card title={t('banks.title')}>
+      {connections?.length === 0 && <Text tone="secondary">{t('banks.none')}</Text>}
+      {!connections && error !== undefined && <Text tone="secondary">{failureText(error)}</Text>}
+      <Rows>
+        {connections?.map((connection) => (
+          <ConnectedBank key={connection.id} connection={connection} />
+        ))}
+        {connections?.some(({ sample, status }) => sample && status === 'active') && (
+          <MenuRow
+            icon={ExternalLink}
+            label={t('demo.changeRate')}
+            disabled={offline}
+            onPress={() => openLink(demoBankPage())}
+          />
+        )}
+        <MenuRow
+          icon={Plus}
+          label={t('banks.add')}
+          disabled={offline}
+          onPress={() => router.push('/connect')}
+        />
+      </Rows>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ bank: { gap: space.sm, paddingBottom: space.lg } });

@@ -1,0 +1,3 @@
+export { BankNotices } from './BankNotices';
+export { ConnectedBanks } from './ConnectedBanks';
+export { useBankRefresh } from './use-bank-refresh';

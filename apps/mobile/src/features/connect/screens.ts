@@ -1,0 +1,3 @@
+export { ConnectScreen } from './ConnectScreen';
+export { DuplicatesScreen } from './DuplicatesScreen';
+export { SigningScreen } from './SigningScreen';

@@ -1,0 +1,30 @@
+import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
+
+const ERROR_TYPE = /^([A-Z][a-z]+){0,5}Error$/;
+const SCRIPT_NAME = /(?:^|\/)([\w.()[\]+-]+\.(?:[jt]sx?|(?:js)?bundle|hbc))(?:[?#]|$)/;
+const FUNCTION_NAME = /^[A-Za-z_$][\w$.<>]{0,79}$/;
+
+/** The SDK reads a message's later lines as frames too, so a frame must point into a script. */
+function allowedFrame({ filename = '', function: name = '', lineno, colno }: StackFrame): StackFrame[] {
+  const script = SCRIPT_NAME.exec(filename)?.[1];
+  if (!script || lineno === undefined) return [];
+  return [{ filename: `app:///${script}`, function: FUNCTION_NAME.test(name) ? name : '?', lineno, colno }];
+}
+
+const allowedException = ({ type = '', stacktrace, mechanism }: Exception): Exception => ({
+  type: ERROR_TYPE.test(type) ? type : 'Error',
+  mechanism: { type: 'generic', handled: mechanism?.handled },
+  stacktrace: { frames: stacktrace?.frames?.flatMap(allowedFrame) ?? [] },
+});
+
+/** Builds the report anew from the error's type and frames, since any other text may quote the user's data. */
+export const allowedEvent = (event: ErrorEvent): ErrorEvent => ({
+  type: undefined,
+  event_id: event.event_id,
+  timestamp: event.timestamp,
+  level: event.level,
+  platform: event.platform,
+  release: event.release,
+  environment: event.environment,
+  exception: { values: event.exception?.values?.map(allowedException) ?? [] },
+});
