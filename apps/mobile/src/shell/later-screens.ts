@@ -7,3 +7,5 @@ export * from '@/features/advice/screens';
 export * from '@/features/rate-decision/screens';
 export * from '@/features/connect/screens';
 export * from '@/features/alerts/screens';
+export * from '@/features/compare/screens';
+export * from '@/features/switch/screens';

@@ -1,0 +1,102 @@
+import {
+  FEWEST_PEERS,
+  formatDay,
+  formatLtv,
+  formatMeanRate,
+  formatPercent,
+  formatWhole,
+  type Loan,
+  peerFigures,
+  stockholmDay,
+  sumOf,
+} from '@mortgage-review/core';
+import { router } from 'expo-router';
+import Users from 'lucide-react-native/icons/users';
+
+import { useLanguage } from '@/shared/lib/i18n';
+import { BeforeAfterTable, Blank, Button, Card, Loaded, Text } from '@/shared/ui';
+
+import { type Peers, useComparison } from './api';
+import { Histogram } from './Histogram';
+import { useCompareTexts } from './texts';
+import { useBandText } from './use-band-text';
+
+interface Props {
+  loans: Loan[];
+  propertyValue: number;
+}
+
+function verdictFor(percentile: number) {
+  if (percentile === 0) return 'lowest';
+  if (percentile === 100) return 'highest';
+  return percentile < 50 ? 'less' : 'more';
+}
+
+function Standing({ peers, band, loans, propertyValue }: Props & { peers: Peers; band: string }) {
+  const t = useCompareTexts();
+  const language = useLanguage();
+  const own = peerFigures(loans, propertyValue);
+  const households = sumOf(peers.histogram, ({ count }) => count);
+  const share = formatPercent(Math.max(peers.percentile, 100 - peers.percentile), language);
+
+  const row = (label: string, median: number | null, yours: number | null, format: typeof formatLtv) => {
+    const show = (value: number | null) => (value === null ? t('unknown') : format(value, language));
+    return { label, before: show(median), after: show(yours) };
+  };
+
+  return (
+    <>
+      <Card raised>
+        <Text variant="cardTitle" heading={2}>
+          {t(`verdict.${verdictFor(peers.percentile)}`, { share })}
+        </Text>
+        <Histogram peers={peers} households={households} rate={own.weightedRate} />
+        <Text variant="caption">{t('axis')}</Text>
+      </Card>
+      <BeforeAfterTable
+        before={t('median')}
+        after={t('you')}
+        rows={[
+          row(t('rate'), peers.p50, own.weightedRate, formatMeanRate),
+          row(t('ltv'), peers.medianLtv, own.ltv, formatLtv),
+          row(t('amortization'), peers.medianAmortPct, own.amortPct, formatPercent),
+        ]}
+      />
+      <Text variant="caption">
+        {t('group.note', {
+          households: formatWhole(households),
+          band,
+          day: formatDay(stockholmDay(new Date(peers.updatedAt)), language),
+        })}
+      </Text>
+    </>
+  );
+}
+
+export function PeerComparison(props: Props) {
+  const t = useCompareTexts();
+  const band = useBandText(props.propertyValue);
+  const otherLenders = (
+    <Button variant="outline" label={t('otherLenders')} onPress={() => router.push('/switch')} />
+  );
+  return (
+    <Loaded answer={useComparison()}>
+      {(comparison) =>
+        comparison.enough ? (
+          <>
+            <Standing {...props} peers={comparison} band={band} />
+            {otherLenders}
+          </>
+        ) : (
+          <Blank
+            icon={Users}
+            title={t('thin.title')}
+            message={t('thin.message', { fewest: FEWEST_PEERS, band })}
+          >
+            {otherLenders}
+          </Blank>
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,41 @@
+export const en = {
+  title: 'Compare',
+  verdict: {
+    lowest: 'Your rate is among the lowest of similar households',
+    less: 'You pay less than about {{share}} of similar households',
+    more: 'You pay more than about {{share}} of similar households',
+    highest: 'Your rate is among the highest of similar households',
+  },
+  marker: 'You {{rate}}',
+  axis: 'A higher bar means more households at that rate.',
+  summary:
+    'Rates of {{households}} similar households. Half pay between {{p25}} and {{p75}}. You pay {{rate}}.',
+  you: 'You',
+  median: 'Median',
+  rate: 'Interest rate',
+  ltv: 'Loan-to-value',
+  amortization: 'Amortization a year',
+  unknown: 'Unknown',
+  group: {
+    under: 'under {{to}} million kr',
+    between: '{{from}} to {{to}} million kr',
+    from: '{{from}} million kr or more',
+    note: 'Similar households are {{households}} users whose homes are worth {{band}}. The median is the one in the middle. Updated {{day}}.',
+  },
+  otherLenders: 'See other lenders',
+  noLoans: {
+    title: 'Nothing to compare yet',
+    message: 'Add your mortgage to see how your rate stands against similar households.',
+    action: 'Add a loan',
+  },
+  noValue: {
+    title: 'What is your home worth?',
+    message: 'We compare you with households whose homes are worth about as much as yours.',
+    action: 'Add your home’s value',
+  },
+  thin: {
+    title: 'Not enough data for your group',
+    message:
+      'We compare once {{fewest}} other households with homes worth {{band}} use the app, so that no one can be picked out.',
+  },
+};

@@ -1,0 +1,43 @@
+import type { en } from './en';
+
+export const sv: typeof en = {
+  title: 'Jämför',
+  verdict: {
+    lowest: 'Din ränta hör till de lägsta bland liknande hushåll',
+    less: 'Du har lägre ränta än ungefär {{share}} av liknande hushåll',
+    more: 'Du har högre ränta än ungefär {{share}} av liknande hushåll',
+    highest: 'Din ränta hör till de högsta bland liknande hushåll',
+  },
+  marker: 'Du {{rate}}',
+  axis: 'Ju högre stapel, desto fler hushåll har den räntan.',
+  summary:
+    'Räntor för {{households}} liknande hushåll. Hälften betalar mellan {{p25}} och {{p75}}. Du betalar {{rate}}.',
+  you: 'Du',
+  median: 'Median',
+  rate: 'Ränta',
+  ltv: 'Belåningsgrad',
+  amortization: 'Amortering per år',
+  unknown: 'Okänd',
+  group: {
+    under: 'under {{to}} miljoner kr',
+    between: '{{from}} till {{to}} miljoner kr',
+    from: '{{from}} miljoner kr eller mer',
+    note: 'Liknande hushåll är {{households}} användare med bostäder värda {{band}}. Medianen är hushållet i mitten. Uppdaterat {{day}}.',
+  },
+  otherLenders: 'Se andra långivare',
+  noLoans: {
+    title: 'Inget att jämföra än',
+    message: 'Lägg till ditt bolån för att se hur din ränta står sig mot liknande hushåll.',
+    action: 'Lägg till lån',
+  },
+  noValue: {
+    title: 'Vad är din bostad värd?',
+    message: 'Vi jämför dig med hushåll vars bostäder är värda ungefär lika mycket som din.',
+    action: 'Ange bostadens värde',
+  },
+  thin: {
+    title: 'För lite data för din grupp',
+    message:
+      'Vi jämför när {{fewest}} andra hushåll med bostäder värda {{band}} använder appen, så att ingen kan pekas ut.',
+  },
+};
