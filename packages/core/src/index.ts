@@ -8,7 +8,7 @@ export { type LatestMarket, latestMarket, WHOLE_MARKET } from './market/latest';
 export * from './market/offers';
 export * from './peers';
 export * from './review';
-export { amortizationDemand, amortizationPoints, debtToIncome } from './score/amortization';
+export { amortizationDemand, amortizationPoints, debtToIncome, paymentPoints } from './score/amortization';
 export type { Change } from './score/change';
 export { balanceOf, kindOf, type Part, type PartKind } from './score/parts';
 export * from './score/gaps';

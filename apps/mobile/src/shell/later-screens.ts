@@ -9,3 +9,6 @@ export * from '@/features/connect/screens';
 export * from '@/features/alerts/screens';
 export * from '@/features/compare/screens';
 export * from '@/features/switch/screens';
+export * from '@/features/score/screens';
+export * from '@/features/what-if/screens';
+export * from '@/features/history/screens';

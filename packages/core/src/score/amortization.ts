@@ -22,17 +22,18 @@ const incomePercentOf = (debt: number, monthlyIncome: number | null): number =>
 /** What `percent` of the debt a year comes to each month. */
 const monthlyShare = (debt: number, percent: number): number => round((debt * percent) / 1200);
 
-const pointsFor = (payment: number, target: number) =>
+export const paymentPoints = (payment: number, target: number): number =>
   payment >= target ? FULL_POINTS : round((FULL_POINTS * payment) / target);
 
 /** The fewest and most points that the missing facts could give. They are equal when nothing is missing. */
 function possiblePoints(totals: Totals, propertyValue: number | null, incomePercent: number) {
   const { debt, amortization, amortizationUnknown } = totals;
   const known = propertyValue === null ? null : (tierOf(debt, propertyValue)?.percent ?? 0);
-  const atTier = (percent: number) => pointsFor(amortization, monthlyShare(debt, percent + incomePercent));
-  const lowest = atTier(known ?? amortizationTiers[0].percent);
-  const highest = amortizationUnknown ? FULL_POINTS : atTier(known ?? 0);
-  return { lowest, highest, points: clamp(UNKNOWN_POINTS, lowest, highest) };
+  const targetAt = (tierPercent: number) => monthlyShare(debt, tierPercent + incomePercent);
+  const highestTarget = targetAt(known ?? amortizationTiers[0].percent);
+  const lowest = paymentPoints(amortization, highestTarget);
+  const highest = amortizationUnknown ? FULL_POINTS : paymentPoints(amortization, targetAt(known ?? 0));
+  return { lowest, highest, highestTarget, points: clamp(UNKNOWN_POINTS, lowest, highest) };
 }
 
 export const amortizationPoints = (totals: Totals, { propertyValue, monthlyIncome }: Household) =>

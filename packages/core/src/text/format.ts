@@ -47,6 +47,10 @@ export const formatMeanRate = (rate: number, language: Language): string =>
 export const withSign = (value: number, format: (value: number) => string = formatWhole): string =>
   (value > 0 ? '+' : '') + format(value);
 
+/** A move in percentage points, with its sign: `+0,32`. */
+export const formatPoints = (points: number, language: Language): string =>
+  withSign(points, (value) => formatDecimal(value, language, 2, 3));
+
 /** `september 2026` */
 export const formatMonth = (day: Day, language: Language): string =>
   `${MONTH_NAMES[language][monthOf(day) - 1]}${SPACE}${yearOf(day)}`;

@@ -1,6 +1,6 @@
 import { fromThousandths, toThousandths } from '../../arithmetic';
 import { FULL_POINTS, SCORE_RULES } from '../../score/rules';
-import { formatDay, formatDecimal, formatKronor, formatMonth, withSign } from '../../text/format';
+import { formatDay, formatKronor, formatMonth, formatPoints } from '../../text/format';
 import { formatFixedShare, formatShareRange } from '../../text/shares';
 import {
   amountOf,
@@ -75,7 +75,7 @@ export const durationCards: WritersOf<'duration'> = {
         parts.some(({ kind }) => kind === 'ended') && say.updateFirst,
         say.fixMore({
           amount,
-          gap: withSign(gap, (points) => formatDecimal(points, language, 2, 3)),
+          gap: formatPoints(gap, language),
           month: formatMonth(marketDates['1y'], language),
         }),
         decisionToday(subject),

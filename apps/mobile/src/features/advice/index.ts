@@ -1,0 +1,3 @@
+export { AdviceCardView } from './AdviceCardView';
+export { shownCards } from './dismissals';
+export { EstimateLink } from './EstimateLink';

@@ -1,0 +1,106 @@
+import {
+  CATEGORIES,
+  type Category,
+  fixedShareGap,
+  formatFixedShare,
+  formatKronor,
+  formatLtv,
+  formatMeanRate,
+  formatMonth,
+  formatShareRange,
+  FULL_POINTS,
+  pointsOf,
+  SCORE_RULES,
+} from '@mortgage-review/core';
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
+import Percent from 'lucide-react-native/icons/percent';
+import TrendingDown from 'lucide-react-native/icons/trending-down';
+import { Pressable, StyleSheet, View } from 'react-native';
+
+import { EstimateLink } from '@/features/advice';
+import { useLanguage } from '@/shared/lib/i18n';
+import { benchmarkDate, type Reviewed, useReviewTexts } from '@/shared/lib/review';
+import { Card, colors, IconTile, PRESSED, space, Text } from '@/shared/ui';
+import { colorOfPoints, Meter } from '@/shared/ui/charts';
+import { Spread } from '@/shared/ui/review';
+
+import { useOverviewTexts } from './texts';
+
+const ICONS = { rate: Percent, duration: Clock, debt: House, amortization: TrendingDown };
+
+function useSummaries(reviewed: Reviewed): Record<Category, string> {
+  const t = useOverviewTexts();
+  const language = useLanguage();
+  const { review, mortgage, input } = reviewed;
+  const { under, over } = fixedShareGap(mortgage);
+  const payment = t(review.amortizationTarget ? 'summary.target' : 'summary.noTarget', {
+    amount: formatKronor(review.monthlyAmortization),
+    target: formatKronor(review.amortizationTarget ?? 0),
+  });
+  return {
+    rate: t(`summary.${review.benchmark.basis}`, {
+      rate: formatMeanRate(review.weightedRate, language),
+      median: formatMeanRate(review.benchmark.p50, language),
+      month: formatMonth(benchmarkDate(reviewed), language),
+    }),
+    duration: t(under > 0 || over > 0 ? 'summary.mixOff' : 'summary.mixSuits', {
+      share: formatFixedShare(review, language),
+      range: formatShareRange(SCORE_RULES.fixedShareRange[input.household.riskTolerance]),
+    }),
+    debt:
+      review.ltv === null
+        ? t('summary.noValue')
+        : t('summary.ltv', { share: formatLtv(review.ltv, language) }),
+    amortization: review.amortizationUnknown ? t('summary.unknown') : payment,
+  };
+}
+
+export function SubScores({ reviewed }: { reviewed: Reviewed }) {
+  const t = useOverviewTexts();
+  const shared = useReviewTexts();
+  const summaries = useSummaries(reviewed);
+
+  return (
+    <Card raised>
+      {CATEGORIES.map((category) => {
+        const name = shared(`category.${category}`);
+        const points = pointsOf(reviewed.review.score, category);
+        return (
+          <View key={category} testID={`sub-score-${category}`}>
+            <Pressable
+              role="button"
+              aria-label={t('spokenSubScore', { name, points, summary: summaries[category] })}
+              onPress={() => router.push(`/score/${category}`)}
+              style={({ pressed }) => [styles.row, pressed && PRESSED]}
+            >
+              <IconTile icon={ICONS[category]} />
+              <View style={styles.figures}>
+                <Spread>
+                  <Text variant="strong">{name}</Text>
+                  <Text variant="strong" tone="navy">
+                    {points} <Text variant="caption">{t('outOf')}</Text>
+                  </Text>
+                </Spread>
+                <Meter share={points / FULL_POINTS} color={colorOfPoints(points)} />
+                <Text variant="caption">{summaries[category]}</Text>
+              </View>
+              <ChevronRight size={18} color={colors.secondary} />
+            </Pressable>
+            <View style={styles.estimate}>
+              <EstimateLink review={reviewed.review} category={category} />
+            </View>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  figures: { flex: 1, gap: space.xs },
+  estimate: { paddingLeft: 52 },
+});

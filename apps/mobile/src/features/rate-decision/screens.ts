@@ -1,0 +1,1 @@
+export { RateDecisionScreen } from './RateDecisionScreen';

@@ -1,0 +1,61 @@
+import {
+  type Day,
+  formatDay,
+  formatKronor,
+  formatRate,
+  monthsBetween,
+  type Part,
+  SCORE_RULES,
+} from '@mortgage-review/core';
+import { StyleSheet, View } from 'react-native';
+
+import { useLanguage } from '@/shared/lib/i18n';
+import { Card, colors, space, Text } from '@/shared/ui';
+import { Meter } from '@/shared/ui/charts';
+import { Spread } from '@/shared/ui/review';
+
+import { useScoreTexts } from '../texts';
+
+const SHORTEST_SPAN_DAYS = 365;
+
+/** One bar for each binding, from today to its end, all on the same scale. */
+export function BindingTimeline({ parts, today }: { parts: Part[]; today: Day }) {
+  const t = useScoreTexts();
+  const language = useLanguage();
+  const fixed = parts.filter(({ kind }) => kind === 'fixed').sort((a, b) => a.daysLeft - b.daysLeft);
+  const span = Math.max(SHORTEST_SPAN_DAYS, fixed.at(-1)?.daysLeft ?? 0);
+
+  return (
+    <Card title={t('duration.timeline')}>
+      {fixed.length === 0 && <Text>{t('duration.noBindings')}</Text>}
+      {fixed.map(({ loan, daysLeft }) => {
+        const end = loan.bindingEnd ?? today;
+        const isSoon = daysLeft <= SCORE_RULES.bindingEndsWithinDays;
+        const soonKey = (['endsToday', 'inOneDay'] as const)[daysLeft] ?? 'inDays';
+        const left = t(`duration.${isSoon ? soonKey : 'inMonths'}`, {
+          days: daysLeft,
+          months: monthsBetween(today, end),
+        });
+        return (
+          <View key={loan.id} accessible style={styles.binding}>
+            <Spread>
+              <Text variant="strong">{formatDay(end, language)}</Text>
+              <Text variant="caption" tone={isSoon ? 'warning' : 'secondary'}>
+                {left}
+              </Text>
+            </Spread>
+            <Meter share={Math.max(0.02, daysLeft / span)} color={isSoon ? colors.warning : colors.petrol} />
+            <Text variant="caption">
+              {t('duration.binding', {
+                balance: formatKronor(loan.balance),
+                rate: formatRate(loan.rate, language),
+              })}
+            </Text>
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ binding: { gap: space.xs } });

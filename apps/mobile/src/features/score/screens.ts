@@ -1,0 +1,1 @@
+export { SubScoreScreen } from './SubScoreScreen';

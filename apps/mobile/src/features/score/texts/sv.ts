@@ -1,0 +1,131 @@
+import type { en } from './en';
+
+export const sv: typeof en = {
+  ofFull: 'av 25',
+  points: '{{points}} poäng',
+  onePoint: '1 poäng',
+  you: 'Du: {{value}}',
+  scaleSummary: 'Skala. {{you}}. {{ticks}}.',
+  strength: { strong: 'Starkt', middling: 'Kan bli bättre', weak: 'Mycket att vinna' },
+  workedOut: 'Så räknar vi',
+  toFullPoints: 'Det här krävs för full poäng',
+  hasFullPoints: 'Här har du full poäng.',
+  help: 'Vad betyder det?',
+  rate: {
+    help: 'Dina lånedelar kan ha olika ränta. Vi viktar varje ränta efter skuldens storlek och jämför resultatet med andra hushåll när de är tillräckligt många, och tills dess med snitträntan på hela marknaden. Bankernas listräntor är högre än vad kunderna faktiskt betalar, så dem använder vi aldrig.',
+    verdict: {
+      peers: {
+        less: 'Du betalar mindre än de flesta liknande hushåll.',
+        same: 'Du betalar ungefär som liknande hushåll.',
+        more: 'Du betalar mer än de flesta liknande hushåll.',
+      },
+      everyone: {
+        less: 'Du betalar mindre än de flesta hushåll här.',
+        same: 'Du betalar ungefär som andra hushåll här.',
+        more: 'Du betalar mer än de flesta hushåll här.',
+      },
+      market: {
+        less: 'Du betalar mindre än marknadens snitt.',
+        same: 'Du betalar ungefär som marknadens snitt.',
+        more: 'Du betalar mer än marknadens snitt.',
+      },
+    },
+    median: 'median',
+    average: 'snitt',
+    part: {
+      floating: '{{balance}}, rörlig',
+      fixed: '{{balance}}, bunden',
+      ended: '{{balance}}, bindningstiden slut',
+    },
+    partOnMarket: '{{part}} (snitt {{rate}})',
+    weighted: 'Viktat efter skuld',
+    basis: {
+      peers:
+        'Jämfört med hushåll vars bostad är värd {{band}}. En fjärdedel av dem betalar högst {{best}}. Uppdaterat den {{day}}.',
+      everyone:
+        'Jämfört med alla hushåll som använder tjänsten, eftersom det ännu inte går att visa en grupp med samma bostadsvärde som du. En fjärdedel betalar högst {{best}}. Uppdaterat den {{day}}.',
+      market:
+        'Jämfört med marknadens snittränta för dina bindningstider, {{month}}. Källa: SCB, på uppdrag av Riksbanken. Spannet på 0,25 procentenheter åt varje håll är vårt antagande.',
+    },
+    band: {
+      under: 'under {{to}} miljoner kr',
+      between: '{{from}} till {{to}} miljoner kr',
+      over: '{{from}} miljoner kr eller mer',
+    },
+    toFull:
+      'En viktad ränta på högst {{best}}. Det är {{gap}} procentenheter lägre, eller {{perYear}} mindre i ränta om året.',
+    ifRise: 'Om den rörliga räntan stiger',
+    riseOne: '+1 procentenhet',
+    rise: '+{{points}} procentenheter',
+    riseCost: '{{cost}}/mån ({{extra}})',
+    allFixed: 'Hela skulden är bunden, så kostnaden ligger fast tills en bindningstid går ut.',
+  },
+  duration: {
+    help: 'Bunden ränta ger en jämn kostnad men är ofta dyrare, och att lösa lånet i förtid kan kosta en avgift. Rörlig ränta sätts om var tredje månad. Poängen visar om din fördelning mellan de två passar hur mycket osäkerhet du tål. Den gissar inte vart räntorna är på väg.',
+    verdict: {
+      within: 'Din fördelning mellan bundet och rörligt passar din risknivå.',
+      under: 'Mer av skulden är rörlig än vad din risknivå talar för.',
+      over: 'Mer av skulden är bunden än vad din risknivå talar för.',
+    },
+    toleranceHint:
+      'Välj det som stämmer för dig. Låg betyder att en högre månadskostnad skulle bli svår att klara.',
+    fixed: 'Bundet',
+    notFixed: 'Inte bundet',
+    range: 'Spann för din risknivå',
+    rule: 'Inom spannet får du 25 poäng, och en halv poäng mindre för varje procentenhet utanför. Spannen är vårt antagande.',
+    fixMore: 'Ytterligare {{amount}} bundet.',
+    floatMore: '{{amount}} mindre bundet. Det kan ske utan kostnad när bindningstiderna går ut.',
+    timeline: 'Då går bindningstiderna ut',
+    noBindings: 'Inget av dina lån är bundet.',
+    binding: '{{balance}} till {{rate}}',
+    endsToday: 'i dag',
+    inOneDay: 'i morgon',
+    inDays: 'om {{days}} dagar',
+    inMonths: 'om cirka {{months}} månader',
+  },
+  debt: {
+    help: 'Belåningsgraden är din skuld som andel av bostadens värde. Ju lägre den är, desto bättre klarar du ett prisfall. Över 50 % vill banken normalt att du amorterar 1 % av skulden om året, och över 70 % gäller 2 %.',
+    verdict: 'Din skuld är {{share}} av bostadens värde.',
+    noValue: 'Utan bostadens värde uppskattar vi den här delen till 12 poäng.',
+    ltv: 'Belåningsgrad',
+    noSum: 'Inget värde angivet',
+    source: 'Bostadens värde är det som du själv har angett.',
+    toFull: 'En skuld på högst {{debt}}. Det är {{gap}} mindre än i dag.',
+    nextStep: 'Nästa nivå',
+    toStep: 'Kvar till {{step}}',
+    atYourPace: 'I din nuvarande takt',
+    reached: '{{when}}, om {{years}} år',
+    againstIncome: 'Skuld och inkomst',
+    timesIncome: 'Skuld i årsinkomster före skatt',
+    incomeNote: 'Över 4,5 blir amorteringsmålet högre.',
+    noIncome: 'Ange hushållets inkomst så ser du hur många årsinkomster skulden motsvarar.',
+    addIncome: 'Ange inkomst',
+    ifFall: 'Om priserna faller',
+    fallBy: 'Belåningsgrad efter −{{percent}}',
+  },
+  amortization: {
+    help: 'Amortering är det du betalar av på skulden, utöver räntan. Poängen jämför den med ett mål som följer de svenska reglerna: en viss procent av skulden per år, beroende på hur stor skulden är jämfört med bostadens värde och din inkomst.',
+    verdict: {
+      noTarget: 'Med en så låg skuld som din ger vilken takt som helst full poäng.',
+      reached: 'Du amorterar minst lika mycket som målet.',
+      under: 'Du amorterar mindre än målet.',
+      uncertain: 'En uppgift saknas, så ditt mål eller din amortering går inte att fastställa.',
+      anyTarget: 'Du amorterar tillräckligt, oavsett vad bostaden är värd.',
+    },
+    minimumTick: 'krav',
+    youPay: 'Du amorterar per månad',
+    youPayAtLeast: 'Känd amortering per månad',
+    minimum: 'Uppskattat krav, {{percent}} om året',
+    target: 'Mål, {{percent}} om året',
+    highestTarget: 'Högsta möjliga mål',
+    heldBetween: '12, hållet mellan {{lowest}} och {{highest}}',
+    heldNote:
+      'Uppgiften som saknas kan ge allt från {{lowest}} till {{highest}} poäng, så vi tar det tal i spannet som ligger närmast 12.',
+    changeIn2026:
+      'Målet är högre än kravet eftersom din skuld är större än 4,5 gånger årsinkomsten. Den extra 1 % som det innebär togs bort ur lagen den 1 april 2026, så målet är inget lagkrav. I äldre avtal finns den kvar tills du och banken kommer överens om nya villkor.',
+    source:
+      'Kravet är vår uppskattning utifrån dagens skuld och värde, enligt reglerna som gäller sedan den 1 april 2026. Banken kan räkna på en tidigare skuld och värdering, och lån från före juni 2016 är undantagna. Det riktiga beloppet står i bankens amorteringsunderlag.',
+    toFull: '{{target}} i månaden. Det är {{gap}} mer än i dag.',
+  },
+  needsFact: 'Det beror på uppgiften som saknas. Fyll i den ovan så ser du.',
+};

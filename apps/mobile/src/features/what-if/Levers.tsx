@@ -1,0 +1,64 @@
+import {
+  fixedShareAfter,
+  floatingRateAfter,
+  formatKronor,
+  formatMonth,
+  formatPoints,
+  formatRate,
+} from '@mortgage-review/core';
+
+import { useLanguage } from '@/shared/lib/i18n';
+import { Card, Notice } from '@/shared/ui';
+
+import { Lever } from './Lever';
+import { useLeverSpecs } from './lever-specs';
+import { useWhatIfTexts } from './texts';
+import { useTrial } from './TrialProvider';
+
+export function Levers() {
+  const t = useWhatIfTexts();
+  const language = useLanguage();
+  const { reviewed, trial, setTrial, resets, changed, after } = useTrial();
+  const specs = useLeverSpecs(reviewed, setTrial);
+  const { mortgage, input, marketDates } = reviewed;
+  const { market } = input;
+  const minimum = after.amortizationMinimum ?? 0;
+
+  function mixNote() {
+    if (trial.floatMore) return t('note.floatMore', { amount: formatKronor(trial.floatMore) });
+    if (!trial.fixMore) return undefined;
+    return t('note.fixMore', {
+      amount: formatKronor(trial.fixMore),
+      gap: formatPoints(market['1y'] - market.floating, language),
+      month: formatMonth(marketDates['1y'], language),
+    });
+  }
+
+  const nothingFloats = changed.totals.unfixed.balance === 0 && !trial.fixMore;
+  const isBelowMinimum = !after.amortizationUnknown && after.monthlyAmortization < minimum;
+
+  return (
+    <Card key={resets}>
+      {trial.bindingsEndWithinDays !== undefined && (
+        <Notice text={t('note.bindingsEnded', { rate: formatRate(market.floating, language) })} />
+      )}
+      <Lever
+        spec={specs.floatingRate}
+        value={floatingRateAfter(mortgage, trial)}
+        note={nothingFloats ? t('note.nothingFloats') : undefined}
+      />
+      <Lever
+        spec={specs.amortization}
+        value={trial.amortization ?? mortgage.totals.amortization}
+        note={isBelowMinimum ? t('note.belowMinimum', { minimum: formatKronor(minimum) }) : undefined}
+      />
+      <Lever
+        spec={specs.oneOffPayment}
+        value={trial.oneOffPayment ?? 0}
+        note={t(changed.totals.fixed.balance > 0 ? 'note.oneOffFixed' : 'note.oneOff')}
+      />
+      <Lever spec={specs.fixedShare} value={fixedShareAfter(mortgage, trial)} note={mixNote()} />
+      <Lever spec={specs.propertyValue} value={changed.input.household.propertyValue} />
+    </Card>
+  );
+}

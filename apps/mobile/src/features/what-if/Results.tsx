@@ -1,0 +1,127 @@
+import {
+  CATEGORIES,
+  formatKronor,
+  interestSaved,
+  isTooDistant,
+  pointsOf,
+  type Standing,
+} from '@mortgage-review/core';
+import { StyleSheet, View } from 'react-native';
+
+import { useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
+import { BeforeAfterTable, Button, Card, colors, space, Text } from '@/shared/ui';
+import { RepaymentChart, ScoreRing } from '@/shared/ui/charts';
+import { PointsTag, Spread } from '@/shared/ui/review';
+
+import { useWhatIfTexts } from './texts';
+import { useTrial } from './TrialProvider';
+
+/** The score and the two figures that matter most, which stay in view while a slider moves. */
+export function Summary() {
+  const t = useWhatIfTexts();
+  const { reviewed, after } = useTrial();
+  const debtFreeText = useDebtFreeText(reviewed.input.today);
+  return (
+    <Card raised style={styles.summary} testID="what-if-summary">
+      <ScoreRing small total={after.score.total} />
+      <View style={styles.summaryWords}>
+        <PointsTag points={after.score.total - reviewed.review.score.total} />
+        <Text variant="label">{t('aMonth', { cost: formatKronor(after.monthlyCost) })}</Text>
+        <Text variant="caption">{t('debtFree', { when: debtFreeText(after) })}</Text>
+      </View>
+    </Card>
+  );
+}
+
+function useVerdict(): string {
+  const t = useWhatIfTexts();
+  const { reviewed, trial, changed, after } = useTrial();
+  if (Object.keys(trial).length === 0) return t('verdict.untouched');
+
+  const saved = interestSaved(reviewed.mortgage.totals, changed.totals);
+  const direction = saved > 0 ? 'lessInterest' : 'moreInterest';
+  const interest = t(`verdict.${saved === 0 ? 'sameInterest' : direction}`, {
+    amount: formatKronor(Math.abs(saved)),
+  });
+
+  const [from, to] = [reviewed.review.debtFreeYear, after.debtFreeYear];
+  if (from === null || to === null || from === to || isTooDistant(Math.max(from, to), reviewed.input.today))
+    return interest;
+  const years = Math.abs(from - to);
+  const keys = to < from ? (['yearEarlier', 'earlier'] as const) : (['yearLater', 'later'] as const);
+  return `${t(`verdict.${keys[years === 1 ? 0 : 1]}`, { years })} ${interest}`;
+}
+
+export function Comparison() {
+  const t = useWhatIfTexts();
+  const shared = useReviewTexts();
+  const { reviewed, after } = useTrial();
+  const { review, input } = reviewed;
+  const debtFreeText = useDebtFreeText(input.today);
+  const row = (label: string, textOf: (standing: Standing) => string) => ({
+    label,
+    before: textOf(review),
+    after: textOf(after),
+  });
+
+  const subScores = CATEGORIES.map((category) => {
+    const name = shared(`category.${category}`);
+    const isEstimate = [review, after].some(({ estimated }) => estimated.includes(category));
+    return row(isEstimate ? shared('estimated', { name }) : name, ({ score }) =>
+      String(pointsOf(score, category)),
+    );
+  });
+
+  return (
+    <>
+      <Text centered>{useVerdict()}</Text>
+      <BeforeAfterTable
+        before={t('today')}
+        after={t('title')}
+        rows={[
+          row(shared('score'), ({ score }) => String(score.total)),
+          ...subScores,
+          row(shared('monthlyCost'), ({ monthlyCost }) => formatKronor(monthlyCost)),
+          row(shared('debtFree.label'), debtFreeText),
+        ]}
+      />
+    </>
+  );
+}
+
+export function Curves() {
+  const t = useWhatIfTexts();
+  const { reviewed, after } = useTrial();
+  const { review, input } = reviewed;
+  const debtFreeText = useDebtFreeText(input.today);
+  const legend = (name: string, standing: Standing, line: object) => (
+    <View style={styles.key}>
+      <View style={[styles.keyLine, line]} />
+      <Text variant="caption" style={styles.keyWords}>{`${name}: ${debtFreeText(standing)}`}</Text>
+    </View>
+  );
+
+  return (
+    <Card title={t('curves')}>
+      <RepaymentChart today={input.today} standing={review} alternative={after} />
+      <Spread>
+        {legend(t('today'), review, styles.todayLine)}
+        {legend(t('title'), after, styles.trialLine)}
+      </Spread>
+    </Card>
+  );
+}
+
+export function ResetButton() {
+  return <Button variant="outline" label={useWhatIfTexts()('reset')} onPress={useTrial().reset} />;
+}
+
+const styles = StyleSheet.create({
+  summary: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.md },
+  summaryWords: { flex: 1, gap: space.xs },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.sm, maxWidth: '100%' },
+  keyWords: { flexShrink: 1 },
+  keyLine: { width: 20, borderTopWidth: 3 },
+  todayLine: { borderColor: colors.navy },
+  trialLine: { borderColor: colors.teal, borderStyle: 'dashed' },
+});

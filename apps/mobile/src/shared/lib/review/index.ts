@@ -1,0 +1,3 @@
+export { useReviewTexts } from './texts';
+export { useDebtFreeText } from './use-debt-free-text';
+export { benchmarkDate, type Reviewed, useReview } from './use-review';
