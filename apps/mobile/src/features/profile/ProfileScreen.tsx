@@ -1,3 +1,5 @@
+import { AlertSettings } from '@/features/alerts';
+import { ConnectedBanks } from '@/features/connect';
 import { HouseholdCard } from '@/features/household';
 import { useCommonTexts } from '@/shared/lib/i18n';
 import { TabScreen } from '@/shared/ui';
@@ -10,6 +12,8 @@ export function ProfileScreen() {
   return (
     <TabScreen title={t('tabs.profile')}>
       <HouseholdCard />
+      <ConnectedBanks />
+      <AlertSettings />
       <AppCard />
       <AccountCard />
     </TabScreen>

@@ -1,0 +1,33 @@
+const UNTRANSPILED =
+  'react-native|@react-native|expo|@expo|standard-navigation|@sentry|immer|react-redux|@reduxjs|@hookform|@standard-schema|i18next|react-i18next';
+
+// West of Greenwich, a date that is mistaken for an instant shows as the day before.
+process.env.TZ = 'America/Chicago';
+
+const project = (platform) => {
+  const { watchPlugins: _, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+    setupFiles: ['<rootDir>/__tests__/support/node-globals.js', ...preset.setupFiles],
+    setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED})`,
+      ...preset.transformIgnorePatterns.slice(1),
+    ],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      '^lucide-react-native/icons/(.*)$':
+        '<rootDir>/../../node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      ...preset.moduleNameMapper,
+    },
+  };
+};
+
+module.exports = {
+  projects: [project('ios'), project('android')],
+  globalSetup: '<rootDir>/__tests__/support/start-servers.js',
+  globalTeardown: '<rootDir>/__tests__/support/stop-servers.js',
+  // The first test of a run waits for Babel to transform the whole app.
+  testTimeout: 120_000,
+};
