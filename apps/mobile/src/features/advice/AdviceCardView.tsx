@@ -47,18 +47,20 @@ export function AdviceCardView({ card, reviewed, place }: Props) {
         <Text tone="secondary">{body}</Text>
       </View>
       {effect && <EffectStrip {...effect} />}
-      <ButtonRow>
-        {actions.map(({ name, href }, at) => (
-          <Button
-            key={name}
-            variant={([mainLook, 'outline'] as const)[at] ?? 'text'}
-            label={t(`action.${name}`)}
-            spokenLabel={`${t(`action.${name}`)}: ${title}`}
-            onPress={() => (href ? router.push(href) : setShowsMessage(true))}
-          />
-        ))}
-        {place === 'list' && <HideButton card={card} title={title} hidden={isHidden(card, reviewed)} />}
-      </ButtonRow>
+      {actions.length > 0 && (
+        <ButtonRow>
+          {actions.map(({ name, href }, at) => (
+            <Button
+              key={name}
+              variant={([mainLook, 'outline'] as const)[at] ?? 'text'}
+              label={t(`action.${name}`)}
+              spokenLabel={`${t(`action.${name}`)}: ${title}`}
+              onPress={() => (href ? router.push(href) : setShowsMessage(true))}
+            />
+          ))}
+          {place === 'list' && <HideButton card={card} title={title} hidden={isHidden(card, reviewed)} />}
+        </ButtonRow>
+      )}
       {showsMessage && (
         <MessageSheet
           message={negotiationMessage(card, reviewed, language)}

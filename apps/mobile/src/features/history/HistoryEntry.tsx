@@ -30,20 +30,19 @@ function useFigureTexts(): (figures: SnapshotFigures) => [name: string, text: st
   const language = useLanguage();
   const kronor = (amount: number | null) => (amount === null ? t('missing') : formatKronor(amount));
 
-  return ({ benchmark, ...figures }) => {
-    const span = [benchmark.p25, benchmark.p75].map((rate) => formatMeanRate(rate, language)).join('–');
-    return [
-      [shared('weightedRate'), formatMeanRate(figures.weightedRate, language)],
-      [t('benchmark'), `${span} (${shared(`basis.${benchmark.basis}`)})`],
-      [shared('fixedShare'), formatFixedShare(figures, language)],
-      [common('risk.label'), common(`risk.${figures.riskTolerance}`)],
-      [shared('totalDebt'), kronor(figures.totalDebt)],
-      [shared('propertyValue'), kronor(figures.propertyValue)],
-      [t('income'), kronor(figures.monthlyIncome)],
-      [shared('amortization'), kronor(figures.monthlyAmortization)],
-      [t('target'), kronor(figures.amortizationTarget)],
-    ];
-  };
+  return ({ benchmark, ...figures }) => [
+    [shared('weightedRate'), formatMeanRate(figures.weightedRate, language)],
+    [t('comparedWith'), shared(`basis.${benchmark.basis}`)],
+    [t('fullPointsAt'), formatMeanRate(benchmark.p25, language)],
+    [t('noPointsAt'), formatMeanRate(benchmark.p75, language)],
+    [shared('fixedShare'), formatFixedShare(figures, language)],
+    [common('risk.label'), common(`risk.${figures.riskTolerance}`)],
+    [shared('totalDebt'), kronor(figures.totalDebt)],
+    [shared('propertyValue'), kronor(figures.propertyValue)],
+    [t('income'), kronor(figures.monthlyIncome)],
+    [shared('amortization'), kronor(figures.monthlyAmortization)],
+    [t('target'), kronor(figures.amortizationTarget)],
+  ];
 }
 
 export function HistoryEntry({ snapshot, previous }: Props) {

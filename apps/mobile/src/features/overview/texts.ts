@@ -15,7 +15,7 @@ const en = {
   summary: {
     peers: '{{rate}}; similar households pay {{median}} ({{month}})',
     everyone: '{{rate}}; all households pay {{median}} ({{month}})',
-    market: '{{rate}}; the market average is {{median}} ({{month}})',
+    market: '{{rate}}; market average for your mix {{median}} ({{month}})',
     mixSuits: '{{share}} fixed suits your risk tolerance',
     mixOff: '{{share}} fixed; {{range}} suits your risk tolerance',
     ltv: "{{share}} of your home's value",
@@ -64,7 +64,7 @@ const sv: typeof en = {
   summary: {
     peers: '{{rate}}; liknande hushåll betalar {{median}} ({{month}})',
     everyone: '{{rate}}; alla hushåll betalar {{median}} ({{month}})',
-    market: '{{rate}}; marknadens snitt är {{median}} ({{month}})',
+    market: '{{rate}}; snittet för dina bindningstider är {{median}} ({{month}})',
     mixSuits: '{{share}} bundet passar din risknivå',
     mixOff: '{{share}} bundet; {{range}} passar din risknivå',
     ltv: '{{share}} av bostadens värde',

@@ -123,15 +123,16 @@ function InKronor({ overview: { market, totalDebt }, decision: { bestTerm } }: P
     after: format(market[bestTerm]),
   });
   return (
-    <BeforeAfterTable
-      before={t('floating')}
-      after={t(`term.${bestTerm}`)}
-      rows={[
-        compare(t('rate'), (rate) => formatRate(rate, language)),
-        compare(t('interestOn', { debt: formatKronor(totalDebt) }), (rate) =>
-          formatKronor(monthlyInterestAt(totalDebt, rate)),
-        ),
-      ]}
-    />
+    <>
+      <Text tone="secondary">{t('onYourDebt', { debt: formatKronor(totalDebt) })}</Text>
+      <BeforeAfterTable
+        before={t('floating')}
+        after={t(`term.${bestTerm}`)}
+        rows={[
+          compare(t('rate'), (rate) => formatRate(rate, language)),
+          compare(t('monthlyInterest'), (rate) => formatKronor(monthlyInterestAt(totalDebt, rate))),
+        ]}
+      />
+    </>
   );
 }

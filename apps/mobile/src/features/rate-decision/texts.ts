@@ -36,7 +36,8 @@ const en = {
   },
   rate: 'Rate',
   floating: 'Floating',
-  interestOn: 'Interest a month on {{debt}}',
+  monthlyInterest: 'A month',
+  onYourDebt: 'The interest on your whole debt, {{debt}}, at these averages:',
   unavailable: 'There are no market rates to compare yet.',
 };
 
@@ -75,7 +76,8 @@ const sv: typeof en = {
   },
   rate: 'Ränta',
   floating: 'Rörlig',
-  interestOn: 'Ränta per månad på {{debt}}',
+  monthlyInterest: 'Per månad',
+  onYourDebt: 'Räntan på hela din skuld, {{debt}}, med de här snitträntorna:',
   unavailable: 'Det finns inga marknadsräntor att jämföra ännu.',
 };
 

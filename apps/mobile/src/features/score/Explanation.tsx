@@ -45,7 +45,7 @@ export function Explanation({
   const points = pointsOf(reviewed.review.score, category);
   const strength = strengthOf(points);
   const isEstimate = reviewed.review.estimated.includes(category);
-  const atFullPoints = t(isEstimate ? 'needsFact' : 'hasFullPoints');
+  const isFull = points === FULL_POINTS;
 
   return (
     <>
@@ -54,7 +54,11 @@ export function Explanation({
           <Text variant="display">
             {points} <Text tone="secondary">{t('ofFull')}</Text>
           </Text>
-          <View>{!isEstimate && <Tag label={t(`strength.${strength}`)} mood={MOOD[strength]} />}</View>
+          <View>
+            {!isEstimate && (
+              <Tag label={t(isFull ? 'fullPoints' : `strength.${strength}`)} mood={MOOD[strength]} />
+            )}
+          </View>
         </Spread>
         <Text>{verdict}</Text>
         <EstimateLink review={reviewed.review} category={category} />
@@ -79,9 +83,11 @@ export function Explanation({
             ),
         )}
       </Card>
-      <Card title={t('toFullPoints')}>
-        <Text>{points === FULL_POINTS ? atFullPoints : (toFull ?? t('needsFact'))}</Text>
-      </Card>
+      {!isFull && (
+        <Card title={t('toFullPoints')}>
+          <Text>{toFull ?? t('needsFact')}</Text>
+        </Card>
+      )}
       {shownCards(reviewed)
         .filter((card) => card.category === category)
         .map((card) => (

@@ -1,6 +1,7 @@
 import {
   CATEGORIES,
   formatKronor,
+  FULL_POINTS,
   interestSaved,
   isTooDistant,
   pointsOf,
@@ -67,8 +68,9 @@ export function Comparison() {
   const subScores = CATEGORIES.map((category) => {
     const name = shared(`category.${category}`);
     const isEstimate = [review, after].some(({ estimated }) => estimated.includes(category));
-    return row(isEstimate ? shared('estimated', { name }) : name, ({ score }) =>
-      String(pointsOf(score, category)),
+    return row(
+      isEstimate ? shared('estimated', { name }) : name,
+      ({ score }) => `${pointsOf(score, category)}/${FULL_POINTS}`,
     );
   });
 

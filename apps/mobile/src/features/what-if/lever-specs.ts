@@ -81,7 +81,8 @@ export function useLeverSpecs(
         step: 1,
         ceiling: 100,
         format: (share) => formatDecimal(share, language, 0, 1),
-        schema: typedRate(z.number()),
+        // Unreadable text gets the range's message, since the parser's own speaks of a rate.
+        schema: typedRate(z.number()).catch(Infinity),
         set: (share) => setTrial((trial) => withFixedShare(mortgage, trial, share)),
       },
       propertyValue: {

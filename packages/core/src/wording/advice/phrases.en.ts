@@ -30,7 +30,7 @@ export const en = {
   updateOne: (f: Figures<'balance' | 'day' | 'rate'>) =>
     `${f.balance} was fixed until ${f.day}, so ${f.rate} is probably no longer your rate. Check the new terms with your bank and update the loan.`,
   negotiateTitle: (lender: string | null) => `Ask ${lender ?? 'your bank'} for a lower rate`,
-  ifMatched: 'If your bank matches it, you save',
+  ifMatched: 'If matched, you save',
   messageToBank: (f: Figures<'balance' | 'rate' | 'average' | 'month' | 'saving'>) =>
     `Hello,\n\nI pay ${f.rate} on ${f.balance} of floating-rate mortgage with you. The market average for new and renegotiated floating loans was ${f.average} in ${f.month}, so I pay about ${f.saving} more a year.\n\nCan you match that rate? Please also tell me how long the discount would last.\n\nKind regards`,
   lockedTitle: 'Your rates are fixed for now',

@@ -16,18 +16,28 @@ import { Spread } from '@/shared/ui/review';
 
 import { useScoreTexts } from '../texts';
 
-const SHORTEST_SPAN_DAYS = 365;
+const DAYS_IN_A_YEAR = 365;
 
 /** One bar for each binding, from today to its end, all on the same scale. */
 export function BindingTimeline({ parts, today }: { parts: Part[]; today: Day }) {
   const t = useScoreTexts();
   const language = useLanguage();
   const fixed = parts.filter(({ kind }) => kind === 'fixed').sort((a, b) => a.daysLeft - b.daysLeft);
-  const span = Math.max(SHORTEST_SPAN_DAYS, fixed.at(-1)?.daysLeft ?? 0);
+  const years = Math.max(2, Math.ceil((fixed.at(-1)?.daysLeft ?? 0) / DAYS_IN_A_YEAR));
+  const span = years * DAYS_IN_A_YEAR;
 
   return (
     <Card title={t('duration.timeline')}>
-      {fixed.length === 0 && <Text>{t('duration.noBindings')}</Text>}
+      {fixed.length === 0 ? (
+        <Text>{t('duration.noBindings')}</Text>
+      ) : (
+        <View aria-hidden style={styles.axis}>
+          <Spread>
+            <Text variant="caption">{t('duration.axisStart')}</Text>
+            <Text variant="caption">{t('duration.axisEnd', { years })}</Text>
+          </Spread>
+        </View>
+      )}
       {fixed.map(({ loan, daysLeft }) => {
         const end = loan.bindingEnd ?? today;
         const isSoon = daysLeft <= SCORE_RULES.bindingEndsWithinDays;
@@ -58,4 +68,7 @@ export function BindingTimeline({ parts, today }: { parts: Part[]; today: Day })
   );
 }
 
-const styles = StyleSheet.create({ binding: { gap: space.xs } });
+const styles = StyleSheet.create({
+  axis: { paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: colors.hairline },
+  binding: { gap: space.xs },
+});

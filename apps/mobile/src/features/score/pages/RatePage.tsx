@@ -128,7 +128,7 @@ function IfRatesRise({ review }: { review: Review }) {
             <ValueRow
               key={points}
               label={t(points === 1 ? 'rate.riseOne' : 'rate.rise', { points })}
-              value={t('rate.riseCost', { cost: formatKronor(monthlyCost), extra: withSign(extra) })}
+              value={`${formatKronor(monthlyCost)} (${withSign(extra)})`}
             />
           );
         })}

@@ -7,7 +7,7 @@ export const en = {
   strength: { strong: 'Strong', middling: 'Could be better', weak: 'Room to improve' },
   workedOut: 'How it is worked out',
   toFullPoints: 'What full points take',
-  hasFullPoints: 'You have full points here.',
+  fullPoints: 'Full points',
   help: 'What this means',
   rate: {
     help: 'Your loans may have different rates. We weight each by its balance and compare the result with a benchmark: other households once there are enough of them, and until then the average that the whole market really pays. Banks’ list rates are higher than what customers pay, so we never use them.',
@@ -52,10 +52,9 @@ export const en = {
     },
     toFull:
       'A weighted rate of {{best}} or less. That is {{gap}} percentage points lower, or {{perYear}} less interest a year.',
-    ifRise: 'If floating rates rise',
+    ifRise: 'Monthly cost if floating rates rise',
     riseOne: '+1 percentage point',
     rise: '+{{points}} percentage points',
-    riseCost: '{{cost}} a month ({{extra}})',
     allFixed: 'All your debt is fixed, so your cost stays the same until a binding ends.',
   },
   duration: {
@@ -73,6 +72,8 @@ export const en = {
     fixMore: 'Another {{amount}} fixed.',
     floatMore: '{{amount}} less fixed. That can happen at no cost as bindings end.',
     timeline: 'When your bindings end',
+    axisStart: 'Today',
+    axisEnd: 'In {{years}} years',
     noBindings: 'None of your loans is fixed.',
     binding: '{{balance}} at {{rate}}',
     endsToday: 'today',

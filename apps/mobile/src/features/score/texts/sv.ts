@@ -9,7 +9,7 @@ export const sv: typeof en = {
   strength: { strong: 'Starkt', middling: 'Kan bli bättre', weak: 'Mycket att vinna' },
   workedOut: 'Så räknar vi',
   toFullPoints: 'Det här krävs för full poäng',
-  hasFullPoints: 'Här har du full poäng.',
+  fullPoints: 'Full poäng',
   help: 'Vad betyder det?',
   rate: {
     help: 'Dina lånedelar kan ha olika ränta. Vi viktar varje ränta efter skuldens storlek och jämför resultatet med andra hushåll när de är tillräckligt många, och tills dess med snitträntan på hela marknaden. Bankernas listräntor är högre än vad kunderna faktiskt betalar, så dem använder vi aldrig.',
@@ -54,10 +54,9 @@ export const sv: typeof en = {
     },
     toFull:
       'En viktad ränta på högst {{best}}. Det är {{gap}} procentenheter lägre, eller {{perYear}} mindre i ränta om året.',
-    ifRise: 'Om den rörliga räntan stiger',
+    ifRise: 'Månadskostnad om rörliga räntan stiger',
     riseOne: '+1 procentenhet',
     rise: '+{{points}} procentenheter',
-    riseCost: '{{cost}}/mån ({{extra}})',
     allFixed: 'Hela skulden är bunden, så kostnaden ligger fast tills en bindningstid går ut.',
   },
   duration: {
@@ -76,6 +75,8 @@ export const sv: typeof en = {
     fixMore: 'Ytterligare {{amount}} bundet.',
     floatMore: '{{amount}} mindre bundet. Det kan ske utan kostnad när bindningstiderna går ut.',
     timeline: 'Då går bindningstiderna ut',
+    axisStart: 'I dag',
+    axisEnd: 'Om {{years}} år',
     noBindings: 'Inget av dina lån är bundet.',
     binding: '{{balance}} till {{rate}}',
     endsToday: 'i dag',

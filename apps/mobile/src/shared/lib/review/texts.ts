@@ -15,7 +15,6 @@ const en = {
   propertyValue: "Home's value",
   amortization: 'Amortization a month',
   monthlyCost: 'Monthly cost',
-  beforeTaxRelief: 'Costs and savings are before tax relief.',
   debtFree: {
     label: 'Debt-free',
     by: 'by {{year}}',
@@ -50,7 +49,6 @@ const sv: typeof en = {
   propertyValue: 'Bostadens värde',
   amortization: 'Amortering per månad',
   monthlyCost: 'Månadskostnad',
-  beforeTaxRelief: 'Kostnader och besparingar är före ränteavdrag.',
   debtFree: {
     label: 'Skuldfri',
     by: 'senast {{year}}',
