@@ -19,7 +19,7 @@ const PICTURES = [
 ];
 
 const mark = readFileSync(join(import.meta.dirname, 'mark.svg'), 'utf8');
-const executablePath = process.env.CHROMIUM ?? execFileSync('which', ['chromium']).toString().trim();
+const executablePath = process.env.CHROMIUM_PATH ?? execFileSync('which', ['chromium']).toString().trim();
 const browser = await chromium.launch({ executablePath });
 const page = await browser.newPage();
 for (const { file, size, share, style } of PICTURES) {

@@ -38,6 +38,7 @@ export function Root() {
         <KeyboardRoot>
           <SessionGate />
         </KeyboardRoot>
+        <AlertDelivery />
       </Toasts>
     </Provider>
   );

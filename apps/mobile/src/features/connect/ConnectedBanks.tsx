@@ -6,7 +6,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { StyleSheet, View } from 'react-native';
 
 import { apiUrl, useFailureText } from '@/shared/lib/api';
-import { formatMoment, useLanguage } from '@/shared/lib/i18n';
+import { currentLanguage, formatMoment, useLanguage } from '@/shared/lib/i18n';
 import { ButtonRow, Card, MenuRow, Notice, Rows, space, Text } from '@/shared/ui';
 
 import { useConnections } from './api';
@@ -14,7 +14,7 @@ import { DisconnectButton, ReconnectButton } from './connection-buttons';
 import { useConnectTexts } from './texts';
 import { useOpenLink } from './use-start-signing';
 
-const demoBankPage = () => apiUrl().replace(/api$/, 'demo-bank');
+const demoBankPage = () => apiUrl().replace(/api$/, `demo-bank/?lang=${currentLanguage()}`);
 
 function ConnectedBank({ connection }: { connection: BankConnection }) {
   const t = useConnectTexts();

@@ -1,0 +1,150 @@
+import { randomUUID } from 'node:crypto';
+import { Linking } from 'react-native';
+
+import { checkAlertsInBackground } from '@/features/alerts';
+import { pushControls } from '@/shared/lib/push/on-demand';
+
+import {
+  act,
+  closeApp,
+  control,
+  currentPath,
+  fireEvent,
+  openApp,
+  press,
+  restartApp,
+  screen,
+  signIn,
+  START,
+  storedText,
+  waitFor,
+} from './support';
+import { returnToApp } from './support/foreground';
+
+const ENDING_SOON = { rateType: 'fixed', bindingEnd: '2027-03-07' };
+const { device } = pushControls;
+
+const untilShown = (count: number) => waitFor(() => expect(device.shown).toHaveLength(count));
+
+beforeAll(checkAlertsInBackground);
+beforeEach(pushControls.reset);
+
+test('an alert is shown once, with no figures, across launches and background checks', async () => {
+  const user = await signIn();
+  await user.addLoan(ENDING_SOON);
+  await openApp();
+  await untilShown(1);
+  expect(device.shown[0].title + device.shown[0].body).not.toMatch(/\d|SBAB/);
+  await waitFor(async () => expect((await user.call('GET', '/profile')).pushToken).toBe('on-demand-token'));
+
+  await restartApp();
+  await screen.findByRole('button', { name: 'Alerts, some unread' });
+  await Promise.all([pushControls.wake(), pushControls.wake()]);
+  expect(device.shown).toHaveLength(1);
+
+  await user.addLoan(ENDING_SOON);
+  await returnToApp();
+  await untilShown(2);
+  act(() => pushControls.tap(device.shown[1]));
+  await waitFor(() => expect(currentPath()).toBe('/rate-decision'));
+});
+
+test('a closed app is told by the background task, and a tap opens the target from a cold start', async () => {
+  device.permission = 'granted';
+  const user = await signIn();
+  await user.addLoan(ENDING_SOON);
+  await Promise.all([pushControls.wake(), pushControls.wake()]);
+  expect(device.shown).toHaveLength(1);
+
+  pushControls.tap(device.shown[0]);
+  await openApp();
+  await waitFor(() => expect(currentPath()).toBe('/rate-decision'));
+  await press('Back');
+  await waitFor(() => expect(currentPath()).toBe('/'));
+});
+
+test('permission is not asked for before there is a loan', async () => {
+  await signIn();
+  await openApp();
+  await screen.findByText('No loans yet');
+  expect(device.permission).toBe('undetermined');
+});
+
+test('when denied, the toggles say "Enable in settings" and the alert is still listed', async () => {
+  device.answer = 'denied';
+  const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
+  const user = await signIn();
+  await user.addLoan(ENDING_SOON);
+  await openApp();
+  await press('Alerts, some unread');
+  await screen.findByText(/ends on 7 March 2027/);
+  await waitFor(async () => expect(await user.call('GET', '/notifications')).toMatchObject([{ read: true }]));
+  expect(screen.getByText('New')).toBeOnTheScreen();
+  expect(device.shown).toEqual([]);
+
+  await press('Back');
+  await screen.findByRole('button', { name: 'Alerts' });
+  await press('Profile', 'tab');
+  await press('Enable in settings');
+  expect(openSettings).toHaveBeenCalled();
+
+  device.permission = 'granted';
+  await returnToApp();
+  await waitFor(() => expect(screen.queryByText('Enable in settings')).toBeNull());
+});
+
+test('a toggle is saved, and goes back with a message when it cannot be', async () => {
+  const user = await signIn();
+  await openApp('/profile');
+  fireEvent.press(await screen.findByRole('switch', { name: /Rate changes/, checked: true }));
+  await waitFor(async () =>
+    expect(await user.call('GET', '/profile')).toMatchObject({
+      notifyRateChange: false,
+      notifyFixedAdvice: true,
+    }),
+  );
+
+  await control('fault', {
+    method: 'PUT',
+    status: 503,
+    body: { code: 'unavailable', message: 'Try later.' },
+  });
+  await press(/Binding ends/, 'switch');
+  await screen.findByText('Try later.');
+  await screen.findByRole('switch', { name: /Binding ends/, checked: true });
+});
+
+test('an ended session leaves no notification, and nothing about one, for the next user', async () => {
+  const user = await signIn();
+  await user.addLoan(ENDING_SOON);
+  await openApp();
+  await untilShown(1);
+  const [{ id }] = device.shown;
+
+  await control('end-sessions');
+  await returnToApp();
+  await untilShown(0);
+  await closeApp();
+  await pushControls.wake();
+  expect(device.shown).toEqual([]);
+  expect(await storedText()).not.toContain(id);
+});
+
+test('a backlog raises five notifications, and the list draws only its top', async () => {
+  device.permission = 'granted';
+  const body = Array.from({ length: 100 }, (_, at) => ({
+    id: randomUUID(),
+    type: 'rate_change',
+    loanId: null,
+    body: `Alert ${at}`,
+    sentAt: START,
+    read: false,
+  }));
+  await control('fault', { method: 'GET', path: '/notifications', status: 200, body });
+  await signIn();
+  await openApp('/alerts');
+  await screen.findByText('Alert 0');
+  await untilShown(5);
+  expect(device.shown.at(-1).id).toBe(body[0].id);
+  expect(screen.queryByText('Alert 99')).toBeNull();
+});
