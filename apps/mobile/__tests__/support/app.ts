@@ -13,9 +13,12 @@ export const currentPath = () => running.getPathnameWithParams();
 /** Launches the app on its real routes, and waits for its first heading. */
 export async function openApp(url = '/') {
   const now = Date.now();
-  running = renderRouter('./app', { initialUrl: url });
-  // renderRouter has just faked the timers.
-  startClock(now);
+  // renderRouter fakes the timers. This puts the real ones back before the app sets its first.
+  function WithRealTimers({ children }) {
+    startClock(now);
+    return children;
+  }
+  running = renderRouter('./app', { initialUrl: url, wrapper: WithRealTimers });
   await screen.findAllByRole('heading');
 }
 

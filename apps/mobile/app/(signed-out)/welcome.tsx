@@ -1,3 +1,4 @@
+import { WelcomePreview } from '@/features/auth';
 import { later } from '@/shell/later';
 
-export default later('WelcomeScreen');
+export default later('WelcomeScreen', WelcomePreview);

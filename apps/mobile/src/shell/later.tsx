@@ -11,8 +11,8 @@ export async function loadLaterScreens(): Promise<void> {
   screens = await import('./later-screens');
 }
 
-/** A route's component for a screen that is not needed at launch. */
-export function later(name: keyof Screens): ComponentType {
+/** A route's component for a screen that is not needed at launch. `Preview` stands in while it loads. */
+export function later(name: keyof Screens, Preview?: ComponentType): ComponentType {
   return function LaterScreen() {
     const t = useCommonTexts();
     const [status, setStatus] = useState<'loading' | 'failed' | 'loaded'>(screens ? 'loaded' : 'loading');
@@ -27,6 +27,7 @@ export function later(name: keyof Screens): ComponentType {
 
     const Screen: ComponentType | undefined = screens?.[name];
     if (Screen) return <Screen />;
+    if (Preview && status === 'loading') return <Preview />;
     return (
       <Page title={t('loading')}>
         {status === 'failed' ? (

@@ -8,6 +8,7 @@ import { keepFresh, openStore, type Store } from '@/shared/lib/store';
 import { FONT_FILES } from '@/shared/ui';
 
 import { loadLaterScreens } from './later';
+import { keepOfflineCopy } from './offline-copy';
 
 const FONT_PATIENCE_MS = 2000;
 const FIRST_SCREEN_HEAD_START_MS = 500;
@@ -38,7 +39,13 @@ export function useLaunch(): Store | undefined {
     if (!store) return;
     hide();
     // Fetched before they are asked for, so that they open offline. A screen that finds them missing tries again.
-    const timer = setTimeout(() => loadLaterScreens().catch(() => undefined), FIRST_SCREEN_HEAD_START_MS);
+    const timer = setTimeout(
+      () =>
+        loadLaterScreens()
+          .then(keepOfflineCopy)
+          .catch(() => undefined),
+      FIRST_SCREEN_HEAD_START_MS,
+    );
     const stop = keepFresh(store);
     return () => {
       clearTimeout(timer);

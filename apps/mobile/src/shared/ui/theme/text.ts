@@ -12,7 +12,7 @@ const family = (name: keyof typeof FONT_FILES) => (isWeb ? `${name}, system-ui, 
 export const fonts = { regular: family('Manrope_400Regular'), bold: family('Manrope_700Bold') };
 
 // A phone scales points by the user's text size. A browser does that only for rem.
-const scalable = (points: number) => (isWeb ? (`${points / 16}rem` as unknown as number) : points);
+export const scalable = (points: number) => (isWeb ? (`${points / 16}rem` as unknown as number) : points);
 
 export const textStyle = (size: number, lineHeight: number, weight: keyof typeof fonts): TextStyle => ({
   fontFamily: fonts[weight],

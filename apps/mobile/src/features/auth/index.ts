@@ -1,0 +1,1 @@
+export { WelcomePreview } from './WelcomeIntro';
