@@ -58,6 +58,7 @@ export default defineConfig([
     rules: {
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': ['error', { basePath: import.meta.dirname, zones }],
+      'import/namespace': 'off',
       'prefer-const': 'error',
     },
   },

@@ -1,0 +1,91 @@
+import assert from 'node:assert/strict';
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+import { eventually } from '../../apps/server/test/support/process';
+import { BIN } from '../../scripts/package.js';
+
+export interface ServerOptions {
+  demo?: boolean;
+  env?: Record<string, string>;
+  bin?: string;
+}
+
+const LOAN = { lender: 'SBAB', balance: 2_000_000, rate: 4, rateType: 'floating', monthlyAmortization: 3000 };
+
+/** The built command, on a free loopback port and an empty data folder. */
+export async function startServer({ demo, env, bin = BIN }: ServerOptions = {}) {
+  const dataDir = mkdtempSync(join(tmpdir(), 'mortgage-review-'));
+  const child = spawn(bin, demo ? ['demo'] : [], {
+    cwd: dataDir,
+    env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, ...env },
+  });
+  const closed = once(child, 'close');
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  process.once('exit', () => child.kill('SIGKILL'));
+
+  const url: string = await eventually(() => {
+    assert.equal(child.exitCode, null, output);
+    return /running at (\S+)/.exec(output)?.[1];
+  });
+
+  /** Gives the answer's body, and fails on a refusal. */
+  const callerWith = (token?: string) => async (method: string, path: string, body?: object) => {
+    const response = await fetch(`${url}/api${path}`, {
+      method,
+      headers: {
+        ...(token && { authorization: `Bearer ${token}` }),
+        ...(body && { 'content-type': 'application/json' }),
+      },
+      body: JSON.stringify(body),
+    });
+    const text = await response.text();
+    assert.ok(response.ok, `${method} ${path} gave ${response.status}: ${text}`);
+    return text ? JSON.parse(text) : undefined;
+  };
+
+  const codesRead = new Map<string, number>();
+
+  /** Waits for the next code that is printed for this address. */
+  async function codeFor(email: string): Promise<string> {
+    const index = codesRead.get(email) ?? 0;
+    codesRead.set(email, index + 1);
+    const printed = () => output.split(`Sign-in code for ${email}: `)[index + 1]?.match(/^\d{6}/)?.[0];
+    return eventually(printed, 'The sign-in code');
+  }
+
+  let users = 0;
+
+  /** A signed-in user. Each loan is laid over 2 000 000 kr at 4 % floating with 3 000 kr a month. */
+  async function addUser({ email = `user${++users}@example.com`, loans = [], profile }: any = {}) {
+    await callerWith()('POST', '/auth/code', { email });
+    const { token } = await callerWith()('POST', '/auth/verify', { email, code: await codeFor(email) });
+    const api = callerWith(token);
+    if (profile) await api('PUT', '/profile', profile);
+    const saved = [];
+    for (const [index, loan] of loans.entries())
+      saved.push(
+        await api('POST', '/loans', {
+          id: crypto.randomUUID(),
+          loanNumber: `${1001 + index}`,
+          ...LOAN,
+          ...loan,
+        }),
+      );
+    return { email, token, api, loans: saved };
+  }
+
+  /** Gives the exit code. */
+  async function stop(): Promise<number> {
+    child.kill('SIGTERM');
+    const [code] = await closed;
+    rmSync(dataDir, { recursive: true, force: true });
+    return code;
+  }
+
+  return { url, dataDir, codeFor, addUser, stop, output: () => output };
+}

@@ -1,0 +1,5 @@
+import { installIfStale } from './install.js';
+import { buildIfStale } from './package.js';
+
+installIfStale();
+await buildIfStale();
