@@ -42,7 +42,7 @@ export function BankNotices() {
   const loans = useOverview().data?.loans ?? [];
   const connections = useConnections().data ?? [];
   const samples = connections.filter(({ sample }) => sample);
-  const troubled = connections.filter(({ error, lastSyncAt }) => error !== null && lastSyncAt !== null);
+  const troubled = connections.filter(({ error }) => error !== null);
 
   return (
     <>
@@ -57,7 +57,7 @@ export function BankNotices() {
         </Notice>
       )}
       {troubled.map((connection) => (
-        <Notice key={connection.id} mood="warning" title={connection.bankName} text={connection.error ?? ''}>
+        <Notice key={connection.id} mood="warning" text={connection.error ?? ''}>
           <ReconnectButton connection={connection} />
         </Notice>
       ))}

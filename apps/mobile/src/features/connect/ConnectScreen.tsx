@@ -100,7 +100,11 @@ export function ConnectScreen() {
           onClose={() => setUnavailable(undefined)}
         >
           <Text tone="secondary">{t('unavailable.message', { bank: unavailable.name })}</Text>
-          <Button label={t('manual')} onPress={closingSheet(() => enterManually(unavailable.name))} />
+          <Button
+            label={t('manual')}
+            spokenLabel={`${t('manual')}: ${unavailable.name}`}
+            onPress={closingSheet(() => enterManually(unavailable.name))}
+          />
           {demoBank && (
             <Button
               variant="outline"

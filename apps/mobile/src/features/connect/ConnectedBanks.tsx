@@ -41,8 +41,7 @@ export function ConnectedBanks() {
   const t = useConnectTexts();
   const failureText = useFailureText();
   const openLink = useOpenLink();
-  const { data, error, offline } = useConnections();
-  const connections = data?.filter(({ status }) => status !== 'revoked');
+  const { data: connections, error, offline } = useConnections();
   return (
     <Card title={t('banks.title')}>
       {connections?.length === 0 && <Text tone="secondary">{t('banks.none')}</Text>}

@@ -52,6 +52,7 @@ function Question({ typed, loans }: { typed: Loan; loans: Loan[] }) {
       <Button
         variant="outline"
         label={t('duplicate.separate')}
+        spokenLabel={`${t('duplicate.separate')}: ${describe(typed)}`}
         disabled={disabled}
         onPress={() => answer({ id: typed.id, sameAsLoanId: null })}
       />

@@ -9,6 +9,7 @@ import { useCommonTexts } from '@/shared/lib/i18n';
 import { type BankSigning, signingForgotten, useStoreDispatch } from '@/shared/lib/store';
 import { Blank, Button, colors, DetailScreen, space, Text } from '@/shared/ui';
 
+import { connectApi } from './api';
 import { enterManually } from './enter-manually';
 import { useConnectTexts } from './texts';
 import { useSigning } from './use-signing';
@@ -48,6 +49,7 @@ export function SigningScreen() {
   const common = useCommonTexts();
   const dispatch = useStoreDispatch();
   const signing = useSigning();
+  const [giveUp] = connectApi.useDisconnectMutation();
   const { start, startingCode, disabled } = useStartSigning();
 
   // BankID and the bank's page link here, perhaps long after the signing is over.
@@ -60,10 +62,16 @@ export function SigningScreen() {
   };
   const toBanks = givingUp(() => router.dismissTo('/connect'));
 
+  function cancel(id: string) {
+    // Otherwise a signature that came late would still connect the bank.
+    void giveUp(id);
+    toBanks();
+  }
+
   function content(current: BankSigning) {
     const { status, message, bank } = current;
     if (status === 'pending' || status === 'complete')
-      return <Waiting signing={current} onCancel={toBanks} />;
+      return <Waiting signing={current} onCancel={() => cancel(current.id)} />;
     return (
       <View role="alert" style={styles.ending}>
         <Blank

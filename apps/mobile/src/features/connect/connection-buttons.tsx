@@ -63,7 +63,7 @@ export function DisconnectButton({ label, connections }: DisconnectProps) {
         visible={asking}
         title={areSamples ? t('samples.confirm') : t('banks.confirm', { bank })}
         message={t(areSamples ? 'samples.message' : 'banks.message')}
-        confirmLabel={label}
+        confirmLabel={t(areSamples ? 'samples.yes' : 'banks.yes')}
         busy={isLoading}
         error={error && failureText(error)}
         onConfirm={confirm}

@@ -65,6 +65,7 @@ export const en = {
     text: 'These figures include sample loans from the demo bank.',
     remove: 'Remove sample loans',
     confirm: 'Remove the sample loans?',
+    yes: 'Yes, remove',
     message: 'The demo bank is disconnected and its loans are deleted. Your own loans stay.',
   },
   refreshed: 'Updated',
@@ -83,6 +84,7 @@ export const en = {
     reconnect: 'Reconnect',
     disconnect: 'Disconnect',
     confirm: 'Disconnect {{bank}}?',
+    yes: 'Yes, disconnect',
     message: 'We stop fetching from the bank. Your loans stay, and you keep them up to date yourself.',
   },
 };

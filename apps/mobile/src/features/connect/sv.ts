@@ -61,6 +61,7 @@ export const sv: typeof en = {
     text: 'I siffrorna ingår exempellån från demobanken.',
     remove: 'Ta bort exempellånen',
     confirm: 'Vill du ta bort exempellånen?',
+    yes: 'Ja, ta bort',
     message: 'Demobanken kopplas från och dess lån tas bort. Dina egna lån finns kvar.',
   },
   refreshed: 'Uppdaterat',
@@ -79,6 +80,7 @@ export const sv: typeof en = {
     reconnect: 'Anslut igen',
     disconnect: 'Koppla från',
     confirm: 'Vill du koppla från {{bank}}?',
+    yes: 'Ja, koppla från',
     message: 'Vi slutar hämta från banken. Dina lån finns kvar, och du håller dem uppdaterade själv.',
   },
 };
