@@ -1,5 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 
+import { APP_NAME } from '@/shared/lib/i18n';
 import { DetailScreen, Loading, radius, space, Text } from '@/shared/ui';
 
 import { Steps } from './Steps';
@@ -12,7 +13,7 @@ export function WelcomeIntro() {
       <View style={styles.brand}>
         <Image aria-hidden alt="" source={require('../../../assets/icon.png')} style={styles.mark} />
         <Text variant="cardTitle" style={styles.name}>
-          Mortgage Review
+          {APP_NAME}
         </Text>
       </View>
       <View style={styles.words}>
@@ -38,7 +39,7 @@ export function WelcomePreview() {
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: space.xl, paddingTop: space.xxl, paddingBottom: space.sm },
+  intro: { gap: space.lg, paddingTop: space.lg },
   brand: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   mark: { width: 44, height: 44, borderRadius: radius.input },
   name: { flex: 1 },

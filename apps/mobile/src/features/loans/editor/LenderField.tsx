@@ -13,7 +13,10 @@ import { listedLender, type LoanControl } from './form-values';
 export function LenderField<Parsed>({ control }: { control: LoanControl<Parsed> }) {
   const t = useLoanTexts();
   const language = useLanguage();
-  const { field, fieldState } = useController({ control, name: 'lender' });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name: 'lender' });
   const error = useErrorText(fieldState.error);
   // The name field must stay while "Nordea Hypotek" is typed, though "Nordea" is on the list.
   const [typedName, setTypedName] = useState<string>();
@@ -40,7 +43,7 @@ export function LenderField<Parsed>({ control }: { control: LoanControl<Parsed> 
           label={t('field.lenderName')}
           value={typedName ?? (isUnnamedLender(field.value) ? '' : field.value)}
           error={error}
-          ref={field.ref}
+          ref={ref}
           autoCapitalize="words"
           autoComplete="off"
           onChangeText={(name) => {

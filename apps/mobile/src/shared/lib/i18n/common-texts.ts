@@ -1,5 +1,7 @@
 import { defineTexts } from './texts';
 
+export const APP_NAME = 'Mortgage Review';
+
 const en = {
   back: 'Back',
   close: 'Close',

@@ -1,4 +1,4 @@
-export { useCommonTexts } from './common-texts';
+export { APP_NAME, useCommonTexts } from './common-texts';
 export {
   chooseLanguage,
   currentLanguage,

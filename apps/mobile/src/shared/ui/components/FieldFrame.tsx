@@ -23,6 +23,7 @@ interface Props extends FieldWords {
 
 /** What every field shares: the label above, the box, and the hint or error below. */
 export function FieldFrame({ label, hideLabel, hint, error, noteId, focused, readOnly, children }: Props) {
+  const accent = error === undefined ? colors.petrol : colors.error;
   return (
     <View style={styles.field}>
       {!hideLabel && (
@@ -33,7 +34,7 @@ export function FieldFrame({ label, hideLabel, hint, error, noteId, focused, rea
       <View
         style={[
           styles.box,
-          focused && styles.focused,
+          focused && { borderColor: accent, boxShadow: `0 0 0 1.5px ${accent}` },
           error !== undefined && styles.wrong,
           readOnly && styles.readOnly,
         ]}
@@ -66,7 +67,6 @@ const styles = StyleSheet.create({
     borderColor: colors.inputEdge,
     backgroundColor: colors.card,
   },
-  focused: { borderColor: colors.petrol, boxShadow: `0 0 0 1.5px ${colors.petrol}` },
   wrong: { borderColor: colors.error },
   readOnly: { borderColor: colors.hairline, backgroundColor: colors.tint },
 });

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCommonTexts } from '@/shared/lib/i18n';
@@ -27,7 +27,8 @@ export function Sheet({ visible, title, onClose, dialog, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // On the web a modal gets its role and holds the focus only once its animation has ended.
+      animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >

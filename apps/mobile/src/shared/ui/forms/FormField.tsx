@@ -28,7 +28,10 @@ export function FormField<Values extends FieldValues, Parsed>({
   arrange,
   ...rest
 }: Props<Values, Parsed>) {
-  const { field, fieldState } = useController({ control, name });
+  const {
+    field: { ref, ...field },
+    fieldState,
+  } = useController({ control, name });
   // Rearranging moves the caret to the end, so an edit in the middle is shown as typed until the field is left.
   const [midEdit, setMidEdit] = useState<{ typed: string; arranged: string }>();
   const shown: string = midEdit && midEdit.arranged === field.value ? midEdit.typed : field.value;
@@ -42,7 +45,7 @@ export function FormField<Values extends FieldValues, Parsed>({
 
   return (
     <TextField
-      ref={field.ref}
+      ref={ref}
       value={shown}
       error={useErrorText(fieldState.error)}
       onChangeText={onChangeText}

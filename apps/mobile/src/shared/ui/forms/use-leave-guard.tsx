@@ -1,11 +1,11 @@
 import { useNavigation } from 'expo-router';
-import { type NavigationAction, usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useEffect, useState } from 'react';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 
 import { useCommonTexts } from '@/shared/lib/i18n';
 
 import { ConfirmDialog } from '../components/ConfirmDialog';
-import { useUnloadWarning } from './unload-warning';
+import { useBrowserGuard } from './browser-guard';
 
 /** For a form with live `values`: fresh data fills only the fields that have not been typed in. */
 export const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true };
@@ -21,12 +21,13 @@ interface LeaveGuard {
 export function useLeaveGuard({ formState }: { formState: { dirtyFields: object } }): LeaveGuard {
   const t = useCommonTexts();
   const navigation = useNavigation();
-  const [held, setHeld] = useState<NavigationAction>();
+  const [held, setHeld] = useState<() => void>();
   const [exit, setExit] = useState<() => void>();
   const guarding = Object.values(formState.dirtyFields).some(Boolean) && !exit;
 
-  usePreventRemove(guarding, ({ data }) => setHeld(data.action));
-  useUnloadWarning(guarding);
+  const ask = useCallback((proceed: () => void) => setHeld(() => proceed), []);
+  usePreventRemove(guarding, ({ data }) => ask(() => navigation.dispatch(data.action)));
+  useBrowserGuard(guarding, ask);
   useEffect(() => exit?.(), [exit]);
 
   const leave = (navigate: () => void) => setExit(() => () => void navigate());
@@ -39,7 +40,7 @@ export function useLeaveGuard({ formState }: { formState: { dirtyFields: object 
       message={t('unsaved.message')}
       confirmLabel={t('unsaved.discard')}
       cancelLabel={t('unsaved.keep')}
-      onConfirm={() => held && leave(() => navigation.dispatch(held))}
+      onConfirm={() => held && leave(held)}
       onCancel={() => setHeld(undefined)}
     />
   );

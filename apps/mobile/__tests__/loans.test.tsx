@@ -1,0 +1,152 @@
+import { control, openApp, openTab, paste, press, screen, setClock, signIn, type, within } from './support';
+
+const keyFigures = async () => within(await screen.findByTestId('key-figures'));
+
+describe('acceptance', () => {
+  test('1. a new user sees the empty state with Connect and Add', async () => {
+    await signIn();
+    await openApp();
+    await screen.findByText('No loans yet');
+    expect(screen.getByRole('button', { name: 'Connect bank' })).toBeEnabled();
+    expect(screen.getByRole('button', { name: 'Add a loan' })).toBeEnabled();
+  });
+
+  test('2. three typed figures give a score, the debt and the debt-free year', async () => {
+    const user = await signIn();
+    await openApp();
+    await press('Add a loan');
+    await type('Balance', '2000000');
+    await type('Interest rate', '4,0');
+    await type('Amortization a month', '3000');
+    await press('Save');
+    await press('Skip');
+
+    const figures = await keyFigures();
+    expect(figures.getByText('2 000 000 kr')).toBeOnTheScreen();
+    expect(figures.getByText('in 56 years')).toBeOnTheScreen();
+    const { score, loans } = await user.call('GET', '/overview');
+    expect(screen.getByLabelText(new RegExp(`${score.total} .*100`))).toBeOnTheScreen();
+    expect(loans).toMatchObject([{ lender: 'Other lender', loanNumber: expect.stringMatching(/^\w+$/) }]);
+  });
+
+  test('3. a rate of 20 % is blocked with the range', async () => {
+    const user = await signIn();
+    await openApp('/loans/new');
+    await paste('Balance', '2000000');
+    await type('Interest rate', '20');
+    await paste('Amortization a month', '3000');
+    await press('Save');
+
+    await screen.findByText('The rate must be between 0 and 15 %.');
+    expect(screen.getByLabelText('Interest rate')).toHaveDisplayValue('20');
+    expect(await user.call('GET', '/loans')).toEqual([]);
+  });
+
+  test('4. a million at 3 % and a million at 5 % weigh in at 4.00 %', async () => {
+    const user = await signIn();
+    await user.addLoan({ balance: 1_000_000, rate: 3 });
+    await openApp();
+    await press('Add a loan');
+    await paste('Balance', '1 000 000');
+    await type('Interest rate', '5');
+    await type('Amortization a month', '0');
+    await press('Save');
+    await (await keyFigures()).findByText('4.00 %');
+  });
+
+  test("5. with no home's value the debt scores 12, and a card asks for it", async () => {
+    await (await signIn()).addLoan();
+    await openApp();
+    await screen.findByRole('button', { name: /^Debt 12 \/ 25/ });
+    await openTab('Advice');
+    await screen.findByRole('heading', { name: /home.*(worth|value)/i });
+  });
+});
+
+describe('the step after the first loan', () => {
+  test("takes the home's value and the income, and the score follows", async () => {
+    const user = await signIn();
+    await openApp('/loans/new');
+    await paste('Balance', '2000000');
+    await paste('Interest rate', '4');
+    await paste('Amortization a month', '3000');
+    await press('Save');
+    await paste('Value of the home or homes these loans are on', '4,5 mkr');
+    await type('Household income a month, before tax', '65000');
+    await press('Save');
+
+    await screen.findByRole('button', { name: /^Debt 25 \/ 25/ });
+    expect(await user.call('GET', '/profile')).toMatchObject({
+      propertyValue: 4_500_000,
+      monthlyIncome: 65_000,
+    });
+  });
+});
+
+describe('Overview', () => {
+  test('follows a changed amortization', async () => {
+    await (await signIn()).addLoan();
+    await openApp();
+    await (await keyFigures()).findByText('9 667 kr');
+    await press('4471 0001');
+    await press('Edit');
+    await type('Amortization a month', '5000');
+    await press('Save');
+    await screen.findByText('5 000 kr');
+    await press('Back');
+
+    const figures = await keyFigures();
+    expect(figures.getByText('11 667 kr')).toBeOnTheScreen();
+    expect(figures.getByText('in 34 years')).toBeOnTheScreen();
+    expect(figures.getByLabelText(/2061/)).toBeOnTheScreen();
+  });
+
+  test('says "More than 100 years" for 50 million at 1 kr a month', async () => {
+    await (await signIn()).addLoan({ balance: 50_000_000, monthlyAmortization: 1 });
+    await openApp();
+    await (await keyFigures()).findByText('More than 100 years');
+  });
+
+  test('shows a loan at 0 % with no NaN', async () => {
+    await (await signIn()).addLoan({ balance: 600_000, rate: 0 });
+    await openApp();
+    await screen.findByRole('button', { name: /^Interest rate 25 \/ 25/ });
+    expect(screen.queryByText(/NaN|Infinity/)).toBeNull();
+  });
+});
+
+describe('Loan Detail', () => {
+  test('lists the rate history', async () => {
+    const user = await signIn();
+    const { id } = await user.addLoan();
+    await setClock('2027-01-20T23:30:00Z');
+    await user.call('PUT', `/loans/${id}`, { rate: 3.8 });
+    await openApp(`/loans/${id}`);
+    await screen.findByText('4.00 %');
+    expect(screen.getByText('6 January 2027')).toBeOnTheScreen();
+    expect(screen.getAllByText('21 January 2027')).not.toHaveLength(0);
+  });
+
+  test('deletes after a question, and says when it could not', async () => {
+    const user = await signIn();
+    const { id } = await user.addLoan();
+    await openApp(`/loans/${id}`);
+    await press('Delete loan');
+    await control('fault', { method: 'DELETE', status: 503, times: 1 });
+    await press('Delete');
+    await screen.findByText('Scripted failure 503');
+    expect(await user.call('GET', '/loans')).toHaveLength(1);
+
+    await press('Delete');
+    await screen.findByText('No loans yet');
+    expect(await user.call('GET', '/loans')).toEqual([]);
+  });
+
+  test('a link to a loan that is gone says so', async () => {
+    await signIn();
+    await openApp('/loans/no-such-loan');
+    await screen.findByText('This loan is no longer here');
+    await press('Go to Overview');
+    await screen.findByText('No loans yet');
+  });
+});
