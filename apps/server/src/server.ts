@@ -6,7 +6,7 @@ import { buildApp } from './http/app';
 import { requestDailyJob, runDailyJob } from './jobs/daily';
 import { startScheduler } from './jobs/scheduler';
 import { closeServices, type Services } from './services';
-import { isLoopback } from './settings/safety';
+
 import type { Settings } from './settings/settings';
 import { OperatorError, reasonOf } from './support/operator-error';
 import { SECOND, waitAtMost } from './support/time';
@@ -20,8 +20,7 @@ export async function listen(app: FastifyInstance, { host, port, tls }: Settings
   await app.listen({ host, port }).catch((error) => {
     throw new OperatorError(`Cannot listen on HOST ${host} and PORT ${port}: ${reasonOf(error)}`);
   });
-  const isAnyAddress = host === '0.0.0.0' || host === '::';
-  const name = isAnyAddress || (isLoopback(host) && host.includes(':')) ? 'localhost' : host;
+  const name = host === '0.0.0.0' || host === '::' ? 'localhost' : host;
   return `${tls ? 'https' : 'http'}://${name.includes(':') ? `[${name}]` : name}:${(app.server.address() as AddressInfo).port}`;
 }
 

@@ -1,3 +1,4 @@
+import { type Banks, openBanks } from './connections/banks';
 import { type Database, openDatabase } from './database/open';
 import { createMailer, type Mailer } from './mail/mailer';
 import { BenchmarkCache } from './peers/benchmark-cache';
@@ -16,6 +17,7 @@ export interface Services extends Database {
   secrets: Secrets;
   /** Null when sign-in codes are printed. */
   mailer: Mailer | null;
+  banks: Banks;
   rates: RateTable;
   benchmarks: BenchmarkCache;
   background: Background;
@@ -30,13 +32,15 @@ export async function openServices(settings: Settings, now: Clock, log: Log): Pr
     log,
     secrets: createSecrets(settings.secretKey),
     mailer: settings.mail && createMailer(settings.mail),
+    banks: await openBanks(settings, now),
     rates,
     benchmarks: new BenchmarkCache(),
     background: new Background(log),
   };
 }
 
-export async function closeServices({ background, db }: Services): Promise<void> {
+export async function closeServices({ background, banks, db }: Services): Promise<void> {
   await background.stop();
+  await banks.demoBank?.stop();
   await db.destroy();
 }

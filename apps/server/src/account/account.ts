@@ -1,6 +1,8 @@
 import type { ProfileChange, User } from '@mortgage-review/core';
 
 import { withdrawCode } from '../auth/sign-in';
+import { liveConsentsOf } from '../connections/queries';
+import { queueRevocations, revokeAtOnce } from '../connections/revocations';
 import { flag, type UserRow } from '../database/tables';
 import { withdrawMail } from '../mail/outbox';
 import { changeMortgage } from '../score/change-mortgage';
@@ -31,11 +33,14 @@ export const changeProfile = (services: Services, userId: string, change: Profil
   });
 
 export async function deleteAccount(services: Services, userId: string): Promise<void> {
-  await withUserLocked(services.db, userId, async (trx, user) => {
+  const revocations = await withUserLocked(services.db, userId, async (trx, user) => {
     await withdrawCode(services, trx, user.email);
     await withdrawMail(trx, userId);
+    const consents = await liveConsentsOf(trx, userId);
     // Every other table follows by its foreign key.
     await trx.deleteFrom('users').where('id', '=', userId).execute();
+    return queueRevocations(services, trx, consents);
   });
   await services.eraseDeleted();
+  await revokeAtOnce(services, revocations);
 }

@@ -8,6 +8,7 @@ import { accountRoutes } from '../account/routes';
 import { alertRoutes } from '../alerts/routes';
 import { authRoutes } from '../auth/routes';
 import { requireSession } from '../auth/sessions';
+import { connectionRoutes } from '../connections/routes';
 import { feedbackRoutes } from '../feedback/routes';
 import { loanRoutes } from '../loans/routes';
 import { compareRoutes } from '../peers/routes';
@@ -26,6 +27,7 @@ const SIGNED_IN_ROUTES = [
   compareRoutes,
   rateRoutes,
   switchRoutes,
+  connectionRoutes,
   alertRoutes,
   feedbackRoutes,
 ];

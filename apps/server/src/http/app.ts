@@ -2,6 +2,7 @@ import cors from '@fastify/cors';
 import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 
+import { bankPages } from '../connections/pages';
 import type { Services } from '../services';
 import { isLoopback } from '../settings/safety';
 import type { Settings } from '../settings/settings';
@@ -56,6 +57,7 @@ export async function buildApp(services: Services, webRoot: string | null): Prom
   });
 
   if (webRoot) await serveWebApp(app, webRoot);
+  await bankPages(app, services.banks);
   await app.register((api) => apiRoutes(api.withTypeProvider(), services), { prefix: '/api' });
   return app;
 }

@@ -2,7 +2,7 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 
 import type { Tables } from '../database/tables';
 import type { Services } from '../services';
-import { MINUTE } from '../support/time';
+import { HOUR, MINUTE, SECOND } from '../support/time';
 
 /** Each of these has an `id` and a `dueAt`. */
 type Queue = 'jobs' | 'outbox' | 'revocations' | 'signings' | 'connections';
@@ -31,6 +31,17 @@ export async function claim({ db, now }: Services, queue: Queue, row: Due): Prom
     .executeTakeFirstOrThrow();
   if (numUpdatedRows > 0) row.dueAt = dueAt;
   return numUpdatedRows > 0;
+}
+
+/** After a failure: the pause doubles each time, up to an hour. */
+export async function postpone(
+  { db, now }: Services,
+  queue: 'outbox' | 'revocations',
+  row: { id: string; failures: number },
+): Promise<void> {
+  const failures = row.failures + 1;
+  const dueAt = now() + Math.min(HOUR, SECOND * 2 ** failures);
+  await db.updateTable(queue).set({ failures, dueAt }).where('id', '=', row.id).execute();
 }
 
 /** Claims and handles the rows that are due, `workers` at a time. `handle` deletes its row or sets its next due time. */

@@ -1,13 +1,19 @@
 import { Cron } from 'croner';
 
+import { endOverdueSignings } from '../connections/follow-signing';
+import { revokeDue } from '../connections/revocations';
 import { sendDueMail } from '../mail/outbox';
 import type { Services } from '../services';
+import { syncDue } from '../sync/sync';
 import { removeExpired } from './clean-up';
 import { runDailyJob } from './daily';
 
 /** Each looks in the database for what is due, so any server may run any of them at any time. */
 const JOBS = {
   'The daily job': runDailyJob,
+  'The signing job': endOverdueSignings,
+  'The sync job': syncDue,
+  'The revocation job': revokeDue,
   'The mail job': sendDueMail,
   'The clean-up': removeExpired,
 };

@@ -1,5 +1,6 @@
 import { type Loan, type LoanTerms, matchKey } from '@mortgage-review/core';
 
+import { loanNumberKey } from '../bank-connector';
 import type { LoanRow } from '../database/tables';
 import { isoTime } from '../support/time';
 
@@ -75,7 +76,7 @@ export const presentLoan = (loan: ShownColumns): Loan => ({
 
 /** Two loans with the same key are the same loan. A sample is never the same as a real one. */
 export const loanKey = (loan: Pick<LoanRow, 'sample' | 'lender' | 'loanNumber'>): string =>
-  `${loan.sample} ${matchKey(loan.lender)} ${matchKey(loan.loanNumber)}`;
+  `${loan.sample} ${matchKey(loan.lender)} ${loanNumberKey(loan.loanNumber)}`;
 
 export const isTyped = (loan: LoanRow): boolean => loan.bankCode === null;
 

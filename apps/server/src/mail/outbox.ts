@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Db, MailRow, UserRow } from '../database/tables';
-import { claim, workThroughDue } from '../jobs/claim';
+import { claim, postpone, workThroughDue } from '../jobs/claim';
 import type { Services } from '../services';
-import { backOff, DAY } from '../support/time';
+import { DAY } from '../support/time';
 import type { Mail } from './mailer';
 
 /** Called in the transaction of the mail's cause, so that both are stored or neither. */
@@ -43,18 +43,14 @@ export async function queueTeamMail(
 export const withdrawMail = (trx: Db, owner: string) =>
   trx.deleteFrom('outbox').where('owner', '=', owner).execute();
 
-async function send({ db, now, log, secrets, mailer }: Services, row: MailRow): Promise<'sent' | 'failed'> {
+async function send(services: Services, row: MailRow): Promise<'sent' | 'failed'> {
+  const { db, now, log, secrets, mailer } = services;
   const mail = secrets.unseal<Mail>(row.message);
   try {
     if (mail && now() < row.expiresAt) await mailer?.(mail);
   } catch (error) {
     log.failure('Sending mail', error);
-    const failures = row.failures + 1;
-    await db
-      .updateTable('outbox')
-      .set({ failures, dueAt: now() + backOff(failures) })
-      .where('id', '=', row.id)
-      .execute();
+    await postpone(services, 'outbox', row);
     return 'failed';
   }
   await db.deleteFrom('outbox').where('id', '=', row.id).execute();

@@ -57,7 +57,8 @@ function readDate(text: string) {
 
 function readLender(text: string) {
   if (/["\uFFFD]/.test(text)) return undefined;
-  return KNOWN_NAMES.get(matchKey(text)) ?? lenderField.safeParse(text.normalize()).data;
+  const name = text.normalize('NFKC');
+  return KNOWN_NAMES.get(matchKey(name.replace(/\.$/, ''))) ?? lenderField.safeParse(name).data;
 }
 
 const readTerm = (text: string): Term | undefined => TERMS.find((term) => term === matchKey(text));

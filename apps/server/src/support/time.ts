@@ -10,9 +10,6 @@ export type Clock = () => number;
 
 export const isoTime = (instant: number): string => new Date(instant).toISOString();
 
-/** The pause before the next try, after `failures` in a row. */
-export const backOff = (failures: number): number => Math.min(HOUR, SECOND * 2 ** failures);
-
 /** Waits for `work`, but no longer than `patience`: then it goes on by itself, and the result is undefined. */
 export const waitAtMost = <Result>(patience: number, work: Promise<Result>): Promise<Result | undefined> =>
   Promise.race([work, sleep(patience, undefined, { ref: false })]);

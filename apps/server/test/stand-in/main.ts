@@ -5,6 +5,8 @@ import { createServer } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
 
+import { startScriptedBank } from '@mortgage-review/demo-bank/scripted';
+
 import { requestDailyJob } from '../../src/jobs/daily';
 import { runDueJobs } from '../../src/jobs/scheduler';
 import { rebuildBenchmarks } from '../../src/peers/rebuild';
@@ -12,6 +14,7 @@ import { addHouseholds, ratesFrom } from '../support/households';
 import { openWorld } from '../support/world';
 
 let world;
+let bank;
 let clockOffset = 0;
 let faults = [];
 let requests = [];
@@ -35,11 +38,13 @@ const CONTROLS = {
     clearFaults();
     requests = [];
     setClock({ now: instant ?? Date.now() });
-    const previous = world;
-    const opened = await openWorld({ now, catchMail: mail, environment, settings: { sampleData } });
+    const previous = [world, bank];
+    bank = await startScriptedBank({ now });
+    const banks = { sbab: { url: bank.url }, avanza: { url: bank.url } };
+    const opened = await openWorld({ now, catchMail: mail, environment, settings: { sampleData, banks } });
     await opened.app.ready();
     world = opened;
-    void previous?.close();
+    void previous[1]?.stop().then(previous[0].close);
   },
   code: ({ email }) => ({ code: world.codeFor(email) }),
   'sign-in': async ({ email }) => ({ token: await world.signIn(email) }),
@@ -55,6 +60,8 @@ const CONTROLS = {
     await addHouseholds(world.services, rates, household);
     await rebuildBenchmarks(world.services);
   },
+  // Calls one of the scripted bank's functions, such as { call: 'setLoans', with: [...] }.
+  bank: ({ call, with: argument }) => bank[call](argument),
   mail: () => world.mail,
   requests: () => requests,
 };

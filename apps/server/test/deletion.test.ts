@@ -1,0 +1,79 @@
+import assert from 'node:assert/strict';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { test } from 'node:test';
+
+import { DAY, MINUTE } from '../src/support/time';
+import { startApi } from './support/api';
+import { startWithBank } from './support/bank';
+import { assertRefused } from './support/client';
+import { dump, scratchFolder } from './support/database';
+import { addHouseholds, ratesFrom } from './support/households';
+
+const filledTables = async (db) =>
+  Object.entries(await dump(db))
+    .flatMap(([name, rows]) => (rows.length > 0 && !/^(kysely|jobs|benchmarks)/.test(name) ? name : []))
+    .sort();
+
+test('deletion leaves only the sign-in counters and consents to revoke, and those not for long', async (t) => {
+  const { api, bank, user, connect } = await startWithBank(t, { catchMail: true });
+  const { id, email } = await user.get('/profile');
+  await connect([{ number: '1', bindingEnd: '2027-02-01' }]);
+  await addHouseholds(api.services, ratesFrom(3, 29));
+  await api.runJobs();
+  await api.db.deleteFrom('users').where('id', '!=', id).execute();
+  await user.post('/connections', { bankCode: 'avanza' });
+  await user.post('/switch-requests', { targetLender: 'Nordea' });
+  await user.post('/feedback', { text: 'Hej' });
+  await api.guest.post('/auth/code', { email });
+  const tables = Object.keys(await dump(api.db)).filter(
+    (name) => !/^(kysely|jobs|benchmarks|revocations)/.test(name),
+  );
+  assert.deepEqual(await filledTables(api.db), tables.sort());
+
+  bank.fault({ status: 503 });
+  await user.delete('/account');
+  assert.deepEqual(await filledTables(api.db), ['revocations', 'sign_in_counters']);
+  assert.doesNotMatch(JSON.stringify(await dump(api.db)), new RegExp(`${id}|${email}`));
+  assertRefused(await user.call('GET', '/overview'), 401);
+
+  bank.clearFaults();
+  api.advance(MINUTE);
+  await api.runJobs();
+  assert.deepEqual(bank.consentStatuses(), []);
+  api.advance(DAY);
+  await api.runJobs();
+  assert.deepEqual(await filledTables(api.db), []);
+  assert.equal((await (await api.signIn()).get('/overview')).score, null);
+});
+
+test('nothing of a deleted user is left in the SQLite files', async (t) => {
+  const dataDir = scratchFolder(t);
+  const api = await startApi(t, {
+    database: { file: join(dataDir, 'test.sqlite') },
+    environment: { DATA_DIR: dataDir },
+  });
+  // Enough users, growing in turns, that rows move between pages.
+  const users = [];
+  for (let at = 0; at < 120; at += 1) {
+    const client = await api.signIn(`user-${at}@example.com`);
+    const { id, email } = await client.get('/profile');
+    users.push({ client, traces: [id, email, `mark-${at}-`] });
+  }
+  for (const { client, traces } of [...users, ...users]) {
+    traces.push((await client.addLoan({ lender: traces[2] })).id);
+    await client.post('/feedback', { text: traces[2].repeat(traces.length * 20) });
+  }
+
+  for (const { client, traces } of users) {
+    await client.delete('/account');
+    for (const name of readdirSync(dataDir)) {
+      const bytes = readFileSync(join(dataDir, name));
+      assert.deepEqual(
+        traces.filter((trace) => bytes.includes(trace)),
+        [],
+        name,
+      );
+    }
+  }
+});

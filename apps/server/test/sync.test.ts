@@ -1,0 +1,191 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+
+import { accountFor } from '@mortgage-review/demo-bank/scripted';
+
+import { DAY, HOUR } from '../src/support/time';
+import { startWithBank } from './support/bank';
+import { assertRefused } from './support/client';
+
+const ONE = { number: '1' };
+const TWO = { number: '2' };
+
+test('a new rate gives one history row, one snapshot and one alert, however syncs overlap', async (t) => {
+  const { bank, user, connect, sync, alerts } = await startWithBank(t);
+  await connect([ONE]);
+  bank.setLoans([{ ...ONE, rate: 3.8 }, TWO]);
+  assert.deepEqual(
+    (await Promise.all([sync(), sync()])).map(({ ok }) => ok),
+    [true, true],
+  );
+  await sync();
+
+  const [loan, ...others] = await user.get('/loans');
+  assert.deepEqual(
+    (await user.get(`/loans/${loan.id}`)).rateHistory.map(({ rate }) => rate),
+    [3.8, 4],
+  );
+  assert.deepEqual([others.length, (await user.get('/scores')).length], [1, 2]);
+  const [alert, ...more] = await alerts('rate_change');
+  assert.deepEqual([alert.loanId, more], [loan.id, []]);
+  assert.match(alert.body, /at SBAB has gone down from 4.00\s% to 3.80\s%/);
+});
+
+test('the rate always follows the bank, history needs 0.01, and the alert its toggle', async (t) => {
+  const { user, connect, sync, alerts } = await startWithBank(t);
+  await connect([ONE]);
+  const path = `/loans/${(await user.get('/loans'))[0].id}`;
+  const after = async (rate) => {
+    await sync([{ ...ONE, rate }]);
+    const loan = await user.get(path);
+    return [loan.rate, loan.rateHistory.length, (await alerts('rate_change')).length];
+  };
+  assert.deepEqual(await after(3.995), [3.995, 1, 0]);
+  assert.deepEqual(await after(3.99), [3.99, 2, 1]);
+  await user.put('/profile', { notifyRateChange: false });
+  assert.deepEqual(await after(3.5), [3.5, 3, 1]);
+});
+
+test('a loan closes when missing twice running, within the hour, and reopens when it returns', async (t) => {
+  const { api, bank, user, connect, sync, numbers } = await startWithBank(t);
+  await connect([ONE, TWO]);
+  const [, second] = await user.get('/loans');
+  for (const loans of [[ONE], [ONE, TWO]]) await sync(loans);
+  bank.setLoans([ONE]);
+  bank.fault({ delayMs: 300, times: 2 });
+  await Promise.all([sync(), sync()]);
+  assert.deepEqual(
+    (await user.get('/loans')).map(({ missingAtBank }) => missingAtBank),
+    [false, true],
+  );
+
+  api.advance(HOUR);
+  await api.runJobs();
+  assert.deepEqual([await numbers(), (await user.get('/overview')).totalDebt], [['1'], 2_000_000]);
+  assert.equal(bank.requests.at(-1).headers['psu-ip-address'], undefined);
+  await sync([ONE, TWO]);
+  assert.deepEqual((await user.get('/loans'))[1], { ...second, updatedAt: '2027-01-06T10:00:00.000Z' });
+
+  for (const expected of [['1', '2'], []]) {
+    await sync([]);
+    assert.deepEqual(await numbers(), expected);
+  }
+});
+
+test('failures and unreadable loans change and close nothing, and a run of failures alerts once', async (t) => {
+  const { bank, user, connect, sync, alerts } = await startWithBank(t);
+  await connect([ONE]);
+  const before = await user.get('/loans');
+  for (const fault of [
+    { status: 500 },
+    { status: 429 },
+    { status: 401 },
+    { status: 200, body: {} },
+    { drop: true },
+  ]) {
+    bank.fault({ ...fault, times: 1 });
+    const { ok, message } = await sync();
+    assert.deepEqual([ok, (await user.get('/connections'))[0].error], [false, message]);
+    assert.match(message, /SBAB/);
+  }
+  assert.equal((await alerts('sync_failed')).length, 1);
+
+  for (const [damage, named] of [
+    [{ balances: [] }, /1 \(no balance\)/],
+    [{ other: null }, /a loan \(no loan number\)/],
+  ]) {
+    bank.setAccounts([{ ...accountFor(ONE), ...damage }]);
+    await sync();
+    assert.match((await sync()).message, named);
+  }
+  assert.deepEqual(await user.get('/loans'), before);
+
+  bank.fault({ status: 401, code: 'CONSENT_EXPIRED' });
+  assert.match((await sync()).message, /Connect the bank again/);
+  assert.deepEqual(
+    [(await user.get('/connections'))[0].status, (await alerts('sync_failed')).length],
+    ['expired', 2],
+  );
+});
+
+test('each connection is synced daily, and a binding alerts once', async (t) => {
+  const { api, bank, connect, sync, alerts } = await startWithBank(t);
+  await connect([{ ...ONE, bindingEnd: '2027-03-07' }]);
+  await sync();
+  const reads = () => bank.requests.filter(({ path }) => path === '/v2/loans').length;
+  for (const [wait, expected] of [
+    [DAY - 1, 2],
+    [1, 3],
+    [HOUR, 3],
+    [DAY, 4],
+  ]) {
+    api.advance(wait);
+    await Promise.all([api.runJobs(), api.runJobs()]);
+    assert.equal(reads(), expected);
+  }
+  assert.equal((await alerts('consider_fixed')).length, 1);
+});
+
+test("only a bank loan's amortization can be changed, and the override outlasts syncs", async (t) => {
+  const { user, connect, sync } = await startWithBank(t);
+  await connect([ONE]);
+  const path = `/loans/${(await user.get('/loans'))[0].id}`;
+  assertRefused(await user.call('PUT', path, { rate: 1 }), 400, 'set_by_bank');
+  assertRefused(await user.call('PUT', path, { monthlyAmortization: 2_000_001 }), 400);
+  await user.put(path, { rate: 4, monthlyAmortization: 5000 });
+  await sync([{ ...ONE, balance: 4000, monthlyAmortization: null }]);
+  assert.equal((await user.get('/overview')).monthlyAmortization, 4000);
+  const plain = await user.put(path, { monthlyAmortization: null });
+  assert.deepEqual([plain.monthlyAmortization, plain.amortizationOverridden], [null, false]);
+});
+
+test("a typed loan that matches becomes the bank's, and the others are asked about", async (t) => {
+  const { user, connect, sync, alerts } = await startWithBank(t);
+  const matching = await user.addLoan({
+    lender: 'sbab',
+    loanNumber: '01 ab',
+    rate: 5,
+    monthlyAmortization: 1234,
+  });
+  const unnamed = await user.addLoan({ lender: 'Other lender', monthlyAmortization: 777 });
+  const separate = await user.addLoan({ loanNumber: '1-AB' });
+  await user.addLoan({ lender: 'SEB' });
+  await connect([
+    { number: '01-AB', monthlyAmortization: null },
+    { ...TWO, monthlyAmortization: null },
+  ]);
+
+  const loans = await user.get('/loans');
+  assert.deepEqual(
+    loans.map(({ maybeDuplicate }) => maybeDuplicate),
+    [false, true, true, false, false],
+  );
+  assert.deepEqual(
+    [loans[0].id, loans[0].source, loans[0].rate, loans[0].monthlyAmortization],
+    [matching.id, 'bank', 4, 1234],
+  );
+  assert.deepEqual(await alerts('rate_change'), []);
+
+  const answer = (loan, sameAsLoanId) => user.call('POST', `/loans/${loan.id}/duplicate`, { sameAsLoanId });
+  assertRefused(await answer(unnamed, separate.id), 409);
+  await answer(unnamed, loans[4].id);
+  await answer(separate, null);
+  await sync();
+  assert.deepEqual(
+    (await user.get('/loans')).map((loan) => [loan.maybeDuplicate, loan.monthlyAmortization]),
+    [
+      [false, 1234],
+      [false, 3000],
+      [false, 3000],
+      [false, 777],
+    ],
+  );
+});
+
+test('loans past the limit are named and left out', async (t) => {
+  const { user, connect, sync } = await startWithBank(t);
+  await user.addLoan({ lender: 'SEB' });
+  await connect(Array.from({ length: 50 }, (_, at) => ({ number: `N${at + 1}` })));
+  assert.equal((await user.get('/loans')).length, 50);
+  assert.match((await sync()).message, /: N50 \(over the limit of 50 loans\)\.$/);
+});
