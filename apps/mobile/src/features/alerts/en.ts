@@ -10,7 +10,7 @@ export const en = {
   type: {
     rate_change: 'Your rate has changed',
     consider_fixed: 'A binding ends soon',
-    sync_failed: 'Your loans could not be updated',
+    sync_failed: 'A problem with your bank',
   },
   pushBody: 'Open the app to read more.',
   settings: {

@@ -12,14 +12,14 @@ export const sv: typeof en = {
   type: {
     rate_change: 'Din ränta har ändrats',
     consider_fixed: 'En bindningstid går snart ut',
-    sync_failed: 'Dina lån kunde inte uppdateras',
+    sync_failed: 'Problem med din bank',
   },
   pushBody: 'Öppna appen för att läsa mer.',
   settings: {
     title: 'Notiser',
-    rateChange: 'Ränteändringar',
+    rateChange: 'Ändrad ränta',
     rateChangeHint: 'När banken ändrar en ränta',
-    fixedAdvice: 'Bindningstid går ut',
+    fixedAdvice: 'Bunden ränta går ut',
     fixedAdviceHint: '90 dagar innan, så att du hinner välja bunden eller rörlig ränta',
     allow: 'Tillåt notiser',
     enable: 'Aktivera i inställningar',

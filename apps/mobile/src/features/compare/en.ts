@@ -20,7 +20,7 @@ export const en = {
     under: 'under {{to}} million kr',
     between: '{{from}} to {{to}} million kr',
     from: '{{from}} million kr or more',
-    note: 'Similar households are {{households}} users whose homes are worth {{band}}. The median is the one in the middle. Updated {{day}}.',
+    note: 'Based on {{households}} households whose homes are worth {{band}}. The median is the household in the middle. Updated {{day}}.',
   },
   otherLenders: 'See other lenders',
   noLoans: {

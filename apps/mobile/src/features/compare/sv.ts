@@ -16,13 +16,13 @@ export const sv: typeof en = {
   median: 'Median',
   rate: 'Ränta',
   ltv: 'Belåningsgrad',
-  amortization: 'Amortering per år',
+  amortization: 'Amortering/år',
   unknown: 'Okänd',
   group: {
     under: 'under {{to}} miljoner kr',
     between: '{{from}} till {{to}} miljoner kr',
     from: '{{from}} miljoner kr eller mer',
-    note: 'Liknande hushåll är {{households}} användare med bostäder värda {{band}}. Medianen är hushållet i mitten. Uppdaterat {{day}}.',
+    note: 'Bygger på {{households}} hushåll med bostäder värda {{band}}. Medianen är hushållet i mitten. Uppdaterat {{day}}.',
   },
   otherLenders: 'Se andra långivare',
   noLoans: {

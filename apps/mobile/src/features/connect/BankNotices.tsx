@@ -63,7 +63,9 @@ export function BankNotices() {
       ))}
       {loans.some(({ sample }) => sample) && (
         <Notice text={t('samples.text')}>
-          {samples.length > 0 && <DisconnectButton label={t('samples.remove')} connections={samples} />}
+          {samples.length > 0 && (
+            <DisconnectButton variant="text" label={t('samples.remove')} connections={samples} />
+          )}
         </Notice>
       )}
     </>

@@ -1,25 +1,13 @@
 import { type Bank, foldText } from '@mortgage-review/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useOverview } from '@/shared/lib/api';
-import {
-  Button,
-  Card,
-  colors,
-  DetailScreen,
-  Loaded,
-  MenuRow,
-  Rows,
-  Sheet,
-  space,
-  Tag,
-  Text,
-  TextField,
-} from '@/shared/ui';
+import { Button, Card, DetailScreen, Loaded, Rows, Sheet, space, Text, TextField } from '@/shared/ui';
 
 import { useBanks } from './api';
+import { BankRow } from './BankRow';
 import { enterManually } from './enter-manually';
 import { useConnectTexts } from './texts';
 import { useStartSigning } from './use-start-signing';
@@ -35,27 +23,13 @@ export function ConnectScreen() {
   const [unavailable, setUnavailable] = useState<Bank>();
   const demoBank = banks.data?.find(({ demo }) => demo);
 
-  function hintFor({ available, demo }: Bank) {
-    if (!available) return t('unavailable.hint');
-    return demo ? t('demo.hint') : undefined;
-  }
-
   const bankRow = (bank: Bank) => (
-    <MenuRow
+    <BankRow
       key={bank.code}
-      label={bank.name}
-      description={hintFor(bank)}
+      bank={bank}
+      busy={startingCode === bank.code}
       disabled={disabled}
       onPress={() => (bank.available ? void start(bank) : setUnavailable(bank))}
-      trailing={
-        <View style={styles.tag}>
-          {startingCode === bank.code ? (
-            <ActivityIndicator aria-hidden color={colors.navy} />
-          ) : (
-            <Tag label={t(`method.${bank.method}`)} />
-          )}
-        </View>
-      }
     />
   );
 
@@ -69,11 +43,20 @@ export function ConnectScreen() {
       title={t('title')}
       footer={<Button variant="outline" label={t('manual')} onPress={() => enterManually()} />}
     >
-      <View style={styles.intro}>
-        {isOnboarding && <Text variant="capitals">{t('step')}</Text>}
+      <View>
+        {isOnboarding && (
+          <View style={styles.step}>
+            <Text variant="capitals">{t('step')}</Text>
+            <Button
+              variant="text"
+              label={t('skip')}
+              style={styles.skip}
+              onPress={() => router.dismissTo('/')}
+            />
+          </View>
+        )}
         <Text tone="secondary">{t('intro')}</Text>
       </View>
-      {isOnboarding && <Button variant="text" label={t('skip')} onPress={() => router.dismissTo('/')} />}
       <TextField
         label={t('search')}
         value={search}
@@ -84,7 +67,9 @@ export function ConnectScreen() {
       />
       <Loaded answer={banks}>
         {(all) => {
-          const found = all.filter(({ name }) => searchKey(name).includes(searchKey(search)));
+          const found = all
+            .filter(({ name }) => searchKey(name).includes(searchKey(search)))
+            .sort((a, b) => Number(b.available) - Number(a.available));
           if (found.length === 0) return <Text role="status">{t('noMatch', { search: search.trim() })}</Text>;
           return (
             <Card style={styles.list}>
@@ -119,7 +104,7 @@ export function ConnectScreen() {
 }
 
 const styles = StyleSheet.create({
-  intro: { gap: space.xs },
+  step: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  skip: { paddingHorizontal: 0 },
   list: { paddingVertical: space.xs },
-  tag: { maxWidth: '45%' },
 });

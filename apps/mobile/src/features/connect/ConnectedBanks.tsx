@@ -31,7 +31,7 @@ function ConnectedBank({ connection }: { connection: BankConnection }) {
       {error !== null && <Notice mood="warning" text={error} />}
       <ButtonRow>
         <ReconnectButton connection={connection} />
-        <DisconnectButton label={t('banks.disconnect')} connections={[connection]} />
+        <DisconnectButton variant="outline" label={t('banks.disconnect')} connections={[connection]} />
       </ButtonRow>
     </View>
   );

@@ -26,11 +26,12 @@ export function ReconnectButton({ connection }: { connection: BankConnection }) 
 
 interface DisconnectProps {
   label: string;
+  variant: 'outline' | 'text';
   /** One bank, or every one that gives sample loans. */
   connections: BankConnection[];
 }
 
-export function DisconnectButton({ label, connections }: DisconnectProps) {
+export function DisconnectButton({ label, variant, connections }: DisconnectProps) {
   const t = useConnectTexts();
   const failureText = useFailureText();
   const offline = useOffline();
@@ -52,7 +53,7 @@ export function DisconnectButton({ label, connections }: DisconnectProps) {
   return (
     <>
       <Button
-        variant="outline"
+        variant={variant}
         label={label}
         spokenLabel={`${label}: ${bank}`}
         disabled={offline}

@@ -3,7 +3,7 @@ import type { en } from './en';
 export const sv: typeof en = {
   title: 'Anslut bank',
   step: 'Steg 2 av 3',
-  intro: 'Välj din bank och signera, så hämtar vi ditt bolån. Vi ser aldrig dina inloggningsuppgifter.',
+  intro: 'Välj din bank och signera, så hämtar vi ditt bolån. Vi ser aldrig din inloggning.',
   search: 'Sök efter din bank',
   noMatch: 'Ingen bank matchar ”{{search}}”. Du kan fylla i lånet själv.',
   method: { id_sign: 'BankID', login: 'Inloggning' },

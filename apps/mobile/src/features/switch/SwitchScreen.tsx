@@ -58,7 +58,7 @@ export function SwitchScreen() {
       <>
         <Text tone="secondary">{t('intro')}</Text>
         {overview && <FeeNotice overview={overview} offers={offers} />}
-        <Notice text={t('who')} />
+        <Text variant="caption">{t('who')}</Text>
         {offers.map((offer, at) => (
           <OfferCard key={offer.lender} offer={offer} isBest={at === 0} request={onOfferCards[at]} />
         ))}

@@ -6,11 +6,11 @@ export const sv: typeof en = {
     'Det här är långivarnas publicerade rörliga snitträntor, inte löften. Besparingen är en uppskattning före ränteavdrag.',
   fee: {
     title: 'En avgift kan tillkomma',
-    text: 'Flyttar du en bunden del i förtid kan du få betala ränteskillnadsersättning, som inte är medräknad. Din bank kan säga hur mycket.',
+    text: 'Flyttar du en bunden del i förtid kan du få betala ränteskillnads\u00adersättning, som inte är medräknad. Din bank kan säga hur mycket.',
     part: '{{balance}} är bundet till {{day}}.',
   },
   average: 'Snittränta i {{month}}',
-  saving: 'Uppskattad besparing',
+  saving: 'Du kan spara',
   perYear: '{{amount}} per år',
   request: 'Be om erbjudande',
   who: 'En förfrågan går inte till långivaren. Den sparas här, och om tjänsten har ett team mejlas den dit med din e-postadress och siffrorna.',
