@@ -158,4 +158,8 @@ test("the demo bank's loans are samples: apart from typed ones, unseen in public
     (await dump(api.db)).loans.map(({ id }) => id),
     [typed.id],
   );
+  assert.deepEqual(
+    (await user.get('/scores')).map(({ figures }) => figures.totalDebt),
+    [2_000_000, 2_000_000],
+  );
 });

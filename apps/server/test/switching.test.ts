@@ -85,3 +85,11 @@ test('feedback outlasts a mail outage, and is mailed once', async (t) => {
     },
   ]);
 });
+
+test('one user cannot flood the team, or use up the limit of another', async (t) => {
+  const api = await startApi(t);
+  const user = await api.signIn();
+  for (let sent = 0; sent < 60; sent += 1) await user.post('/feedback', { text: 'Hej' });
+  assertRefused(await user.call('POST', '/feedback', { text: 'Hej' }), 429, 'too_many_requests');
+  await (await api.signIn('b@example.com')).post('/feedback', { text: 'Hej' });
+});

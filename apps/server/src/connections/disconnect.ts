@@ -3,6 +3,7 @@ import { found } from '../http/refusals';
 import { amortizationOf, TYPED_LOAN } from '../loans/loan';
 import { updateLoan } from '../loans/queries';
 import { changeMortgage } from '../score/change-mortgage';
+import { removeSampleSnapshots } from '../score/snapshots';
 import type { Services } from '../services';
 import { signingsOf, takePendingSigning } from './queries';
 import { queueRevocations, revokeAtOnce } from './revocations';
@@ -36,6 +37,7 @@ export async function disconnect(services: Services, userId: string, id: string)
       .execute();
     if (connections.length > 0) {
       await releaseLoans(trx, userId, id, loans, services.now());
+      if (connections.some(({ sample }) => sample)) await removeSampleSnapshots(trx, userId);
       return queueRevocations(services, trx, connections);
     }
     found(await signingsOf(trx, userId).where('id', '=', id).executeTakeFirst());

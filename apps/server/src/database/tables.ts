@@ -148,6 +148,8 @@ export interface Tables {
     cause: SnapshotCause;
     score: Json;
     figures: Json;
+    /** Sample loans counted in it, so it goes when they do. */
+    sample: Flag;
   };
   notifications: NotificationRow;
   switch_requests: SwitchRequestRow;

@@ -32,6 +32,8 @@ export const runDailyJob = (services: Services): Promise<void> =>
     );
     const nextMorning = Number(EARLY_MORNING.nextRun(new Date(now())));
     await rebuildAndCheck(services).finally(() => clearInterval(keepClaim));
+    // In case a crash or a running backup kept a deletion from doing so.
+    await services.eraseDeleted();
     const dueAt = background.stopping ? now() : nextMorning;
     await db
       .updateTable('jobs')

@@ -1,6 +1,6 @@
 import { householdOf, readUser, withUserLocked } from '../account/queries';
 import { alertEndingBindings } from '../alerts/binding-alerts';
-import type { Db, LoanRow, UserRow } from '../database/tables';
+import { type Db, flag, type LoanRow, type UserRow } from '../database/tables';
 import { isFetched, termsOf } from '../loans/loan';
 import { openLoans, updateLoan } from '../loans/queries';
 import type { Services } from '../services';
@@ -36,15 +36,20 @@ export const changeMortgage = <Result>(
     const assessed = (mortgage: StoredMortgage) =>
       assess(mortgage.user, mortgage.loans.map(termsOf), marketDay, peerRates);
 
+    const record = (mortgage: StoredMortgage, why?: typeof cause) => {
+      const sample = flag(mortgage.loans.some((loan) => loan.sample));
+      return recordSnapshot(trx, userId, assessed(mortgage), { computedAt: now, sample, cause: why });
+    };
+
     const before = { user, loans: await openLoans(services, trx, userId) };
-    const standing = assessed(before);
+
     // Points that have moved by themselves get their own snapshot, so that the change is not blamed for them.
-    if (pointsOf(standing) !== user.recordedPoints) await recordSnapshot(trx, userId, standing, now);
+    if (pointsOf(assessed(before)) !== user.recordedPoints) await record(before);
 
     const result = await change(trx, before);
 
     const after = { user: await readUser(trx, userId), loans: await openLoans(services, trx, userId) };
-    if (factsOf(after) !== factsOf(before)) await recordSnapshot(trx, userId, assessed(after), now, cause);
+    if (factsOf(after) !== factsOf(before)) await record(after, cause);
     await dropIdleQuestions(trx, after.loans, now);
     await alertEndingBindings(trx, after.user, after.loans, marketDay.today, now);
     return result;

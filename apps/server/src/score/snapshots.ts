@@ -9,7 +9,7 @@ import {
 
 import { updateUser } from '../account/queries';
 import { nextPosition, olderThan, PAGE_SIZE } from '../database/lists';
-import type { Db } from '../database/tables';
+import type { Db, Flag } from '../database/tables';
 import { isoTime } from '../support/time';
 import { type Assessment, pointsOf } from './assess';
 
@@ -42,8 +42,7 @@ export async function recordSnapshot(
   trx: Db,
   userId: string,
   assessment: Assessment,
-  computedAt: number,
-  cause?: SnapshotCause,
+  { computedAt, sample, cause }: { computedAt: number; sample: Flag; cause?: SnapshotCause },
 ): Promise<void> {
   await updateUser(trx, userId, { recordedPoints: pointsOf(assessment) });
   const { review, input } = assessment;
@@ -61,6 +60,10 @@ export async function recordSnapshot(
       cause: cause ?? causeWithoutEdit(previous?.figures ?? figures, figures),
       score: JSON.stringify(review.score),
       figures: JSON.stringify(figures),
+      sample,
     })
     .execute();
 }
+
+export const removeSampleSnapshots = (trx: Db, userId: string) =>
+  trx.deleteFrom('score_snapshots').where('userId', '=', userId).where('sample', '=', 1).execute();

@@ -50,7 +50,7 @@ const STATEMENTS = [
 
   `create table score_snapshots (
     id text not null, ${OWNER}, position integer not null, "computedAt" bigint not null, cause text not null,
-    score text not null, figures text not null, primary key ("userId", position))`,
+    score text not null, figures text not null, sample integer not null, primary key ("userId", position))`,
 
   `create table notifications (
     id text not null, ${OWNER}, position integer not null, type text not null, "loanId" text, "bindingEnd" text,
