@@ -3,7 +3,7 @@ import type { AddressInfo } from 'node:net';
 import type { FastifyInstance } from 'fastify';
 
 import { buildApp } from './http/app';
-import { requestDailyJob, runDailyJob } from './jobs/daily';
+import { requestDailyJob, runDailyJobs } from './jobs/daily';
 import { startScheduler } from './jobs/scheduler';
 import { closeServices, type Services } from './services';
 
@@ -29,7 +29,7 @@ export async function startServer(services: Services, webRoot: string | null): P
   const app = await buildApp(services, webRoot);
   await requestDailyJob(services);
   // A small database has its benchmarks before the first request. A large one keeps yesterday's until then.
-  await waitAtMost(SECOND, services.background.run('The daily job', runDailyJob(services)));
+  await waitAtMost(SECOND, services.background.run('The daily job', runDailyJobs(services)));
   const url = await listen(app, services.settings);
   const stopScheduler = startScheduler(services);
   return {

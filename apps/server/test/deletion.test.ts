@@ -3,6 +3,7 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
+import { addSampleHouseholds } from '../src/peers/sample-households';
 import { DAY, MINUTE } from '../src/support/time';
 import { startApi } from './support/api';
 import { startWithBank } from './support/bank';
@@ -76,4 +77,27 @@ test('nothing of a deleted user is left in the SQLite files', async (t) => {
       );
     }
   }
+});
+
+test('a file too large to rewrite at once is rewritten the night after a deletion', async (t) => {
+  const dataDir = scratchFolder(t);
+  const file = join(dataDir, 'test.sqlite');
+  const api = await startApi(t, { database: { file }, environment: { DATA_DIR: dataDir } });
+  await api.runJobs();
+  await addSampleHouseholds(api.services, 6000);
+  await (await api.signIn()).delete('/account');
+  // So many that some will have left a copy behind.
+  const deleted = new Set(
+    (await api.db.deleteFrom('users').where('id', '>', '1').returning('id').execute()).map(({ id }) => id),
+  );
+  const sizeBefore = readFileSync(file).length;
+
+  api.advance(DAY);
+  await api.runJobs();
+  const text = readFileSync(file, 'latin1');
+  assert.ok(text.length < sizeBefore / 2);
+  assert.deepEqual(
+    text.match(/\w{8}(-\w{4}){3}-\w{12}/g).filter((id) => deleted.has(id)),
+    [],
+  );
 });

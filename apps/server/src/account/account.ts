@@ -4,6 +4,7 @@ import { withdrawCode } from '../auth/sign-in';
 import { liveConsentsOf } from '../connections/queries';
 import { queueRevocations, revokeAtOnce } from '../connections/revocations';
 import { flag, type UserRow } from '../database/tables';
+import { requestErasure } from '../jobs/daily';
 import { withdrawMail } from '../mail/outbox';
 import { changeMortgage } from '../score/change-mortgage';
 import type { Services } from '../services';
@@ -39,8 +40,10 @@ export async function deleteAccount(services: Services, userId: string): Promise
     const consents = await liveConsentsOf(trx, userId);
     // Every other table follows by its foreign key.
     await trx.deleteFrom('users').where('id', '=', userId).execute();
+    await requestErasure(services, trx);
     return queueRevocations(services, trx, consents);
   });
-  await services.eraseDeleted();
+  // The account is gone whether or not this works, and the night's job does it again.
+  await services.background.run('Erasing', services.eraseDeleted({ thorough: false }));
   await revokeAtOnce(services, revocations);
 }

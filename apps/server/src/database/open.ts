@@ -1,6 +1,7 @@
 import { Kysely, sql } from 'kysely';
 
 import { OperatorError, reasonOf } from '../support/operator-error';
+import { eraseFromSqlite } from './erase';
 import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
@@ -11,7 +12,7 @@ export type DatabaseLocation = { file: string } | { url: string };
 export interface Database {
   db: Db;
   /** Takes what was just deleted off the disk, as far as the database allows. */
-  eraseDeleted(): Promise<void>;
+  eraseDeleted(how: { thorough: boolean }): Promise<void>;
 }
 
 /** Left to itself, the migrator takes another schema's tables for ours. */
@@ -28,9 +29,8 @@ export async function openDatabase(location: DatabaseLocation): Promise<Database
     await migrate(db, isSqlite ? undefined : await currentSchema(db));
     return {
       db,
-      async eraseDeleted() {
-        // secure_delete has zeroed the pages, but their earlier versions are still in the log.
-        if (isSqlite) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+      async eraseDeleted({ thorough }) {
+        if (isSqlite) await eraseFromSqlite(db, thorough);
       },
     };
   } catch (error) {

@@ -159,7 +159,7 @@ export interface Tables {
   /** The members of a group with exactly the fewest peers: it is large enough for everyone but them. */
   benchmark_members: { userId: string; peerGroup: string };
   outbox: MailRow;
-  jobs: { id: string; dueAt: Instant };
+  jobs: { id: 'daily' | 'erase'; dueAt: Instant };
 }
 
 export type Db = Kysely<Tables>;

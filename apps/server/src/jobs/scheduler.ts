@@ -6,11 +6,11 @@ import { sendDueMail } from '../mail/outbox';
 import type { Services } from '../services';
 import { syncDue } from '../sync/sync';
 import { removeExpired } from './clean-up';
-import { runDailyJob } from './daily';
+import { runDailyJobs } from './daily';
 
 /** Each looks in the database for what is due, so any server may run any of them at any time. */
 const JOBS = {
-  'The daily job': runDailyJob,
+  'The daily job': runDailyJobs,
   'The signing job': endOverdueSignings,
   'The sync job': syncDue,
   'The revocation job': revokeDue,
