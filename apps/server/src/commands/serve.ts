@@ -5,6 +5,7 @@ import { addSampleHouseholds } from '../peers/sample-households';
 import { startServer } from '../server';
 import { openServices, type Services } from '../services';
 import { type Environment, readSettings } from '../settings/settings';
+import { keepHeapSmall } from '../support/heap';
 import { consoleLog } from '../support/log';
 import { SECOND, waitAtMost } from '../support/time';
 
@@ -23,6 +24,7 @@ function notesOn({ sampleData, publicUrl, mail, database }: Services['settings']
 
 async function serveUntilSignalled(services: Services, webRoot: string | null): Promise<void> {
   const { log, settings } = services;
+  keepHeapSmall();
   const server = await startServer(services, webRoot);
   for (const signal of ['SIGTERM', 'SIGINT'])
     process.on(signal, () => void waitAtMost(STOP_WITHIN, server.stop()).then(() => process.exit(0)));

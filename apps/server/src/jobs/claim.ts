@@ -1,5 +1,3 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
-
 import type { Tables } from '../database/tables';
 import type { Services } from '../services';
 import { HOUR, MINUTE, SECOND } from '../support/time';
@@ -62,9 +60,8 @@ export async function workThroughDue<Name extends Queue>(
   async function work(rows: IterableIterator<Due>) {
     for (const row of rows) {
       if (background.stopping) return;
-      if (await claim(services, queue, row))
+      if (await background.inTurn(() => claim(services, queue, row)))
         await background.run(`A job in ${queue}`, handle(row as Tables[Name]));
-      await letRequestsIn();
     }
   }
 

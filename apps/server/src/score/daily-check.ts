@@ -1,5 +1,3 @@
-import { setImmediate as letRequestsIn } from 'node:timers/promises';
-
 import { unlessAccountGone } from '../account/queries';
 import { unalertedBindings } from '../alerts/binding-alerts';
 import { countsInScore } from '../loans/queries';
@@ -19,8 +17,8 @@ export async function checkHouseholds(services: Services): Promise<void> {
     for (const { user, loans } of households) {
       const points = pointsOf(assess(user, loans, marketDay, benchmarks.ratesFor(user.id)));
       if (points === user.recordedPoints && !dueAnAlert.some(({ userId }) => userId === user.id)) continue;
-      await background.run('Checking a household', catchUp(services, user.id).catch(unlessAccountGone));
-      await letRequestsIn();
+      const check = background.inTurn(() => catchUp(services, user.id));
+      await background.run('Checking a household', check.catch(unlessAccountGone));
     }
   }
 }

@@ -1,3 +1,5 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+
 import type { Log } from './log';
 
 /** Work that no request has to wait for. Its failures are logged, and stopping waits for it. */
@@ -5,6 +7,8 @@ export class Background {
   /** Long work checks this between its steps. */
   stopping = false;
   private readonly running = new Set<Promise<unknown>>();
+
+  private lastStep: Promise<unknown> = Promise.resolve();
 
   constructor(private readonly log: Log) {}
 
@@ -15,6 +19,13 @@ export class Background {
       .finally(() => this.running.delete(watched));
     this.running.add(watched);
     return watched;
+  }
+
+  /** For a job's database work: one step at a time, with the waiting requests served between any two. */
+  inTurn<Result>(step: () => Promise<Result>): Promise<Result> {
+    const result = this.lastStep.then(() => letRequestsIn()).then(step);
+    this.lastStep = result.catch(() => {});
+    return result;
   }
 
   async stop(): Promise<void> {

@@ -66,22 +66,24 @@ export async function syncConnection(
   userIp?: string,
 ): Promise<void> {
   const reading = await fetchLoans(services, seen, userIp);
-  await changeMortgage(services, userId, 'bank', async (trx, mortgage) => {
-    const connection = await trx
-      .selectFrom('connections')
-      .selectAll()
-      .where('id', '=', id)
-      .executeTakeFirst();
-    // It was disconnected meanwhile, or an overlapping sync was stored first and stands for both.
-    if (connection?.syncs !== seen.syncs) return;
+  const store = () =>
+    changeMortgage(services, userId, 'bank', async (trx, mortgage) => {
+      const connection = await trx
+        .selectFrom('connections')
+        .selectAll()
+        .where('id', '=', id)
+        .executeTakeFirst();
+      // It was disconnected meanwhile, or an overlapping sync was stored first and stands for both.
+      if (connection?.syncs !== seen.syncs) return;
 
-    const now = services.now();
-    const state =
-      'kind' in reading
-        ? await noteFailure(trx, connection, reading, userIp !== undefined, now)
-        : syncedState(await storeLoans(trx, mortgage, connection, reading, now), connection.syncs, now);
-    await trx.updateTable('connections').set(state).where('id', '=', id).execute();
-  });
+      const now = services.now();
+      const state =
+        'kind' in reading
+          ? await noteFailure(trx, connection, reading, userIp !== undefined, now)
+          : syncedState(await storeLoans(trx, mortgage, connection, reading, now), connection.syncs, now);
+      await trx.updateTable('connections').set(state).where('id', '=', id).execute();
+    });
+  await (userIp ? store() : services.background.inTurn(store));
 }
 
 export const syncDue = (services: Services): Promise<void> =>
