@@ -11,7 +11,7 @@ import type { Settings } from './settings/settings';
 import { OperatorError, reasonOf } from './support/operator-error';
 import { SECOND, waitAtMost } from './support/time';
 
-export interface RunningServer {
+interface RunningServer {
   url: string;
   stop(): Promise<void>;
 }

@@ -105,7 +105,7 @@ export interface MailRow {
   expiresAt: Instant;
 }
 
-export interface NotificationRow {
+interface NotificationRow {
   id: string;
   userId: string;
   position: number;

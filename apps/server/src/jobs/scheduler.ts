@@ -1,9 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { Cron } from 'croner';
 
 import { endOverdueSignings } from '../connections/follow-signing';
 import { revokeDue } from '../connections/revocations';
 import { sendDueMail } from '../mail/outbox';
 import type { Services } from '../services';
+import { SECOND } from '../support/time';
 import { syncDue } from '../sync/sync';
 import { removeExpired } from './clean-up';
 import { runDailyJobs } from './daily';
@@ -18,6 +21,9 @@ const JOBS = {
   'The clean-up': removeExpired,
 };
 
+/** So that an outage does not flood the log. */
+const REST_AFTER_FAILURE = 5 * SECOND;
+
 /** Runs once whatever is due. */
 export async function runDueJobs(services: Services): Promise<void> {
   for (const [name, job] of Object.entries(JOBS)) await services.background.run(name, job(services));
@@ -27,7 +33,13 @@ export async function runDueJobs(services: Services): Promise<void> {
 export function startScheduler(services: Services): () => void {
   const timers = Object.entries(JOBS).map(
     ([name, job]) =>
-      new Cron('* * * * * *', { protect: true }, () => services.background.run(name, job(services)).then()),
+      new Cron('* * * * * *', { protect: true }, async () => {
+        const succeeded = await services.background.run(
+          name,
+          job(services).then(() => true),
+        );
+        if (!succeeded) await sleep(REST_AFTER_FAILURE);
+      }),
   );
   // On the hour, so that servers which share a file change rates together.
   timers.push(new Cron('0 * * * *', () => services.rates.reread()));

@@ -25,7 +25,7 @@ export const SHOWN_COLUMNS = [
   'updatedAt',
 ] as const;
 
-export type TermColumns = Pick<LoanRow, (typeof TERM_COLUMNS)[number]>;
+type TermColumns = Pick<LoanRow, (typeof TERM_COLUMNS)[number]>;
 export type ShownColumns = Pick<LoanRow, (typeof SHOWN_COLUMNS)[number]>;
 
 /** What a loan is until something says otherwise. */

@@ -10,7 +10,7 @@ import { TERM_COLUMNS, termsOf } from './loan';
 /** Small enough that a request which arrives during one hardly notices. */
 const BATCH = 50;
 
-export interface ScannedHousehold {
+interface ScannedHousehold {
   user: Household & Pick<UserRow, 'id' | 'recordedPoints' | 'notifyFixedAdvice'>;
   loans: LoanTerms[];
 }
