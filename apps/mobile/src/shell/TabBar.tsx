@@ -6,7 +6,7 @@ import User from 'lucide-react-native/icons/user';
 import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useCommonTexts } from '@/shared/lib/i18n';
-import { colors, COLUMN_WIDTH, PRESSED, space, Text, TONES } from '@/shared/ui';
+import { colors, COLUMN_WIDTH, growingUpTo, PRESSED, space, Text, TONES } from '@/shared/ui';
 
 const TABS = [
   { name: 'index', Glyph: House },
@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               <View style={[styles.glyph, selected && styles.selected]}>
                 <Glyph size={22} color={TONES[tone]} />
               </View>
-              <Text variant="capitals" tone={tone} maxFontSizeMultiplier={1.2} style={styles.label}>
+              <Text variant="capitals" tone={tone} {...growingUpTo(1.2, 11, 16)}>
                 {t(`tabs.${name}`)}
               </Text>
             </Pressable>
@@ -57,6 +57,4 @@ const styles = StyleSheet.create({
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, outlineOffset: -4 },
   glyph: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderRadius: 15 },
   selected: { backgroundColor: colors.tint },
-  // Four labels share the width, so they cannot grow with the text size.
-  label: { fontSize: 11, lineHeight: 16 },
 });

@@ -1,3 +1,6 @@
+// Loaded here so that it hears the browser's Back before the router does.
+import '@/shared/lib/navigation/browser-guard';
+
 import { router, Stack } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { StatusBar } from 'expo-status-bar';

@@ -1,2 +1,3 @@
+export { useBrowserGuard } from './browser-guard';
 export { goBack } from './go-back';
 export { usePageTitle } from './page-title';

@@ -29,11 +29,12 @@ export function Notice({ text, title, mood = 'neutral', children }: Props) {
       >
         {text}
       </Text>
-      {children}
+      {children && <View style={styles.actions}>{children}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { gap: space.xs, padding: space.md, borderRadius: radius.input, borderLeftWidth: 4 },
+  actions: { gap: space.sm, marginTop: space.sm },
 });

@@ -3,9 +3,9 @@ import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useCallback, useEffect, useState } from 'react';
 
 import { useCommonTexts } from '@/shared/lib/i18n';
+import { useBrowserGuard } from '@/shared/lib/navigation';
 
 import { ConfirmDialog } from '../components/ConfirmDialog';
-import { useBrowserGuard } from './browser-guard';
 
 /** For a form with live `values`: fresh data fills only the fields that have not been typed in. */
 export const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true };

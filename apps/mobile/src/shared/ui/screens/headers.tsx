@@ -9,7 +9,7 @@ import { goBack } from '@/shared/lib/navigation';
 
 import { RoundButton } from '../components/RoundButton';
 import { Text } from '../components/Text';
-import { space, TOUCH_SIZE } from '../theme';
+import { growingUpTo, space, TOUCH_SIZE } from '../theme';
 import { pageStyles } from './Page';
 
 export interface TabHeaderProps {
@@ -47,9 +47,11 @@ export function DetailHeader({ title, actions, leave = 'back', backTo, onLeave }
         label={t(leave)}
         onPress={onLeave ?? (() => goBack(backTo))}
       />
-      <Text variant="figure" heading={1} centered maxFontSizeMultiplier={1.4} style={styles.detailTitle}>
-        {title}
-      </Text>
+      <View style={styles.detailTitle}>
+        <Text variant="figure" heading={1} centered {...growingUpTo(1.3, 20, 26)}>
+          {title}
+        </Text>
+      </View>
       <View style={styles.actions}>{actions}</View>
     </View>
   );
@@ -65,7 +67,6 @@ const styles = StyleSheet.create({
   },
   wrapping: { flexWrap: 'wrap' },
   tabTitle: { flexGrow: 1, flexShrink: 1 },
-  // Pinned between two buttons, it would crowd out the page if it grew with the browser's text size.
-  detailTitle: { flex: 1, fontSize: 20, lineHeight: 26 },
+  detailTitle: { flex: 1 },
   actions: { flexDirection: 'row', gap: space.sm, minWidth: TOUCH_SIZE, minHeight: TOUCH_SIZE },
 });

@@ -14,6 +14,13 @@ export const fonts = { regular: family('Manrope_400Regular'), bold: family('Manr
 // A phone scales points by the user's text size. A browser does that only for rem.
 export const scalable = (points: number) => (isWeb ? (`${points / 16}rem` as unknown as number) : points);
 
+/** Props for text in a bar, where it has room to grow only by `most` times. */
+export function growingUpTo(most: number, size: number, lineHeight: number) {
+  const capped = (points: number) =>
+    isWeb ? (`min(${scalable(points)}, ${points * most}px)` as unknown as number) : points;
+  return { maxFontSizeMultiplier: most, style: { fontSize: capped(size), lineHeight: capped(lineHeight) } };
+}
+
 export const textStyle = (size: number, lineHeight: number, weight: keyof typeof fonts): TextStyle => ({
   fontFamily: fonts[weight],
   fontSize: scalable(size),
