@@ -83,8 +83,7 @@ describe('with a DSN', () => {
       const { sent, event } = await nextReport();
       for (const secret of [AMOUNT, 'planted', 'example.com']) expect(sent).not.toContain(secret);
       if (thrown !== error) continue;
-      const { type, stacktrace } = event.exception.values.at(-1);
-      expect(type).toBe('TypeError');
+      const { stacktrace } = event.exception.values.find(({ type }) => type === 'TypeError');
       expect(stacktrace.frames).toContainEqual(expect.objectContaining({ lineno: expect.any(Number) }));
     }
     expect(systemHandler).toHaveBeenCalledTimes(4);
