@@ -8,6 +8,7 @@ import { useEffect } from 'react';
 import { Provider } from 'react-redux';
 
 import { AlertDelivery } from '@/features/alerts';
+import { AfterFirstPaint } from '@/shared/lib/first-paint';
 import { newcomerGuided } from '@/shared/lib/session';
 import { useSignedIn, useStoreDispatch, useStoreSelector } from '@/shared/lib/store';
 import { colors, KeyboardRoot, Toasts } from '@/shared/ui';
@@ -41,7 +42,9 @@ export function Root() {
         <KeyboardRoot>
           <SessionGate />
         </KeyboardRoot>
-        <AlertDelivery />
+        <AfterFirstPaint>
+          <AlertDelivery />
+        </AfterFirstPaint>
       </Toasts>
     </Provider>
   );

@@ -3,6 +3,7 @@ import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { awaitFirstPaint } from '@/shared/lib/first-paint';
 import { restoreLanguage } from '@/shared/lib/i18n';
 import { keepFresh, openStore, type Store } from '@/shared/lib/store';
 import { FONT_FILES } from '@/shared/ui';
@@ -38,6 +39,7 @@ export function useLaunch(): Store | undefined {
   useEffect(() => {
     if (!store) return;
     hide();
+    awaitFirstPaint();
     // Fetched before they are asked for, so that they open offline. A screen that finds them missing tries again.
     const timer = setTimeout(
       () =>

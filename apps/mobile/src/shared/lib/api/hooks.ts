@@ -1,6 +1,7 @@
 import type { TypedUseQuery } from '@reduxjs/toolkit/query/react';
 import { useSelector } from 'react-redux';
 
+import { useFirstPaintDone } from '../first-paint';
 import { answerKey, type Answers } from './answers';
 import { api } from './api';
 import type { request } from './request';
@@ -31,8 +32,10 @@ export const useOffline = (): boolean => useSelector(({ offline }: { offline: bo
 
 /** A query that also works offline and straight after launch. */
 export function useAnswer<Data, Arg>(endpoint: QueryEndpoint<Data, Arg>, arg?: Arg): Answer<Data> {
-  const { currentData, isFetching, error, refetch } = endpoint.useQuery(arg as Arg);
   const kept = useKept(answerKey(endpoint.name, arg));
+  // Starting a request renders the screen again, so at launch the kept answer is painted first.
+  const skip = !useFirstPaintDone() && kept !== undefined;
+  const { currentData, isFetching, error, refetch } = endpoint.useQuery(arg as Arg, { skip });
   const offline = useOffline();
   const data = currentData ?? (kept?.data as Data | undefined);
   const isLoading = data === undefined && !error;

@@ -1,8 +1,8 @@
 import { type Language, LANGUAGES } from '@mortgage-review/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 
+import { deviceLanguages } from './device-languages';
 import { i18n } from './instance';
 
 export type LanguageChoice = Language | 'device';
@@ -12,11 +12,7 @@ const KEY = 'language';
 const asLanguage = (code: string | null) => LANGUAGES.find((language) => language === code);
 
 const languageFor = (choice: LanguageChoice): Language =>
-  asLanguage(choice) ??
-  getLocales()
-    .map(({ languageCode }) => asLanguage(languageCode))
-    .find(Boolean) ??
-  'en';
+  asLanguage(choice) ?? deviceLanguages().map(asLanguage).find(Boolean) ?? 'en';
 
 let choice: LanguageChoice = 'device';
 
