@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     gap: space.sm,
     minHeight: TOUCH_SIZE,
+    paddingVertical: space.xs,
   },
   label: { flexShrink: 1, textDecorationLine: 'underline' },
 });

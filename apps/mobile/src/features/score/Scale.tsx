@@ -79,7 +79,7 @@ export function Scale({ ticks, you }: Props) {
           <View key={at} style={styles.tick}>
             <View style={styles.notch} />
             <Text style={styles.tickLabel}>{tick.label}</Text>
-            <Text style={styles.tickNote}>{noteOf(tick)}</Text>
+            <Text style={styles.tickNote}>{tick.note ?? t('shortPoints', { points: tick.points })}</Text>
           </View>
         ))}
       </View>
@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
   ticks: { flexDirection: 'row' },
   tick: { flex: 1, alignItems: 'center' },
   notch: { width: 1, height: 6, marginBottom: 2, backgroundColor: colors.inputEdge },
-  tickLabel: { ...textStyle(12, 16, 'bold'), ...tickText },
-  tickNote: { ...textStyle(12, 16, 'regular'), ...tickText, color: colors.secondary },
+  tickLabel: { ...textStyle(11, 16, 'bold'), ...tickText },
+  tickNote: { ...textStyle(11, 16, 'regular'), ...tickText, color: colors.secondary },
 });

@@ -3,7 +3,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import { space, Text, TextField } from '@/shared/ui';
+import { scalable, space, Text, TextField } from '@/shared/ui';
 import { Spread } from '@/shared/ui/review';
 
 import type { LeverSpec } from './lever-specs';
@@ -76,6 +76,6 @@ export const Lever = memo(function Lever({ spec, value, note }: Props) {
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', paddingVertical: space.xs },
-  field: { flexGrow: 1, flexBasis: 132, maxWidth: '100%' },
+  field: { flexGrow: 1, flexBasis: scalable(132), maxWidth: '100%' },
   figure: { textAlign: 'right' },
 });

@@ -18,7 +18,7 @@ import { useTrial } from './TrialProvider';
 export function Levers() {
   const t = useWhatIfTexts();
   const language = useLanguage();
-  const { reviewed, trial, setTrial, resets, changed, after } = useTrial();
+  const { reviewed, trial, setTrial, changed, after } = useTrial();
   const specs = useLeverSpecs(reviewed, setTrial);
   const { mortgage, input, marketDates } = reviewed;
   const { market } = input;
@@ -38,7 +38,7 @@ export function Levers() {
   const isBelowMinimum = !after.amortizationUnknown && after.monthlyAmortization < minimum;
 
   return (
-    <Card key={resets}>
+    <Card>
       {trial.bindingsEndWithinDays !== undefined && (
         <Notice text={t('note.bindingsEnded', { rate: formatRate(market.floating, language) })} />
       )}

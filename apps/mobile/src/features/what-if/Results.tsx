@@ -7,7 +7,8 @@ import {
   pointsOf,
   type Standing,
 } from '@mortgage-review/core';
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
 import { BeforeAfterTable, Button, Card, colors, space, Text } from '@/shared/ui';
@@ -91,31 +92,32 @@ export function Comparison() {
   );
 }
 
+const CurveKey = memo(function CurveKey({ text, line }: { text: string; line: ViewStyle }) {
+  return (
+    <View style={styles.key}>
+      <View style={[styles.keyLine, line]} />
+      <Text variant="caption" style={styles.keyWords}>
+        {text}
+      </Text>
+    </View>
+  );
+});
+
 export function Curves() {
   const t = useWhatIfTexts();
   const { reviewed, after } = useTrial();
   const { review, input } = reviewed;
   const debtFreeText = useDebtFreeText(input.today);
-  const legend = (name: string, standing: Standing, line: object) => (
-    <View style={styles.key}>
-      <View style={[styles.keyLine, line]} />
-      <Text variant="caption" style={styles.keyWords}>{`${name}: ${debtFreeText(standing)}`}</Text>
-    </View>
-  );
 
   return (
     <Card title={t('curves')}>
       <RepaymentChart today={input.today} standing={review} alternative={after} />
       <Spread>
-        {legend(t('today'), review, styles.todayLine)}
-        {legend(t('title'), after, styles.trialLine)}
+        <CurveKey text={`${t('today')}: ${debtFreeText(review)}`} line={styles.todayLine} />
+        <CurveKey text={`${t('title')}: ${debtFreeText(after)}`} line={styles.trialLine} />
       </Spread>
     </Card>
   );
-}
-
-export function ResetButton() {
-  return <Button variant="outline" label={useWhatIfTexts()('reset')} onPress={useTrial().reset} />;
 }
 
 const styles = StyleSheet.create({

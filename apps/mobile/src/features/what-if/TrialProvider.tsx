@@ -8,9 +8,6 @@ interface TrialState extends Outcome {
   reviewed: Reviewed;
   trial: Trial;
   setTrial: Dispatch<SetStateAction<Trial>>;
-  reset: () => void;
-  /** Counts the resets, so that fields can drop what was typed. */
-  resets: number;
 }
 
 const TrialContext = createContext<TrialState | null>(null);
@@ -24,15 +21,9 @@ interface Props {
 /** Holds the trial above the screen, so that a moving slider redraws only the parts that show figures. */
 export function TrialProvider({ reviewed, start, children }: Props) {
   const [trial, setTrial] = useState(start);
-  const [resets, setResets] = useState(0);
-
-  function reset() {
-    setTrial({});
-    setResets(resets + 1);
-  }
 
   return (
-    <TrialContext value={{ reviewed, trial, setTrial, reset, resets, ...outcomeOf(reviewed, trial) }}>
+    <TrialContext value={{ reviewed, trial, setTrial, ...outcomeOf(reviewed, trial) }}>
       {children}
     </TrialContext>
   );

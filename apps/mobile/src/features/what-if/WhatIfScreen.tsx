@@ -1,18 +1,21 @@
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
 import { EstimateLink } from '@/features/advice';
 import { useReview } from '@/shared/lib/review';
-import { DetailScreen } from '@/shared/ui';
+import { Button, DetailScreen } from '@/shared/ui';
 import { Disclaimer, WithReview } from '@/shared/ui/review';
 
 import { Levers } from './Levers';
-import { Comparison, Curves, ResetButton, Summary } from './Results';
+import { Comparison, Curves, Summary } from './Results';
 import { useWhatIfTexts } from './texts';
 import { TrialProvider } from './TrialProvider';
 
 /** Runs on the device alone, and never changes what is stored. `?card=` opens it at that card's change. */
 export function WhatIfScreen() {
-  const title = useWhatIfTexts()('title');
+  const t = useWhatIfTexts();
+  const title = t('title');
+  const [resets, setResets] = useState(0);
   const { card } = useLocalSearchParams();
   const answer = useReview();
   const reviewed = answer.data;
@@ -26,9 +29,9 @@ export function WhatIfScreen() {
   }
 
   const { review } = reviewed;
-  const start = review.advice.find(({ rule }) => rule === card)?.change ?? {};
+  const start = (resets === 0 && review.advice.find(({ rule }) => rule === card)?.change) || {};
   return (
-    <TrialProvider key={JSON.stringify(start)} reviewed={reviewed} start={start}>
+    <TrialProvider key={`${resets}${JSON.stringify(start)}`} reviewed={reviewed} start={start}>
       <DetailScreen title={title} leave="close" pinned={<Summary />}>
         <Levers />
         <Comparison />
@@ -36,7 +39,7 @@ export function WhatIfScreen() {
           <EstimateLink key={category} review={review} category={category} />
         ))}
         <Curves />
-        <ResetButton />
+        <Button variant="outline" label={t('reset')} onPress={() => setResets(resets + 1)} />
         <Disclaimer />
       </DetailScreen>
     </TrialProvider>

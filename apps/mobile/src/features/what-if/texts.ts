@@ -39,7 +39,7 @@ const en = {
 const sv: typeof en = {
   title: 'Tänk om',
   today: 'I dag',
-  aMonth: '{{cost}} i månaden',
+  aMonth: '{{cost}}/mån',
   debtFree: 'Skuldfri: {{when}}',
   floatingRate: 'Rörlig ränta',
   oneOffPayment: 'Extra inbetalning',
@@ -50,11 +50,11 @@ const sv: typeof en = {
     nothingFloats: 'Inget är rörligt, så det här märks först när mindre är bundet.',
     oneOff: 'Den fördelas på lånedelarna efter deras storlek.',
     oneOffFixed:
-      'Den fördelas på lånedelarna efter deras storlek. Att betala en bunden del i förtid kan kosta ränteskillnadsersättning, som inte är medräknad.',
+      'Den fördelas på lånedelarna efter deras storlek. Att betala en bunden del i förtid kan kosta en avgift, som inte är medräknad.',
     fixMore:
       'Ytterligare {{amount}} binds på ett år, vilket ändrar räntan på den delen med {{gap}} procentenheter (snitt för {{month}}).',
     floatMore:
-      '{{amount}} blir rörligt i stället. Det är gratis när bindningstiden går ut, men kan annars kosta ränteskillnadsersättning, som inte är medräknad.',
+      '{{amount}} blir rörligt i stället. Det är gratis när bindningstiden går ut, men kan annars kosta en avgift, som inte är medräknad.',
     belowMinimum:
       'Det är under vår uppskattning av amorteringskravet, {{minimum}}. Banken avgör det riktiga beloppet.',
   },

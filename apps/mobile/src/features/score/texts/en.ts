@@ -1,6 +1,7 @@
 export const en = {
   ofFull: 'of 25',
   points: '{{points}} points',
+  shortPoints: '{{points}} pts',
   onePoint: '1 point',
   you: 'You: {{value}}',
   scaleSummary: 'Scale. {{you}}. {{ticks}}.',

@@ -3,6 +3,7 @@ import type { en } from './en';
 export const sv: typeof en = {
   ofFull: 'av 25',
   points: '{{points}} poäng',
+  shortPoints: '{{points}} p',
   onePoint: '1 poäng',
   you: 'Du: {{value}}',
   scaleSummary: 'Skala. {{you}}. {{ticks}}.',
@@ -123,7 +124,7 @@ export const sv: typeof en = {
     heldNote:
       'Uppgiften som saknas kan ge allt från {{lowest}} till {{highest}} poäng, så vi tar det tal i spannet som ligger närmast 12.',
     changeIn2026:
-      'Målet är högre än kravet eftersom din skuld är större än 4,5 gånger årsinkomsten. Den extra 1 % som det innebär togs bort ur lagen den 1 april 2026, så målet är inget lagkrav. I äldre avtal finns den kvar tills du och banken kommer överens om nya villkor.',
+      'Målet är högre än kravet eftersom din skuld är större än 4,5 gånger årsinkomsten. Den extra procenten togs bort ur lagen den 1 april 2026, så målet är inget lagkrav. I äldre avtal finns den kvar tills du och banken kommer överens om nya villkor.',
     source:
       'Kravet är vår uppskattning utifrån dagens skuld och värde, enligt reglerna som gäller sedan den 1 april 2026. Banken kan räkna på en tidigare skuld och värdering, och lån från före juni 2016 är undantagna. Det riktiga beloppet står i bankens amorteringsunderlag.',
     toFull: '{{target}} i månaden. Det är {{gap}} mer än i dag.',

@@ -1,6 +1,7 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
+import { shallowEqual } from 'react-redux';
 
 import { Text } from '../components/Text';
 import { colors, space, textStyle } from '../theme';
@@ -27,9 +28,9 @@ const stroke = { fill: 'none', vectorEffect: 'non-scaling-stroke', strokeLinejoi
 
 const pathOf = ({ points }: Line) => `M${points.map(({ x, y }) => `${x * 100} ${100 - y * 100}`).join('L')}`;
 
-function Curve({ line }: { line: Line }) {
-  const path = pathOf(line);
-  if (line.alternative)
+// What if redraws the chart on every frame of a drag, so the parts that stay the same are skipped.
+const Curve = memo(function Curve({ path, alternative }: { path: string; alternative?: boolean }) {
+  if (alternative)
     return <Path d={path} {...stroke} stroke={colors.teal} strokeWidth={3} strokeDasharray="7 4" />;
   return (
     <>
@@ -37,33 +38,40 @@ function Curve({ line }: { line: Line }) {
       <Path d={path} {...stroke} stroke={colors.navy} strokeWidth={3} strokeLinecap="round" />
     </>
   );
-}
-
-const Label = memo(function Label({ text }: { text: string }) {
-  return <Text style={styles.label}>{text}</Text>;
 });
 
-export function LineChart({ lines, yLabels, xLabels, summary }: Props) {
-  const rules = yLabels.map((_, at) => `M0 ${(at * 100) / (yLabels.length - 1)}H100`).join('');
-  return (
-    <View accessible role="img" aria-label={summary} style={styles.chart}>
-      <View style={styles.yLabels}>
-        {yLabels.map((text, at) => (
-          <Label key={at} text={text} />
+const Rules = memo(function Rules({ count }: { count: number }) {
+  const path = Array.from({ length: count }, (_, at) => `M0 ${(at * 100) / (count - 1)}H100`).join('');
+  return <Path d={path} {...stroke} stroke={colors.hairline} strokeDasharray="4 4" />;
+});
+
+const Axis = memo(
+  function Axis({ labels, style }: { labels: readonly string[]; style: ViewStyle }) {
+    return (
+      <View style={style}>
+        {labels.map((text, at) => (
+          <Text key={at} style={styles.label}>
+            {text}
+          </Text>
         ))}
       </View>
+    );
+  },
+  (before, after) => shallowEqual(before.labels, after.labels),
+);
+
+export function LineChart({ lines, yLabels, xLabels, summary }: Props) {
+  return (
+    <View accessible role="img" aria-label={summary} style={styles.chart}>
+      <Axis labels={yLabels} style={styles.yLabels} />
       <View style={styles.plot}>
         <Svg viewBox={VIEW_BOX} preserveAspectRatio="none" width="100%" height={PLOT_HEIGHT}>
-          <Path d={rules} {...stroke} stroke={colors.hairline} strokeDasharray="4 4" />
+          <Rules count={yLabels.length} />
           {lines.map((line, at) => (
-            <Curve key={at} line={line} />
+            <Curve key={at} path={pathOf(line)} alternative={line.alternative} />
           ))}
         </Svg>
-        <View style={styles.xLabels}>
-          {xLabels.map((text, at) => (
-            <Label key={at} text={text} />
-          ))}
-        </View>
+        <Axis labels={xLabels} style={styles.xLabels} />
       </View>
     </View>
   );

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 
 import { useReviewTexts } from '../../lib/review';
 import { Text } from '../components/Text';
-import { colors, textStyle } from '../theme';
+import { colors, fonts } from '../theme';
 
 const RADIUS = 45;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
@@ -32,19 +32,25 @@ export const ScoreRing = memo(function ScoreRing({ total, small }: { total: numb
           />
         )}
       </Svg>
-      <Text tone="navy" style={small ? styles.smallTotal : styles.largeTotal}>
+      <Text allowFontScaling={false} style={[styles.total, small ? styles.smallTotal : styles.largeTotal]}>
         {total}
       </Text>
-      {!small && <Text variant="caption">{t('ofHundred')}</Text>}
+      {!small && (
+        <Text allowFontScaling={false} style={styles.outOf}>
+          {t('ofHundred')}
+        </Text>
+      )}
     </View>
   );
 });
 
-// The ring has a least size and grows with large text.
+// The figure is part of the picture, and large already, so it keeps its size when text grows.
 const styles = StyleSheet.create({
-  frame: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
-  large: { minWidth: 168, padding: 28 },
-  small: { minWidth: 84, padding: 14 },
-  largeTotal: { ...textStyle(48, 54, 'bold'), color: colors.navy },
-  smallTotal: { ...textStyle(26, 32, 'bold'), color: colors.navy },
+  frame: { alignItems: 'center', justifyContent: 'center' },
+  large: { width: 168, height: 168 },
+  small: { width: 80, height: 80 },
+  total: { fontFamily: fonts.bold, color: colors.navy },
+  largeTotal: { fontSize: 52, lineHeight: 58 },
+  smallTotal: { fontSize: 28, lineHeight: 34 },
+  outOf: { fontSize: 14, lineHeight: 18, color: colors.secondary },
 });

@@ -1,46 +1,68 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, space, type Tone } from '../theme';
 import { Text } from './Text';
 
+interface Figures {
+  label: string;
+  before: string;
+  after: string;
+  tone?: Tone;
+}
+
 interface Props {
   /** The headings over the two columns of figures. */
   before: string;
   after: string;
-  rows: readonly { label: string; before: string; after: string; tone?: Tone }[];
+  rows: readonly Figures[];
 }
 
 export function BeforeAfterTable({ before, after, rows }: Props) {
   return (
     <View style={styles.table}>
-      <View aria-hidden style={[styles.row, styles.head]}>
-        <Text variant="capitals" style={styles.figure}>
-          {before}
-        </Text>
-        <Text variant="capitals" style={styles.figure}>
-          {after}
-        </Text>
-      </View>
+      <Head before={before} after={after} />
       {rows.map((row) => (
-        <View
+        <Row
           key={row.label}
-          accessible
-          role="group"
-          aria-label={`${row.label}. ${before}: ${row.before}. ${after}: ${row.after}`}
-          style={[styles.row, styles.ruled]}
-        >
-          <Text style={styles.label}>{row.label}</Text>
-          <Text tone="secondary" style={styles.figure}>
-            {row.before}
-          </Text>
-          <Text variant="strong" tone={row.tone ?? 'navy'} style={styles.figure}>
-            {row.after}
-          </Text>
-        </View>
+          {...row}
+          spoken={`${row.label}. ${before}: ${row.before}. ${after}: ${row.after}`}
+        />
       ))}
     </View>
   );
 }
+
+// What if redraws the table on every frame of a drag, so rows that stay the same are skipped.
+const Head = memo(function Head({ before, after }: Omit<Props, 'rows'>) {
+  return (
+    <View aria-hidden style={[styles.row, styles.head]}>
+      <View style={styles.pair}>
+        {[before, after].map((heading, at) => (
+          <Text key={at} variant="capitals" style={styles.figure}>
+            {heading}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const Row = memo(function Row({ label, before, after, tone = 'navy', spoken }: Figures & { spoken: string }) {
+  return (
+    <View accessible role="group" aria-label={spoken} style={[styles.row, styles.ruled]}>
+      <Text style={styles.label}>{label}</Text>
+      <View style={styles.pair}>
+        <Text tone="secondary" style={styles.figure}>
+          {before}
+        </Text>
+        <Text variant="strong" tone={tone} style={styles.figure}>
+          {after}
+        </Text>
+      </View>
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   table: {
@@ -50,17 +72,24 @@ const styles = StyleSheet.create({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
-  // Large text wraps to a second line, since an amount must not break.
+  // When room runs out the two figures move to a second line together, since an amount must not break.
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'flex-end',
-    columnGap: space.xs,
+    columnGap: space.sm,
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
+  },
+  pair: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: space.sm,
+    maxWidth: '100%',
   },
   head: { backgroundColor: colors.tint },
   ruled: { borderTopWidth: 1, borderTopColor: colors.hairline },
   label: { flexGrow: 1, flexShrink: 1 },
-  figure: { minWidth: '28%', maxWidth: '100%', textAlign: 'right' },
+  figure: { minWidth: 84, maxWidth: '100%', textAlign: 'right' },
 });

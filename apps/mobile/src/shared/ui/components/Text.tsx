@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps } from 'react-native';
 
 import { TEXT_STYLES, type TextVariant, type Tone, TONES } from '../theme';
@@ -10,7 +11,7 @@ interface Props extends TextProps {
   heading?: 1 | 2 | 3;
 }
 
-export function Text({ variant = 'body', tone, centered, heading, style, ...rest }: Props) {
+export const Text = memo(function Text({ variant = 'body', tone, centered, heading, style, ...rest }: Props) {
   return (
     <NativeText
       {...(heading && { role: 'heading', 'aria-level': heading })}
@@ -23,4 +24,4 @@ export function Text({ variant = 'body', tone, centered, heading, style, ...rest
       {...rest}
     />
   );
-}
+});
