@@ -1,11 +1,11 @@
 import {
   choose,
+  closeApp,
   control,
   currentPath,
   openApp,
   paste,
   press,
-  restartApp,
   screen,
   setClock,
   setOnline,
@@ -59,8 +59,9 @@ describe('Overview', () => {
     await openApp();
     await findScore(75);
     setOnline(false);
+    await closeApp();
     await setClock('2027-01-07T09:00:00Z');
-    await restartApp();
+    await openApp();
     await findScore(50);
     sees('A binding has ended: update the rate');
   });

@@ -9,6 +9,7 @@ import { AdviceCardView, shownCards } from '@/features/advice';
 import { AlertsBell } from '@/features/alerts';
 import { BankNotices, useBankRefresh } from '@/features/connect';
 import { LoanList } from '@/features/loans';
+import { AfterFirstPaint } from '@/shared/lib/first-paint';
 import { useCommonTexts } from '@/shared/lib/i18n';
 import { type Reviewed, useReview } from '@/shared/lib/review';
 import { Blank, Button, Card, Loaded, MenuRow, RoundButton, Rows, space, TabScreen } from '@/shared/ui';
@@ -62,18 +63,20 @@ function Review({ reviewed }: { reviewed: Reviewed }) {
     <>
       <Headline review={reviewed.review} />
       <SubScores reviewed={reviewed} />
-      <LookAhead reviewed={reviewed} />
-      {nextStep && (
-        <AdviceCardView key={nextStep.rule} card={nextStep} reviewed={reviewed} place="next-step" />
-      )}
-      <KeyFigures reviewed={reviewed} />
-      <Card style={styles.links}>
-        <Rows>
-          <MenuRow icon={SlidersHorizontal} {...link('whatIf')} onPress={() => router.push('/what-if')} />
-          <MenuRow icon={ChartLine} {...link('history')} onPress={() => router.push('/history')} />
-        </Rows>
-      </Card>
-      <LoanList loans={reviewed.overview.loans} today={reviewed.input.today} />
+      <AfterFirstPaint>
+        <LookAhead reviewed={reviewed} />
+        {nextStep && (
+          <AdviceCardView key={nextStep.rule} card={nextStep} reviewed={reviewed} place="next-step" />
+        )}
+        <KeyFigures reviewed={reviewed} />
+        <Card style={styles.links}>
+          <Rows>
+            <MenuRow icon={SlidersHorizontal} {...link('whatIf')} onPress={() => router.push('/what-if')} />
+            <MenuRow icon={ChartLine} {...link('history')} onPress={() => router.push('/history')} />
+          </Rows>
+        </Card>
+        <LoanList loans={reviewed.overview.loans} today={reviewed.input.today} />
+      </AfterFirstPaint>
     </>
   );
 }
