@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { startClock } from './clock';
 import { device } from './device';
+import { dropOpenRequests } from './network';
 import { control, createUser } from './server';
 
 let running: ReturnType<typeof renderRouter>;
@@ -26,9 +27,11 @@ export const storedText = async () =>
   JSON.stringify([await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()), [...device.keychain]]);
 
 export async function closeApp() {
+  dropOpenRequests();
   // The cache is written one slice a tick.
   await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
   screen.unmount();
+  dropOpenRequests();
 }
 
 export async function restartApp(url = '/') {

@@ -12,8 +12,14 @@ export function holdNextAnswer(path: string): () => void {
   return release;
 }
 
+let closings = 0;
+
+/** An app that was closed hears no more answers, so it writes nothing after its end. */
+export const dropOpenRequests = () => void closings++;
+
 export async function deviceFetch(...args: Parameters<typeof fetch>) {
   if (!device.online) throw new TypeError('Network request failed');
+  const closingsBefore = closings;
   const request = new Request(...args);
   const hold = held && request.url.endsWith(held.path) ? held : undefined;
   if (hold) held = undefined;
@@ -22,5 +28,5 @@ export async function deviceFetch(...args: Parameters<typeof fetch>) {
   // A held answer has left the server, so it is too late to abort it.
   const response = await globalThis.nodeNetworking.fetch(request, hold && { signal: null });
   await hold?.released;
-  return response;
+  return closings === closingsBefore ? response : new Promise(() => {});
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { startClock } from './clock';
 import { device as mockDevice, resetDevice } from './device';
-import { deviceFetch, sentBodies } from './network';
+import { deviceFetch, dropOpenRequests, sentBodies } from './network';
 import { control, SERVER_URL, START } from './server';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -38,6 +38,8 @@ process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
 View.prototype.measureInWindow = (report) => report(16, 100, 300, 48);
 
 configure({ asyncUtilTimeout: 15_000 });
+
+afterEach(dropOpenRequests);
 
 beforeEach(async () => {
   startClock(START);

@@ -1,4 +1,4 @@
-import type { Overview, ProfileChange, ServerInfo, User } from '@mortgage-review/core';
+import type { Household, Overview, ProfileChange, ServerInfo, User } from '@mortgage-review/core';
 import { createApi } from '@reduxjs/toolkit/query/react';
 
 import { request } from './request';
@@ -15,6 +15,8 @@ export const ALL_TAGS = [
   'SwitchRequests',
 ] as const;
 
+const SCORED_FIELDS: (keyof Household)[] = ['propertyValue', 'monthlyIncome', 'riskTolerance'];
+
 /** Holds the calls that many features make. Each feature adds its own with `injectEndpoints`. */
 export const api = createApi({
   baseQuery: request,
@@ -28,7 +30,8 @@ export const api = createApi({
     getProfile: build.query<User, void>({ query: () => '/profile', providesTags: ['Profile'] }),
     updateProfile: build.mutation<User, ProfileChange>({
       query: (body) => ({ url: '/profile', method: 'PUT', body }),
-      invalidatesTags: ['Profile', ...MORTGAGE_TAGS],
+      invalidatesTags: (_user, _error, change) =>
+        SCORED_FIELDS.some((field) => field in change) ? ['Profile', ...MORTGAGE_TAGS] : ['Profile'],
     }),
   }),
 });
