@@ -1,3 +1,3 @@
-export { EditLoanScreen } from './editor/EditLoanScreen';
+export { ChangeLoanScreen } from './editor/ChangeLoanScreen';
 export { NewLoanScreen } from './editor/NewLoanScreen';
 export { LoanScreen } from './LoanScreen';

@@ -1,3 +1,3 @@
 import { later } from '@/shell/later';
 
-export default later('EditLoanScreen');
+export default later('ChangeLoanScreen');

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { deviceLanguages } from './device-languages';
 import { i18n } from './instance';
 
-export type LanguageChoice = Language | 'device';
+type LanguageChoice = Language | 'device';
 
 const KEY = 'language';
 

@@ -14,7 +14,7 @@ type KeyOf<Tree> = {
 /** `count` would make i18next call Intl.PluralRules, which Hermes lacks: choose between two keys instead. */
 type Values = Record<string, string | number> & { count?: never };
 
-export type Translate<Texts> = (key: KeyOf<Texts>, values?: Values) => string;
+type Translate<Texts> = (key: KeyOf<Texts>, values?: Values) => string;
 
 /** Registers a feature's texts and gives the hook that reads them. Swedish must have every English key. */
 export function defineTexts<Texts extends TextTree>(

@@ -22,7 +22,7 @@ import {
 } from './form-values';
 import { TypedLoanFields } from './TypedLoanFields';
 
-function LoanForm({ loan }: { loan: Loan }) {
+function ChangeForm({ loan }: { loan: Loan }) {
   const t = useLoanTexts();
   const { focus } = useLocalSearchParams<{ focus?: string }>();
   const [changeLoan] = useChangeLoanMutation();
@@ -47,6 +47,6 @@ function LoanForm({ loan }: { loan: Loan }) {
   );
 }
 
-export function EditLoanScreen() {
-  return <WithLoan>{(loan) => <LoanForm key={loan.id} loan={loan} />}</WithLoan>;
+export function ChangeLoanScreen() {
+  return <WithLoan>{(loan) => <ChangeForm key={loan.id} loan={loan} />}</WithLoan>;
 }
