@@ -56,7 +56,7 @@ async function bundleServer() {
   fs.copyFileSync(join(ROOT, 'apps/server/data/market-rates.csv'), join(DIST, 'market-rates.csv'));
 }
 
-function lendPackagesTo(folder) {
+export function lendPackagesTo(folder) {
   fs.copyFileSync(join(ROOT, 'package.json'), join(folder, 'package.json'));
   const link = join(folder, 'node_modules');
   if (!fs.existsSync(link)) fs.symlinkSync(join(ROOT, 'node_modules'), link, 'junction');
