@@ -26,7 +26,7 @@ export const daysBetween = (from: Day, to: Day): number =>
   (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
 
 /** Calendar months, whatever the day of the month. */
-export const monthsBetween = (from: Day, to: Day): number =>
+export const calendarMonthsApart = (from: Day, to: Day): number =>
   (yearOf(to) - yearOf(from)) * 12 + monthOf(to) - monthOf(from);
 
 export const daysAfter = (day: Day, days: number): Day => fromDate(addDays(atNoon(day), days));

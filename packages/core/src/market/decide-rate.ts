@@ -1,5 +1,5 @@
 import { clamp, fromThousandths, toThousandths } from '../arithmetic';
-import { monthsBetween } from '../day';
+import { calendarMonthsApart } from '../day';
 import { type Day, FIXED_TERMS, type FixedTerm, type MarketRate, type RiskTolerance } from '../types';
 import { latestMarket, publishedMarketRows } from './latest';
 
@@ -52,7 +52,8 @@ export function decideRate(input: {
   const { market, marketDates } = latest;
 
   const trendRows = publishedMarketRows(rates, today).filter(
-    ({ term, date }) => term === 'floating' && monthsBetween(date, marketDates.floating) <= TREND_MONTHS,
+    ({ term, date }) =>
+      term === 'floating' && calendarMonthsApart(date, marketDates.floating) <= TREND_MONTHS,
   );
   const oldest = trendRows.reduce((first, row) => (row.date < first.date ? row : first));
   const floating = toThousandths(market.floating);
@@ -68,7 +69,7 @@ export function decideRate(input: {
   const holds: Record<Doubt, boolean> = {
     'close-call': outcome === 'neutral',
     'short-history': new Set(trendRows.map(({ date }) => date.slice(0, 7))).size < FEWEST_TREND_MONTHS,
-    'old-rates': monthsBetween(marketDates.floating, today) > FRESH_FOR_MONTHS,
+    'old-rates': calendarMonthsApart(marketDates.floating, today) > FRESH_FOR_MONTHS,
     'rests-on-trend': outcomeAt(margin - drift) !== outcome,
   };
   const doubts = DOUBTS.filter((doubt) => holds[doubt]);

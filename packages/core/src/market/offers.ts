@@ -1,5 +1,5 @@
 import { INTEREST_UNITS_PER_KRONA, round, sumOf, toThousandths } from '../arithmetic';
-import { monthsBetween } from '../day';
+import { calendarMonthsApart } from '../day';
 import { matchKey } from '../lenders';
 import type { Offer } from '../schemas';
 import type { Day, LoanTerms, MarketRate } from '../types';
@@ -15,7 +15,9 @@ export function lenderAverages(rates: readonly MarketRate[], today: Day): Market
     const key = matchKey(row.lender);
     if (row.date >= (latest.get(key)?.date ?? '')) latest.set(key, row);
   }
-  return [...latest.values()].filter(({ date }) => monthsBetween(date, today) <= OFFER_FRESH_FOR_MONTHS);
+  return [...latest.values()].filter(
+    ({ date }) => calendarMonthsApart(date, today) <= OFFER_FRESH_FOR_MONTHS,
+  );
 }
 
 /** Parts move together, so a switch takes every loan that is not at that lender already. */

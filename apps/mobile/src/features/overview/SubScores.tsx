@@ -23,7 +23,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { EstimateLink } from '@/features/advice';
 import { useLanguage } from '@/shared/lib/i18n';
 import { benchmarkDate, type Reviewed, useReviewTexts } from '@/shared/lib/review';
-import { Card, colors, IconTile, PRESSED, space, Text } from '@/shared/ui';
+import { Card, colors, IconTile, PRESSED, scalable, space, Text } from '@/shared/ui';
 import { colorOfPoints, Meter } from '@/shared/ui/charts';
 import { Spread } from '@/shared/ui/review';
 
@@ -77,17 +77,19 @@ export function SubScores({ reviewed }: { reviewed: Reviewed }) {
               style={({ pressed }) => [styles.row, pressed && PRESSED]}
             >
               <IconTile icon={ICONS[category]} />
-              <View style={styles.figures}>
-                <Spread>
-                  <Text variant="strong">{name}</Text>
-                  <Text variant="strong" tone="navy">
-                    {points} <Text variant="caption">{t('outOf')}</Text>
-                  </Text>
-                </Spread>
-                <Meter share={points / FULL_POINTS} color={colorOfPoints(points)} />
-                <Text variant="caption">{summaries[category]}</Text>
+              <View style={styles.beside}>
+                <View style={styles.figures}>
+                  <Spread>
+                    <Text variant="strong">{name}</Text>
+                    <Text variant="strong" tone="navy">
+                      {points} <Text variant="caption">{t('outOf')}</Text>
+                    </Text>
+                  </Spread>
+                  <Meter share={points / FULL_POINTS} color={colorOfPoints(points)} />
+                  <Text variant="caption">{summaries[category]}</Text>
+                </View>
+                <ChevronRight size={18} color={colors.secondary} />
               </View>
-              <ChevronRight size={18} color={colors.secondary} />
             </Pressable>
             <View style={styles.estimate}>
               <EstimateLink review={reviewed.review} category={category} />
@@ -100,7 +102,16 @@ export function SubScores({ reviewed }: { reviewed: Reviewed }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.md },
+  // Large text takes the whole width, below the icon.
+  beside: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: scalable(150),
+  },
   figures: { flex: 1, gap: space.xs },
   estimate: { paddingLeft: 52 },
 });

@@ -3,7 +3,7 @@ import {
   formatDay,
   formatKronor,
   formatRate,
-  monthsBetween,
+  calendarMonthsApart,
   type Part,
   SCORE_RULES,
 } from '@mortgage-review/core';
@@ -44,7 +44,7 @@ export function BindingTimeline({ parts, today }: { parts: Part[]; today: Day })
         const soonKey = (['endsToday', 'inOneDay'] as const)[daysLeft] ?? 'inDays';
         const left = t(`duration.${isSoon ? soonKey : 'inMonths'}`, {
           days: daysLeft,
-          months: monthsBetween(today, end),
+          months: calendarMonthsApart(today, end),
         });
         return (
           <View key={loan.id} accessible style={styles.binding}>

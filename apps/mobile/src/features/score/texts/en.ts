@@ -24,9 +24,9 @@ export const en = {
         more: 'You pay more than most households here.',
       },
       market: {
-        less: 'You pay less than the market average.',
-        same: 'You pay about the market average.',
-        more: 'You pay more than the market average.',
+        less: 'In all, you pay less than the market average for your mix of bindings.',
+        same: 'In all, you pay about the market average for your mix of bindings.',
+        more: 'In all, you pay more than the market average for your mix of bindings.',
       },
     },
     median: 'median',

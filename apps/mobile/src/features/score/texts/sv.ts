@@ -26,9 +26,9 @@ export const sv: typeof en = {
         more: 'Du betalar mer än de flesta hushåll här.',
       },
       market: {
-        less: 'Du betalar mindre än marknadens snitt.',
-        same: 'Du betalar ungefär som marknadens snitt.',
-        more: 'Du betalar mer än marknadens snitt.',
+        less: 'Sammantaget betalar du mindre än snittet för dina bindningstider.',
+        same: 'Sammantaget betalar du ungefär som snittet för dina bindningstider.',
+        more: 'Sammantaget betalar du mer än snittet för dina bindningstider.',
       },
     },
     median: 'median',
