@@ -21,6 +21,8 @@ export function Toasts({ children }: { children: ReactNode }) {
       placement="top"
       offsetTop={BELOW_HEADER}
       swipeEnabled={false}
+      // Half-faded text has too little contrast.
+      animationDuration={0}
       renderToast={({ message, type }) => (
         <View role="alert" style={[styles.toast, type === 'error' && styles.error]}>
           <Text variant="strong" tone="inverse">
