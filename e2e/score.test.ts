@@ -94,7 +94,7 @@ test('a slider follows the mouse and the arrow keys, and makes no request', asyn
   await page.mouse.down();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
   await page.mouse.up();
-  assert.equal(await shownScore(page), before + 9);
+  await page.getByRole('img', { name: `Score ${before + 9} of 100` }).waitFor();
   assert.deepEqual(requests, []);
 });
 

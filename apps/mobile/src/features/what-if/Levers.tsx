@@ -13,13 +13,15 @@ import { Card, Notice } from '@/shared/ui';
 import { Lever } from './Lever';
 import { useLeverSpecs } from './lever-specs';
 import { useWhatIfTexts } from './texts';
+import { outcomeOf } from './trial';
 import { useTrial } from './TrialProvider';
 
 export function Levers() {
   const t = useWhatIfTexts();
   const language = useLanguage();
-  const { reviewed, trial, setTrial, changed, after } = useTrial();
-  const specs = useLeverSpecs(reviewed, setTrial);
+  const { reviewed, trial, edit } = useTrial();
+  const { changed, after } = outcomeOf(reviewed, trial);
+  const specs = useLeverSpecs(reviewed, edit);
   const { mortgage, input, marketDates } = reviewed;
   const { market } = input;
   const minimum = after.amortizationMinimum ?? 0;

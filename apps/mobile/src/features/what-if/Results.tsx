@@ -16,12 +16,12 @@ import { RepaymentChart, ScoreRing } from '@/shared/ui/charts';
 import { PointsTag, Spread } from '@/shared/ui/review';
 
 import { useWhatIfTexts } from './texts';
-import { useTrial } from './TrialProvider';
+import { type Outcome, outcomeOf, type TrialProps } from './trial';
 
 /** The score and the two figures that matter most, which stay in view while a slider moves. */
-export function Summary() {
+export const Summary = memo(function Summary({ reviewed, trial }: TrialProps) {
   const t = useWhatIfTexts();
-  const { reviewed, after } = useTrial();
+  const { after } = outcomeOf(reviewed, trial);
   const debtFreeText = useDebtFreeText(reviewed.input.today);
   return (
     <Card raised style={styles.summary} testID="what-if-summary">
@@ -33,11 +33,10 @@ export function Summary() {
       </View>
     </Card>
   );
-}
+});
 
-function useVerdict(): string {
+function useVerdict({ reviewed, trial }: TrialProps, { changed, after }: Outcome): string {
   const t = useWhatIfTexts();
-  const { reviewed, trial, changed, after } = useTrial();
   if (Object.keys(trial).length === 0) return t('verdict.untouched');
 
   const saved = interestSaved(reviewed.mortgage.totals, changed.totals);
@@ -54,10 +53,11 @@ function useVerdict(): string {
   return `${t(`verdict.${keys[years === 1 ? 0 : 1]}`, { years })} ${interest}`;
 }
 
-export function Comparison() {
+export const Comparison = memo(function Comparison({ reviewed, trial }: TrialProps) {
   const t = useWhatIfTexts();
   const shared = useReviewTexts();
-  const { reviewed, after } = useTrial();
+  const { changed, after } = outcomeOf(reviewed, trial);
+  const verdict = useVerdict({ reviewed, trial }, { changed, after });
   const { review, input } = reviewed;
   const debtFreeText = useDebtFreeText(input.today);
   const row = (label: string, textOf: (standing: Standing) => string) => ({
@@ -77,7 +77,7 @@ export function Comparison() {
 
   return (
     <>
-      <Text centered>{useVerdict()}</Text>
+      <Text centered>{verdict}</Text>
       <BeforeAfterTable
         before={t('today')}
         after={t('title')}
@@ -90,7 +90,7 @@ export function Comparison() {
       />
     </>
   );
-}
+});
 
 const CurveKey = memo(function CurveKey({ text, line }: { text: string; line: ViewStyle }) {
   return (
@@ -103,9 +103,9 @@ const CurveKey = memo(function CurveKey({ text, line }: { text: string; line: Vi
   );
 });
 
-export function Curves() {
+export const Curves = memo(function Curves({ reviewed, trial }: TrialProps) {
   const t = useWhatIfTexts();
-  const { reviewed, after } = useTrial();
+  const { after } = outcomeOf(reviewed, trial);
   const { review, input } = reviewed;
   const debtFreeText = useDebtFreeText(input.today);
 
@@ -118,7 +118,7 @@ export function Curves() {
       </Spread>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.md },

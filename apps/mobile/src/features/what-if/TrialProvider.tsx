@@ -1,16 +1,36 @@
-import { createContext, type Dispatch, type ReactNode, type SetStateAction, use, useState } from 'react';
+import {
+  type ComponentType,
+  createContext,
+  type ReactNode,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+} from 'react';
 
 import type { Reviewed } from '@/shared/lib/review';
 
-import { type Outcome, outcomeOf, type Trial } from './trial';
+import type { EditTrial, Trial, TrialProps } from './trial';
 
-interface TrialState extends Outcome {
-  reviewed: Reviewed;
-  trial: Trial;
-  setTrial: Dispatch<SetStateAction<Trial>>;
+/** Drawing them all takes a slow phone more than a frame, so during a drag each move redraws one of them. */
+const RESULTS = ['summary', 'table', 'curves'] as const;
+const PAUSE_MS = 50;
+
+type Result = (typeof RESULTS)[number];
+
+interface TrialState extends TrialProps {
+  edit: EditTrial;
+  /** The trial that each result shows. All have the latest once the finger pauses. */
+  shown: Record<Result, Trial>;
 }
 
 const TrialContext = createContext<TrialState | null>(null);
+
+const settled = (trial: Trial) => ({
+  trial,
+  shown: { summary: trial, table: trial, curves: trial },
+  moves: 0,
+});
 
 interface Props {
   reviewed: Reviewed;
@@ -20,17 +40,33 @@ interface Props {
 
 /** Holds the trial above the screen, so that a moving slider redraws only the parts that show figures. */
 export function TrialProvider({ reviewed, start, children }: Props) {
-  const [trial, setTrial] = useState(start);
+  const [{ trial, shown, moves }, setState] = useState(() => settled(start));
 
-  return (
-    <TrialContext value={{ reviewed, trial, setTrial, ...outcomeOf(reviewed, trial) }}>
-      {children}
-    </TrialContext>
-  );
+  const edit = useCallback<EditTrial>((change) => {
+    setState((state) => {
+      const next = change(state.trial);
+      const turn = RESULTS[state.moves % RESULTS.length] ?? 'summary';
+      return { trial: next, shown: { ...state.shown, [turn]: next }, moves: state.moves + 1 };
+    });
+  }, []);
+
+  useEffect(() => {
+    if (moves === 0) return;
+    const pause = setTimeout(() => setState((state) => settled(state.trial)), PAUSE_MS);
+    return () => clearTimeout(pause);
+  }, [moves]);
+
+  return <TrialContext value={{ reviewed, trial, shown, edit }}>{children}</TrialContext>;
 }
 
 export function useTrial(): TrialState {
   const state = use(TrialContext);
   if (!state) throw new Error('useTrial needs a TrialProvider');
   return state;
+}
+
+/** `view` must be memoized, so that it rests between its turns. */
+export function InTurn({ result, view: View }: { result: Result; view: ComponentType<TrialProps> }) {
+  const { reviewed, shown } = useTrial();
+  return <View reviewed={reviewed} trial={shown[result]} />;
 }

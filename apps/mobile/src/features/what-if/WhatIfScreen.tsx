@@ -9,7 +9,7 @@ import { Disclaimer, WithReview } from '@/shared/ui/review';
 import { Levers } from './Levers';
 import { Comparison, Curves, Summary } from './Results';
 import { useWhatIfTexts } from './texts';
-import { TrialProvider } from './TrialProvider';
+import { InTurn, TrialProvider } from './TrialProvider';
 
 /** Runs on the device alone, and never changes what is stored. `?card=` opens it at that card's change. */
 export function WhatIfScreen() {
@@ -32,13 +32,13 @@ export function WhatIfScreen() {
   const start = (resets === 0 && review.advice.find(({ rule }) => rule === card)?.change) || {};
   return (
     <TrialProvider key={`${resets}${JSON.stringify(start)}`} reviewed={reviewed} start={start}>
-      <DetailScreen title={title} leave="close" pinned={<Summary />}>
+      <DetailScreen title={title} leave="close" pinned={<InTurn result="summary" view={Summary} />}>
         <Levers />
-        <Comparison />
+        <InTurn result="table" view={Comparison} />
         {review.estimated.slice(0, 1).map((category) => (
           <EstimateLink key={category} review={review} category={category} />
         ))}
-        <Curves />
+        <InTurn result="curves" view={Curves} />
         <Button variant="outline" label={t('reset')} onPress={() => setResets(resets + 1)} />
         <Disclaimer />
       </DetailScreen>

@@ -1,13 +1,13 @@
 import { formatDecimal, formatWhole, LIMITS, withFixedShare } from '@mortgage-review/core';
 import { propertyValueField, rateField, typedAmount, typedRate } from '@mortgage-review/core/schemas';
-import { type Dispatch, type SetStateAction, useMemo } from 'react';
+import { useMemo } from 'react';
 import * as z from 'zod';
 
 import { useLanguage } from '@/shared/lib/i18n';
 import { type Reviewed, useReviewTexts } from '@/shared/lib/review';
 
 import { useWhatIfTexts } from './texts';
-import type { Trial } from './trial';
+import type { EditTrial, Trial } from './trial';
 
 export interface LeverSpec {
   label: string;
@@ -25,10 +25,7 @@ export interface LeverSpec {
 const roundUpTo = (step: number, value: number) => Math.ceil(value / step) * step;
 
 /** The five levers, with spans that suit this household. They keep their identity while a slider moves. */
-export function useLeverSpecs(
-  { review, mortgage, input }: Reviewed,
-  setTrial: Dispatch<SetStateAction<Trial>>,
-) {
+export function useLeverSpecs({ review, mortgage, input }: Reviewed, edit: EditTrial) {
   const t = useWhatIfTexts();
   const shared = useReviewTexts();
   const language = useLanguage();
@@ -38,7 +35,7 @@ export function useLeverSpecs(
     const value = input.household.propertyValue ?? debt * 1.5;
     const dearestRate = Math.max(...input.loans.map(({ rate }) => rate));
     const setter = (field: keyof Trial) => (figure: number) =>
-      setTrial((trial) => ({ ...trial, [field]: figure }));
+      edit((trial) => ({ ...trial, [field]: figure }));
     const kronor = {
       unit: 'kr',
       min: 0,
@@ -83,7 +80,7 @@ export function useLeverSpecs(
         format: (share) => formatDecimal(share, language, 0, 1),
         // Unreadable text gets the range's message, since the parser's own speaks of a rate.
         schema: typedRate(z.number()).catch(Infinity),
-        set: (share) => setTrial((trial) => withFixedShare(mortgage, trial, share)),
+        set: (share) => edit((trial) => withFixedShare(mortgage, trial, share)),
       },
       propertyValue: {
         ...kronor,
@@ -96,5 +93,5 @@ export function useLeverSpecs(
         set: setter('propertyValue'),
       },
     } satisfies Record<string, LeverSpec>;
-  }, [review, mortgage, input, setTrial, t, shared, language]);
+  }, [review, mortgage, input, edit, t, shared, language]);
 }

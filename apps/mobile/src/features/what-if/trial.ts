@@ -14,6 +14,13 @@ export interface Trial extends Change {
   propertyValue?: number;
 }
 
+export type EditTrial = (change: (trial: Trial) => Trial) => void;
+
+export interface TrialProps {
+  reviewed: Reviewed;
+  trial: Trial;
+}
+
 export interface Outcome {
   changed: Mortgage;
   after: Standing;
