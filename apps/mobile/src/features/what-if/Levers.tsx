@@ -6,6 +6,7 @@ import {
   formatPoints,
   formatRate,
 } from '@mortgage-review/core';
+import { memo } from 'react';
 
 import { useLanguage } from '@/shared/lib/i18n';
 import { Card, Notice } from '@/shared/ui';
@@ -13,13 +14,11 @@ import { Card, Notice } from '@/shared/ui';
 import { Lever } from './Lever';
 import { useLeverSpecs } from './lever-specs';
 import { useWhatIfTexts } from './texts';
-import { outcomeOf } from './trial';
-import { useTrial } from './TrialProvider';
+import { type EditTrial, outcomeOf, type TrialProps } from './trial';
 
-export function Levers() {
+export const Levers = memo(function Levers({ reviewed, trial, edit }: TrialProps & { edit: EditTrial }) {
   const t = useWhatIfTexts();
   const language = useLanguage();
-  const { reviewed, trial, edit } = useTrial();
   const { changed, after } = outcomeOf(reviewed, trial);
   const specs = useLeverSpecs(reviewed, edit);
   const { mortgage, input, marketDates } = reviewed;
@@ -63,4 +62,4 @@ export function Levers() {
       <Lever spec={specs.propertyValue} value={changed.input.household.propertyValue} />
     </Card>
   );
-}
+});

@@ -11,7 +11,7 @@ import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
-import { BeforeAfterTable, Button, Card, colors, space, Text } from '@/shared/ui';
+import { BeforeAfterTable, Card, colors, space, Text } from '@/shared/ui';
 import { RepaymentChart, ScoreRing } from '@/shared/ui/charts';
 import { PointsTag, Spread } from '@/shared/ui/review';
 

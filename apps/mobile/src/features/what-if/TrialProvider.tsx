@@ -5,6 +5,8 @@ import {
   use,
   useCallback,
   useEffect,
+  useLayoutEffect,
+  useRef,
   useState,
 } from 'react';
 
@@ -13,23 +15,28 @@ import type { Reviewed } from '@/shared/lib/review';
 import type { EditTrial, Trial, TrialProps } from './trial';
 
 /** Drawing them all takes a slow phone more than a frame, so during a drag each move redraws one of them. */
-const RESULTS = ['summary', 'table', 'curves'] as const;
-const PAUSE_MS = 50;
+const PANELS = ['levers', 'summary', 'table', 'curves'] as const;
 
-type Result = (typeof RESULTS)[number];
+/** A turn is followed by a rest this many times as long. That skips no move on a fast device. */
+const REST_PER_RENDER = 3;
 
-interface TrialState extends TrialProps {
+/** With no move for this long, every panel shows the latest trial. */
+export const PAUSE_MS = 50;
+
+type Panel = (typeof PANELS)[number];
+
+interface TrialState {
+  reviewed: Reviewed;
   edit: EditTrial;
-  /** The trial that each result shows. All have the latest once the finger pauses. */
-  shown: Record<Result, Trial>;
+  shown: Record<Panel, Trial>;
 }
 
 const TrialContext = createContext<TrialState | null>(null);
 
 const settled = (trial: Trial) => ({
   trial,
-  shown: { summary: trial, table: trial, curves: trial },
-  moves: 0,
+  shown: { levers: trial, summary: trial, table: trial, curves: trial },
+  turns: 0,
 });
 
 interface Props {
@@ -38,35 +45,44 @@ interface Props {
   children: ReactNode;
 }
 
-/** Holds the trial above the screen, so that a moving slider redraws only the parts that show figures. */
+/** Holds the trial above the screen, so that a moving slider redraws only the panels. */
 export function TrialProvider({ reviewed, start, children }: Props) {
-  const [{ trial, shown, moves }, setState] = useState(() => settled(start));
+  const [{ trial: latest, shown, turns }, setState] = useState(() => settled(start));
+  const clock = useRef({ movedAt: 0, restsUntil: 0 });
 
   const edit = useCallback<EditTrial>((change) => {
+    clock.current.movedAt = performance.now();
+    const isResting = clock.current.movedAt < clock.current.restsUntil;
     setState((state) => {
-      const next = change(state.trial);
-      const turn = RESULTS[state.moves % RESULTS.length] ?? 'summary';
-      return { trial: next, shown: { ...state.shown, [turn]: next }, moves: state.moves + 1 };
+      const trial = change(state.trial);
+      if (isResting) return { ...state, trial };
+      const panel = PANELS[state.turns % PANELS.length] ?? 'levers';
+      return { trial, shown: { ...state.shown, [panel]: trial }, turns: state.turns + 1 };
     });
   }, []);
 
+  useLayoutEffect(() => {
+    const now = performance.now();
+    clock.current.restsUntil = turns === 0 ? 0 : now + REST_PER_RENDER * (now - clock.current.movedAt);
+  }, [turns]);
+
   useEffect(() => {
-    if (moves === 0) return;
+    if (PANELS.every((panel) => shown[panel] === latest)) return;
     const pause = setTimeout(() => setState((state) => settled(state.trial)), PAUSE_MS);
     return () => clearTimeout(pause);
-  }, [moves]);
+  }, [latest, shown]);
 
-  return <TrialContext value={{ reviewed, trial, shown, edit }}>{children}</TrialContext>;
-}
-
-export function useTrial(): TrialState {
-  const state = use(TrialContext);
-  if (!state) throw new Error('useTrial needs a TrialProvider');
-  return state;
+  return <TrialContext value={{ reviewed, shown, edit }}>{children}</TrialContext>;
 }
 
 /** `view` must be memoized, so that it rests between its turns. */
-export function InTurn({ result, view: View }: { result: Result; view: ComponentType<TrialProps> }) {
-  const { reviewed, shown } = useTrial();
-  return <View reviewed={reviewed} trial={shown[result]} />;
+export function InTurn({
+  panel,
+  view: View,
+}: {
+  panel: Panel;
+  view: ComponentType<TrialProps & { edit: EditTrial }>;
+}) {
+  const state = use(TrialContext);
+  return state && <View reviewed={state.reviewed} trial={state.shown[panel]} edit={state.edit} />;
 }

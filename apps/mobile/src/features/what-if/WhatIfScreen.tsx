@@ -32,13 +32,13 @@ export function WhatIfScreen() {
   const start = (resets === 0 && review.advice.find(({ rule }) => rule === card)?.change) || {};
   return (
     <TrialProvider key={`${resets}${JSON.stringify(start)}`} reviewed={reviewed} start={start}>
-      <DetailScreen title={title} leave="close" pinned={<InTurn result="summary" view={Summary} />}>
-        <Levers />
-        <InTurn result="table" view={Comparison} />
+      <DetailScreen title={title} leave="close" pinned={<InTurn panel="summary" view={Summary} />}>
+        <InTurn panel="levers" view={Levers} />
+        <InTurn panel="table" view={Comparison} />
         {review.estimated.slice(0, 1).map((category) => (
           <EstimateLink key={category} review={review} category={category} />
         ))}
-        <InTurn result="curves" view={Curves} />
+        <InTurn panel="curves" view={Curves} />
         <Button variant="outline" label={t('reset')} onPress={() => setResets(resets + 1)} />
         <Disclaimer />
       </DetailScreen>
