@@ -34,7 +34,7 @@ export const foldText = (text: string): string =>
     .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase();
 
-export const lenderCode = (name: string): string => foldText(name).replace(/\s+/g, '-');
+const lenderCode = (name: string): string => foldText(name).replace(/\s+/g, '-');
 
 /** Lenders and loan numbers are the same when their keys are: case, accents, spaces and hyphens do not count. */
 export const matchKey = (text: string): string => foldText(text).replace(/[\s\u2010-\u2015\u2212-]/g, '');

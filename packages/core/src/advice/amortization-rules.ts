@@ -2,7 +2,7 @@ import { amortizationDemand, incomeMatters } from '../score/amortization';
 import type { Mortgage, Standing } from '../score/standing';
 import type { AdviceRule, Finding, Rule, RulesOf, Severity } from './card';
 
-export const SUGGESTED_REPAYMENT_YEARS = 50;
+const SUGGESTED_REPAYMENT_YEARS = 50;
 const SUGGESTED_EXTRA = 500;
 
 /** Only one card speaks of the size of the payment: the first of these that holds. */

@@ -25,7 +25,7 @@ export const rateDecisionSchema = z.object({
   premium: z.number(),
 }) satisfies z.ZodType<RateDecision>;
 
-export const offerSchema = z.object({
+const offerSchema = z.object({
   lender: z.string(),
   rate: z.number(),
   date: z.iso.date(),

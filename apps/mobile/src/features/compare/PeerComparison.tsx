@@ -14,12 +14,12 @@ import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
 
 import { useLanguage } from '@/shared/lib/i18n';
+import { useBandText } from '@/shared/lib/review';
 import { BeforeAfterTable, Blank, Button, Card, Loaded, Text } from '@/shared/ui';
 
 import { type Peers, useComparison } from './api';
 import { Histogram } from './Histogram';
 import { useCompareTexts } from './texts';
-import { useBandText } from './use-band-text';
 
 interface Props {
   loans: Loan[];

@@ -17,9 +17,6 @@ export const en = {
   amortization: 'Amortization a year',
   unknown: 'Unknown',
   group: {
-    under: 'under {{to}} million kr',
-    between: '{{from}} to {{to}} million kr',
-    from: '{{from}} million kr or more',
     note: 'Based on {{households}} households whose homes are worth {{band}}. The median is the household in the middle. Updated {{day}}.',
   },
   otherLenders: 'See other lenders',

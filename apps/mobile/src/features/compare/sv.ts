@@ -19,9 +19,6 @@ export const sv: typeof en = {
   amortization: 'Amortering/år',
   unknown: 'Okänd',
   group: {
-    under: 'under {{to}} miljoner kr',
-    between: '{{from}} till {{to}} miljoner kr',
-    from: '{{from}} miljoner kr eller mer',
     note: 'Bygger på {{households}} hushåll med bostäder värda {{band}}. Medianen är hushållet i mitten. Uppdaterat {{day}}.',
   },
   otherLenders: 'Se andra långivare',

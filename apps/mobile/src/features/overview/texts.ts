@@ -14,7 +14,7 @@ const en = {
   spokenSubScore: '{{name}} {{points}} / 25 {{summary}}',
   summary: {
     peers: '{{rate}}; similar households pay {{median}} ({{month}})',
-    everyone: '{{rate}}; all households pay {{median}} ({{month}})',
+    everyone: '{{rate}}; the median of all households is {{median}} ({{month}})',
     market: '{{rate}}; market average for your mix {{median}} ({{month}})',
     mixSuits: '{{share}} fixed suits your risk tolerance',
     mixOff: '{{share}} fixed; {{range}} suits your risk tolerance',
@@ -63,7 +63,7 @@ const sv: typeof en = {
   spokenSubScore: '{{name}} {{points}} / 25 {{summary}}',
   summary: {
     peers: '{{rate}}; liknande hushåll betalar {{median}} ({{month}})',
-    everyone: '{{rate}}; alla hushåll betalar {{median}} ({{month}})',
+    everyone: '{{rate}}; medianen för alla hushåll är {{median}} ({{month}})',
     market: '{{rate}}; snittet för dina bindningstider är {{median}} ({{month}})',
     mixSuits: '{{share}} bundet passar din risknivå',
     mixOff: '{{share}} bundet; {{range}} passar din risknivå',
@@ -92,8 +92,8 @@ const sv: typeof en = {
   history: { label: 'Historik', description: 'Hur poängen har ändrats, och varför' },
   empty: {
     title: 'Inga lån ännu',
-    message: 'Koppla din bank eller skriv in tre siffror, så får du din poäng.',
-    connect: 'Koppla bank',
+    message: 'Anslut din bank eller skriv in tre siffror, så får du din poäng.',
+    connect: 'Anslut bank',
     add: 'Lägg till lån',
   },
 };

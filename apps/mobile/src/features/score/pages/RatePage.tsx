@@ -1,5 +1,4 @@
 import {
-  bandOf,
   formatDay,
   formatDecimal,
   formatKronor,
@@ -13,12 +12,11 @@ import {
   rateGap,
   type Review,
   TERMS,
-  VALUE_BANDS,
   withSign,
 } from '@mortgage-review/core';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import { benchmarkDate, type Reviewed } from '@/shared/lib/review';
+import { benchmarkDate, type Reviewed, useBandText } from '@/shared/lib/review';
 import { Card, Rows, Text, ValueRow } from '@/shared/ui';
 
 import { Explanation } from '../Explanation';
@@ -32,13 +30,11 @@ function useBasisNote(reviewed: Reviewed): string {
   const t = useScoreTexts();
   const language = useLanguage();
   const { review, input, marketDates } = reviewed;
-  const band = bandOf(input.household.propertyValue ?? 0);
-  const [from = 0, to] = VALUE_BANDS.slice(band, band + 2).map((value) => value / 1_000_000);
-  const boundedBand = from === 0 ? 'under' : 'between';
+  const band = useBandText(input.household.propertyValue ?? 0);
   const months = new Set(TERMS.map((term) => formatMonth(marketDates[term], language)));
 
   return t(`rate.basis.${review.benchmark.basis}`, {
-    band: t(`rate.band.${to ? boundedBand : 'over'}`, { from, to: to ?? 0 }),
+    band,
     best: formatMeanRate(review.benchmark.p25, language),
     day: formatDay(benchmarkDate(reviewed), language),
     month: [...months].join(', '),

@@ -46,11 +46,6 @@ export const en = {
       market:
         'Compared with the market average for your mix of bindings, {{month}}. Source: Statistics Sweden, for the Riksbank. The 0.25 percentage points either side of it are our assumption.',
     },
-    band: {
-      under: 'under {{to}} million kr',
-      between: '{{from}} to {{to}} million kr',
-      over: '{{from}} million kr or more',
-    },
     toFull:
       'A weighted rate of {{best}} or less. That is {{gap}} percentage points lower, or {{perYear}} less interest a year.',
     ifRise: 'Monthly cost if floating rates rise',

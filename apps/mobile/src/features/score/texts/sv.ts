@@ -48,11 +48,6 @@ export const sv: typeof en = {
       market:
         'Jämfört med marknadens snittränta för dina bindningstider, {{month}}. Källa: SCB, på uppdrag av Riksbanken. Spannet på 0,25 procentenheter åt varje håll är vårt antagande.',
     },
-    band: {
-      under: 'under {{to}} miljoner kr',
-      between: '{{from}} till {{to}} miljoner kr',
-      over: '{{from}} miljoner kr eller mer',
-    },
     toFull:
       'En viktad ränta på högst {{best}}. Det är {{gap}} procentenheter lägre, eller {{perYear}} mindre i ränta om året.',
     ifRise: 'Månadskostnad om rörliga räntan stiger',

@@ -4,6 +4,11 @@ const en = {
   category: { rate: 'Interest rate', duration: 'Duration', debt: 'Debt', amortization: 'Amortization' },
   grade: { excellent: 'Excellent', good: 'Good', fair: 'Fair', needsAttention: 'Needs attention' },
   basis: { peers: 'Similar households', everyone: 'All households', market: 'The market' },
+  band: {
+    under: 'under {{to}} million kr',
+    between: '{{from}} to {{to}} million kr',
+    from: '{{from}} million kr or more',
+  },
   score: 'Score',
   ofHundred: 'of 100',
   spokenScore: 'Score {{total}} of 100: {{grade}}',
@@ -38,6 +43,11 @@ const sv: typeof en = {
   category: { rate: 'Ränta', duration: 'Bindningstid', debt: 'Skuld', amortization: 'Amortering' },
   grade: { excellent: 'Utmärkt', good: 'Bra', fair: 'Godkänt', needsAttention: 'Behöver ses över' },
   basis: { peers: 'Liknande hushåll', everyone: 'Alla hushåll', market: 'Marknaden' },
+  band: {
+    under: 'under {{to}} miljoner kr',
+    between: '{{from}} till {{to}} miljoner kr',
+    from: '{{from}} miljoner kr eller mer',
+  },
   score: 'Poäng',
   ofHundred: 'av 100',
   spokenScore: '{{total}} av 100 poäng: {{grade}}',
