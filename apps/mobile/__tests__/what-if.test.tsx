@@ -34,7 +34,7 @@ test('sliders and typed figures move the result offline, and nothing is stored',
   await paste('Floating rate', '2,6');
   fireEvent(screen.getByLabelText('Amortization a month, slider'), 'valueChange', 4500.0002);
   await findScore(89);
-  expect(screen.getByLabelText('Amortization a month')).toHaveDisplayValue('4 500');
+  await screen.findByDisplayValue('4 500');
   await summary().findByText('9 729 kr a month');
   await screen.findByText('Debt-free 23 years earlier. 7 000 kr less interest a year.');
   await screen.findByRole('img', { name: /by 2097.*by 2074/ });

@@ -18,6 +18,10 @@
       #root {
         display: flex;
       }
+      /* The toast library's empty boxes would take the taps meant for Save and the tabs. */
+      #toasts * {
+        pointer-events: none !important;
+      }
       :focus-visible {
         outline: 2px solid #00668a;
         outline-offset: 2px;

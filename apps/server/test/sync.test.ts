@@ -189,3 +189,13 @@ test('loans past the limit are named and left out', async (t) => {
   assert.equal((await user.get('/loans')).length, 50);
   assert.match((await sync()).message, /: N50 \(over the limit of 50 loans\)\.$/);
 });
+
+test('a balance that the bank reports as negative adds to the debt', async (t) => {
+  const { user, connect } = await startWithBank(t);
+  await user.addLoan({ lender: 'Nordea', balance: 1_000_000, rate: 5 });
+  const loan = { ...ONE, balance: 1_000_000, rate: 3 };
+  assert.equal(accountFor(loan).balances[0].balanceAmount.amount, '-1000000');
+  await connect([loan]);
+  const { totalDebt, weightedRate } = await user.get('/overview');
+  assert.deepEqual([totalDebt, weightedRate], [2_000_000, 4]);
+});

@@ -38,14 +38,13 @@ export function Root() {
   return (
     <Provider store={store}>
       <StatusBar style="dark" />
-      <Toasts>
-        <KeyboardRoot>
-          <SessionGate />
-        </KeyboardRoot>
-        <AfterFirstPaint>
-          <AlertDelivery />
-        </AfterFirstPaint>
-      </Toasts>
+      <KeyboardRoot>
+        <SessionGate />
+      </KeyboardRoot>
+      <AfterFirstPaint>
+        <AlertDelivery />
+      </AfterFirstPaint>
+      <Toasts />
     </Provider>
   );
 }
