@@ -7,6 +7,30 @@ const APP = 'apps/mobile';
 const FEATURES = `${APP}/src/features`;
 const features = readdirSync(new URL(FEATURES, import.meta.url));
 
+const SERVER = 'apps/server/src';
+const serverFeatures = readdirSync(new URL(`${SERVER}/features`, import.meta.url));
+/** Lowest first. Each may import those before it, and one that is not listed may import them all. */
+const SHARED_SERVER_FEATURES = [
+  'users',
+  'auth',
+  'rates',
+  'loans',
+  'alerts',
+  'peers',
+  'score',
+  'editing',
+  'bank',
+  'switching',
+  'inbox',
+  'feedback',
+];
+
+function reachableFrom(feature) {
+  const floor = SHARED_SERVER_FEATURES.indexOf(feature);
+  return [feature, ...SHARED_SERVER_FEATURES.slice(0, floor < 0 ? undefined : floor)];
+}
+
+const FLOORS = 'Imports run down: wiring, features in the order of SHARED_SERVER_FEATURES, base.';
 const never = (target, from, message, except) => ({ target, from, message, except });
 const ONE_WAY = 'Imports run one way: routes, shell, features, shared, core.';
 
@@ -20,8 +44,13 @@ const zones = [
   never([`${APP}/app`, `${APP}/src`], ['apps/server', 'packages/demo-bank'], 'The app uses the API.'),
   never('apps/server', APP, 'Share it through core.'),
   never('apps/server/src', 'packages/demo-bank/src', 'Reach the demo bank over HTTP.', ['index.ts']),
-  never('apps/server/src/bank-connector', 'apps/server/src', 'The connector only talks to banks.', [
-    'bank-connector',
+  never(`${SERVER}/base`, [`${SERVER}/features`, `${SERVER}/wiring`], FLOORS),
+  never(`${SERVER}/features`, `${SERVER}/wiring`, FLOORS),
+  ...serverFeatures.map((feature) =>
+    never(`${SERVER}/features/${feature}`, `${SERVER}/features`, FLOORS, reachableFrom(feature)),
+  ),
+  never(`${SERVER}/features/bank/connector`, `${SERVER}/features`, 'The connector only talks to banks.', [
+    'bank/connector',
   ]),
   ...features.flatMap((feature) => [
     never(

@@ -2,12 +2,12 @@ import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
 
-import { backUp, restore } from './commands/backup';
-import { HELP } from './commands/help';
-import { printRates } from './commands/rates';
-import { serve, serveDemo } from './commands/serve';
-import { OperatorError, reasonOf } from './support/operator-error';
-import { VERSION } from './support/version';
+import { backUp, restore } from './wiring/commands/backup';
+import { HELP } from './wiring/commands/help';
+import { printRates } from './wiring/commands/rates';
+import { serve, serveDemo } from './wiring/commands/serve';
+import { OperatorError, reasonOf } from './base/support/operator-error';
+import { VERSION } from './base/support/version';
 
 // The build puts the web app beside this file's bundle. Run from source, only the API is served.
 const webBuild = fileURLToPath(new URL('web', import.meta.url));

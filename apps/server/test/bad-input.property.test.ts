@@ -4,7 +4,7 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { HOUR } from '../src/support/time';
+import { HOUR } from '../src/base/support/time';
 import { startWithBank } from './support/bank';
 import { aLoan } from './support/client';
 import { dump } from './support/database';

@@ -6,7 +6,7 @@ import { test } from 'node:test';
 
 import { startScriptedBank } from '@mortgage-review/demo-bank/scripted';
 
-import { bankIdLink, connectorFor } from '../src/bank-connector';
+import { bankIdLink, connectorFor } from '../src/features/bank/connector';
 
 const today = '2027-01-06';
 const REQUEST = {

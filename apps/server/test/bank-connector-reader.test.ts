@@ -4,7 +4,8 @@ import { test } from 'node:test';
 import { wholeLoanSchema } from '@mortgage-review/core/schemas';
 import fc from 'fast-check';
 
-import { loanNumberKey, readLoans } from '../src/bank-connector/read-loans';
+import { loanNumberKey } from '@mortgage-review/core';
+import { readLoans } from '../src/features/bank/connector/read-loans';
 
 const TODAY = '2027-01-06';
 

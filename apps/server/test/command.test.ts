@@ -3,7 +3,7 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { VERSION } from '../src/support/version';
+import { VERSION } from '../src/base/support/version';
 import { scratchFolder } from './support/database';
 import { runCommand, scratchStorage, startProcess } from './support/process';
 import { SECRET_KEY } from './support/world';

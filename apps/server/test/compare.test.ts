@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { addSampleHouseholds } from '../src/peers/sample-households';
-import { DAY } from '../src/support/time';
+import { addSampleHouseholds } from '../src/features/samples/sample-households';
+import { DAY } from '../src/base/support/time';
 import { startApi } from './support/api';
 import { addHouseholds, ratesFrom } from './support/households';
 

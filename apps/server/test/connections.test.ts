@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { MINUTE, SECOND } from '../src/support/time';
+import { MINUTE, SECOND } from '../src/base/support/time';
 import { startApi } from './support/api';
 import { startWithBank } from './support/bank';
 import { assertRefused, SWEDISH } from './support/client';

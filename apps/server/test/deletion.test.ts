@@ -3,8 +3,8 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { addSampleHouseholds } from '../src/peers/sample-households';
-import { DAY, MINUTE } from '../src/support/time';
+import { addSampleHouseholds } from '../src/features/samples/sample-households';
+import { DAY, MINUTE } from '../src/base/support/time';
 import { startApi } from './support/api';
 import { startWithBank } from './support/bank';
 import { assertRefused } from './support/client';

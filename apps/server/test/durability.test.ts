@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { openDatabase } from '../src/database/open';
+import { openDatabase } from '../src/base/database/open';
 import { aLoan, assertRefused } from './support/client';
 import { atEnd, onPostgres, POSTGRES_URL } from './support/database';
 import { startRelay } from './support/loopback';

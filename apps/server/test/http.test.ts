@@ -4,7 +4,7 @@ import { dirname, join } from 'node:path';
 import { test } from 'node:test';
 import { gzipSync } from 'node:zlib';
 
-import { buildApp } from '../src/http/app';
+import { buildApp } from '../src/wiring/app';
 import { startApi } from './support/api';
 import { assertRefused } from './support/client';
 import { atEnd, scratchFolder } from './support/database';

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { readRatesFile } from '../src/rates/rates-file';
+import { readRatesFile } from '../src/features/rates/rates-file';
 import { startApi } from './support/api';
 import { scratchFolder } from './support/database';
 

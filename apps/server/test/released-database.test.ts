@@ -3,7 +3,7 @@ import { copyFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { openConsent } from '../src/connections/consent';
+import { openConsent } from '../src/features/bank/connections/consent';
 import released from './fixtures/0.1.0.json';
 import { startApi } from './support/api';
 import { scratchFolder } from './support/database';

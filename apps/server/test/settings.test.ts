@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
-import { readSettings } from '../src/settings/settings';
+import { readSettings } from '../src/base/settings/settings';
 import { scratchFolder } from './support/database';
 import { SECRET_KEY } from './support/world';
 

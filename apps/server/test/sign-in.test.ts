@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY, HOUR, MINUTE } from '../src/support/time';
+import { DAY, HOUR, MINUTE } from '../src/base/support/time';
 import { startApi } from './support/api';
 import { assertRefused, SWEDISH } from './support/client';
 import { dump } from './support/database';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { DAY, MINUTE } from '../src/support/time';
+import { DAY, MINUTE } from '../src/base/support/time';
 import { startApi } from './support/api';
 import { assertRefused } from './support/client';
 

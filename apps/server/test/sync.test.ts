@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { accountFor } from '@mortgage-review/demo-bank/scripted';
 
-import { DAY, HOUR } from '../src/support/time';
+import { DAY, HOUR } from '../src/base/support/time';
 import { startWithBank } from './support/bank';
 import { assertRefused } from './support/client';
 

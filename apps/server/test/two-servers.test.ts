@@ -5,7 +5,7 @@ import { test } from 'node:test';
 
 import { startScriptedBank } from '@mortgage-review/demo-bank/scripted';
 
-import { openDatabase } from '../src/database/open';
+import { openDatabase } from '../src/base/database/open';
 import { atEnd, onPostgres } from './support/database';
 import { startSmtp } from './support/loopback';
 import { eventually, scratchStorage, startProcess } from './support/process';

@@ -39,6 +39,10 @@ const lenderCode = (name: string): string => foldText(name).replace(/\s+/g, '-')
 /** Lenders and loan numbers are the same when their keys are: case, accents, spaces and hyphens do not count. */
 export const matchKey = (text: string): string => foldText(text).replace(/[\s\u2010-\u2015\u2212-]/g, '');
 
+/** Equal for two ways of writing one loan number. Leading zeros count. */
+export const loanNumberKey = (loanNumber: string): string =>
+  loanNumber.replace(/[\s\p{Pd}\u2212\p{Cf}]/gu, '').toLowerCase();
+
 const listed = (names: string[], method: SignMethod) =>
   names.map((name): Lender => ({ code: lenderCode(name), name, method }));
 

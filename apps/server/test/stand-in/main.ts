@@ -7,9 +7,9 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { startScriptedBank } from '@mortgage-review/demo-bank/scripted';
 
-import { requestDailyJob } from '../../src/jobs/daily';
-import { runDueJobs } from '../../src/jobs/scheduler';
-import { rebuildBenchmarks } from '../../src/peers/rebuild';
+import { requestDailyJob } from '../../src/base/jobs/nightly';
+import { runDueJobs } from '../../src/wiring/jobs/scheduler';
+import { rebuildBenchmarks } from '../../src/features/peers/rebuild';
 import { addHouseholds, ratesFrom } from '../support/households';
 import { openWorld } from '../support/world';
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 
-import { runDueJobs } from '../../src/jobs/scheduler';
-import { requestDailyJob } from '../../src/jobs/daily';
+import { runDueJobs } from '../../src/wiring/jobs/scheduler';
+import { requestDailyJob } from '../../src/base/jobs/nightly';
 import { clientOf } from './client';
 import { atEnd, POSTGRES_URL, scratchPostgres } from './database';
 import { openWorld } from './world';

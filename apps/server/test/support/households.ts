@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
-import { newUser } from '../../src/account/queries';
-import { TYPED_LOAN } from '../../src/loans/loan';
+import { newUser } from '../../src/features/users/queries';
+import { TYPED_LOAN } from '../../src/features/loans/loan';
 
 /** Stores a household with one floating loan for each of `rates`, quicker than signing each in. */
 export async function addHouseholds({ db, now }, rates, { propertyValue = 3_500_000, ...loan } = {}) {

@@ -1,8 +1,8 @@
-import { IN_MEMORY } from '../../src/database/sqlite';
-import { buildApp } from '../../src/http/app';
-import { closeServices, openServices } from '../../src/services';
-import { readSettings } from '../../src/settings/settings';
-import { scrubbed } from '../../src/support/log';
+import { IN_MEMORY } from '../../src/base/database/sqlite';
+import { buildApp } from '../../src/wiring/app';
+import { closeServices, openServices } from '../../src/wiring/open-services';
+import { readSettings } from '../../src/base/settings/settings';
+import { scrubbed } from '../../src/base/support/log';
 
 export const SECRET_KEY = 'a key for tests and nothing else';
 

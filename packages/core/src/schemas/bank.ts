@@ -42,16 +42,8 @@ export const syncResultSchema = z.object({
   connections: z.array(z.object({ id: z.guid(), bankCode, ok: z.boolean(), message: z.string().optional() })),
 });
 
-export const notificationSchema = z.object({
-  id: z.guid(),
-  type: z.enum(['rate_change', 'consider_fixed', 'sync_failed']),
-  loanId: z.guid().nullable(),
-  body: z.string(),
-  sentAt: z.iso.datetime(),
-  read: z.boolean(),
-});
-
-export const markReadSchema = z.object({ ids: z.array(z.guid()).max(200) });
+/** The answer to "Is this one of the loans we fetched?": that loan, or null for no. */
+export const duplicateAnswerSchema = z.object({ sameAsLoanId: z.guid().nullable() });
 
 export type Bank = z.infer<typeof bankSchema>;
 export type ConnectRequest = z.infer<typeof connectRequestSchema>;
@@ -59,4 +51,3 @@ export type Signing = z.infer<typeof signingSchema>;
 export type SigningStatus = z.infer<typeof signingStatusSchema>;
 export type BankConnection = z.infer<typeof bankConnectionSchema>;
 export type SyncResult = z.infer<typeof syncResultSchema>;
-export type UserNotification = z.infer<typeof notificationSchema>;

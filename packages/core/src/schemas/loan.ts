@@ -94,9 +94,6 @@ export const loanDetailSchema = loanSchema.extend({
   rateHistory: z.array(z.object({ rate: z.number(), observedAt: z.iso.datetime() })).describe('Newest first'),
 });
 
-/** The answer to "Is this one of the loans we fetched?": that loan, or null for no. */
-export const duplicateAnswerSchema = z.object({ sameAsLoanId: z.guid().nullable() });
-
 export type NewLoan = z.infer<typeof newLoanSchema>;
 export type LoanChange = z.infer<typeof loanChangeSchema>;
 export type Loan = z.infer<typeof loanSchema>;

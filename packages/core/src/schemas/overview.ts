@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { ADVICE_RULES } from '../advice/card';
 import { SNAPSHOT_CAUSES } from '../score/snapshot';
 import { BENCHMARK_BASES, CATEGORIES, RISK_TOLERANCES } from '../types';
-import { householdSchema } from './account';
+import { householdSchema } from './profile';
 import { loanSchema } from './loan';
 import { marketFields, quartilesSchema, rateDecisionSchema } from './market';
 

@@ -1,4 +1,0 @@
-export { bankIdLink } from './bankid-link';
-export { connectorFor } from './berlin-group';
-export * from './connector';
-export { loanNumberKey } from './read-loans';

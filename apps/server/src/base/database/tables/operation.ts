@@ -1,0 +1,28 @@
+import type { Instant, Keys, Sealed } from './columns';
+
+export interface MailRow {
+  id: string;
+  /** A user's id or an address's digest, so that deleting the account finds it. */
+  owner: string;
+  message: Sealed;
+  failures: number;
+  dueAt: Instant;
+  expiresAt: Instant;
+}
+
+export interface OperationTables {
+  sessions: { tokenHash: string; userId: string; expiresAt: Instant };
+  sign_in_codes: { addressDigest: string; codeDigest: string; tries: number; expiresAt: Instant };
+  sign_in_counters: { key: string; count: number; expiresAt: Instant };
+  feedback: { id: string; userId: string; text: string; createdAt: Instant };
+  outbox: MailRow;
+  jobs: { id: 'daily' | 'erase'; dueAt: Instant };
+}
+
+export const OPERATION_KEYS = {
+  sessions: ['tokenHash'],
+  sign_in_codes: ['addressDigest'],
+  sign_in_counters: ['key'],
+  feedback: ['id'],
+  outbox: ['id'],
+} satisfies Keys<Omit<OperationTables, 'jobs'>>;

@@ -1,0 +1,43 @@
+import type { ConnectRequest } from '@mortgage-review/core';
+import { relayPages } from '@mortgage-review/demo-bank';
+import type { FastifyInstance } from 'fastify';
+
+import { languageOf } from '../../../base/http/language';
+import type { Banks } from './banks';
+
+const SIGNING_SCREEN = 'connect/signing';
+
+export const APP_LINK = `mortgagereview://${SIGNING_SCREEN}`;
+export const DEMO_BANK_PATH = '/demo-bank';
+
+const WAYS_BACK = { '/bank-return/app': APP_LINK, '/bank-return/web': `/${SIGNING_SCREEN}` };
+
+/** Where a bank's login page sends the user afterwards. */
+export const returnPath = (platform: ConnectRequest['platform']): keyof typeof WAYS_BACK =>
+  platform === 'ios' || platform === 'android' ? '/bank-return/app' : '/bank-return/web';
+
+const TEXTS = {
+  en: { title: 'Go back to the app to see how it went', link: 'Open Mortgage Review' },
+  sv: { title: 'Gå tillbaka till appen för att se hur det gick', link: 'Öppna Mortgage Review' },
+};
+
+/** The pages that a user meets in the browser while connecting. */
+export async function bankPages(app: FastifyInstance, { demoBank }: Banks): Promise<void> {
+  if (demoBank) await app.register(relayPages, { prefix: DEMO_BANK_PATH, bankUrl: demoBank.url });
+
+  for (const [path, wayBack] of Object.entries(WAYS_BACK)) {
+    app.get(path, (request, reply) => {
+      const language = languageOf(request);
+      const { title, link } = TEXTS[language];
+      return reply.type('text/html; charset=utf-8').send(`<!doctype html>
+<html lang="${language}">
+<meta name="viewport" content="width=device-width, initial-scale=1">
+<title>Mortgage Review</title>
+<main style="max-width:32rem;margin:auto;padding:32px 16px;font-family:system-ui,sans-serif;text-align:center">
+  <h1 style="font-size:1.5rem">${title}</h1>
+  <a href="${wayBack}" style="display:block;padding:16px;border-radius:28px;background:#002d72;color:#fff;font-weight:700;text-decoration:none">${link}</a>
+</main>
+</html>`);
+    });
+  }
+}

@@ -1,0 +1,3 @@
+export { bankIdLink } from './bankid-link';
+export { connectorFor } from './berlin-group';
+export * from './connector';

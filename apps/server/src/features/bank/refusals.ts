@@ -1,0 +1,15 @@
+import { defineRefusals } from '../../base/http/refusals';
+
+export const bankRefusal = defineRefusals({
+  unknown_bank: [400, 'That bank is not in the list.', 'Den banken finns inte i listan.'],
+  bank_not_available: [
+    409,
+    'This bank cannot be connected yet. You can enter your loans by hand.',
+    'Det går inte att ansluta den här banken än. Du kan lägga in dina lån själv.',
+  ],
+  not_mergeable: [
+    409,
+    'Only a typed loan and a loan from your own bank can be the same one.',
+    'Bara ett eget inlagt lån och ett lån från din bank kan vara samma lån.',
+  ],
+});

@@ -1,0 +1,42 @@
+import { markReadSchema, notificationSchema } from '@mortgage-review/core/schemas';
+
+import { languageOf } from '../../base/http/language';
+import { answers, answersNothing, type Api, pageQuery } from '../../base/http/routes';
+import type { Services } from '../../base/services';
+import { isoTime } from '../../base/support/time';
+import { listAlerts, markRead } from '../alerts/queries';
+import { describeAlert } from './wording';
+
+export function alertRoutes(api: Api, { db }: Services): void {
+  api.get(
+    '/notifications',
+    {
+      schema: {
+        summary: 'Alerts, newest first, 100 at a time',
+        querystring: pageQuery,
+        response: answers(notificationSchema.array()),
+      },
+    },
+    async (request) => {
+      const language = languageOf(request);
+      const rows = await listAlerts(db, request.userId, request.query.before);
+      return rows.map(({ id, type, loanId, facts, sentAt, read }) => ({
+        id,
+        type,
+        loanId,
+        body: describeAlert(JSON.parse(facts), language),
+        sentAt: isoTime(sentAt),
+        read: read === 1,
+      }));
+    },
+  );
+
+  api.post(
+    '/notifications/read',
+    { schema: { summary: 'Mark alerts as read', body: markReadSchema, response: answersNothing } },
+    async ({ userId, body }, reply) => {
+      await markRead(db, userId, body.ids);
+      return reply.status(204).send();
+    },
+  );
+}
