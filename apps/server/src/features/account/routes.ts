@@ -1,28 +1,10 @@
-import { profileChangeSchema, userSchema } from '@mortgage-review/core/schemas';
-
-import { answers, answersNothing, type Api } from '../../base/http/routes';
+import { answersNothing, type Api } from '../../base/http/routes';
 import type { Services } from '../../base/services';
-import { changeProfile, deleteAccount, presentUser } from './account';
-import { readUser } from '../users/queries';
+import { deleteAccount } from './deletion';
+import { profileRoutes } from './profile';
 
 export function accountRoutes(api: Api, services: Services): void {
-  api.get(
-    '/profile',
-    { schema: { summary: 'The user', response: answers(userSchema) } },
-    async ({ userId }) => presentUser(await readUser(services.db, userId)),
-  );
-
-  api.put(
-    '/profile',
-    {
-      schema: {
-        summary: 'Change the given fields; null clears one',
-        body: profileChangeSchema,
-        response: answers(userSchema),
-      },
-    },
-    ({ userId, body }) => changeProfile(services, userId, body),
-  );
+  profileRoutes(api, services);
 
   api.delete(
     '/account',
