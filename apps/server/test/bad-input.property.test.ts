@@ -38,6 +38,7 @@ const awkward = fc.oneof(
 const SOUND_BODIES = {
   'post /auth/code': { email: 'b@example.com' },
   'post /auth/verify': { email: 'b@example.com', code: '000000' },
+  'post /auth/sign-out': { everywhere: false },
   'put /profile': {
     propertyValue: 3e6,
     monthlyIncome: 5e4,
@@ -61,7 +62,7 @@ const SOUND_BODIES = {
   'put /switch-requests/{id}': { status: 'declined' },
   'post /connections': { bankCode: 'sbab', platform: 'web' },
   'post /notifications/read': { ids: [randomUUID()] },
-  'post /feedback': { text: 'Hej' },
+  'post /feedback': { id: randomUUID(), text: 'Hej' },
 };
 
 function bodiesFor(sound) {

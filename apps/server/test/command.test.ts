@@ -43,7 +43,13 @@ test("data is the owner's alone, a taken port is named, and SIGTERM stops cleanl
 test('the demo shows Compare, and touches no real storage', async (t) => {
   const DATA_DIR = scratchFolder(t);
   const server = await startProcess(t, { DATA_DIR }, { args: ['demo'] });
-  assert.deepEqual(await server.guest.get('/info'), { codeIsPrinted: true, sampleData: true });
+  assert.deepEqual(await server.guest.get('/info'), {
+    codeIsPrinted: true,
+    sampleData: true,
+    sendsMail: false,
+    hasTeam: false,
+    operatorContact: null,
+  });
   const user = await server.signIn();
   await user.addLoan();
   await user.put('/profile', { propertyValue: 3_500_000 });

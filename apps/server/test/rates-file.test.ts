@@ -51,6 +51,8 @@ test("the operator's file is laid over the shipped rates, and the last good one 
   const user = await api.signIn();
   const market = async () => (await user.get('/rates')).market;
   assert.deepEqual(await market(), { floating: 3.1, '1y': 3.3, '3y': 3.36, '5y': 3.6 });
+  const { floatingOn } = api.services.rates.at(api.services.now());
+  assert.deepEqual(['1999-01-01', '2026-11-30', '2026-12-01'].map(floatingOn), [null, 2.72, 3.1]);
 
   writeFileSync(file, `${HEADER}market,floating,3.2,2026-12\nmarket,1y,high,2026-12`);
   api.services.rates.reread();

@@ -40,6 +40,7 @@ test('each wrong or unsafe setting is refused by name', (t) => {
     [{ DATABASE_URL: 'postgres://localhost/m', SECRET_KEY: '' }, /needs SECRET_KEY/],
     [{ SECRET_KEY: 'hidden' }, /^SECRET_KEY/],
     [{ TEAM_EMAIL: 'team' }, /^TEAM_EMAIL/],
+    [{ OPERATOR_CONTACT: 'Two\nlines' }, /^OPERATOR_CONTACT/],
     [banks('{'), /^BANKS_FILE/],
     [banks('{"sbab":{"url":"http://bank.example.com"}}'), /^BANKS_FILE: sbab.url must be an https/],
     [banks('{"sbap":{"url":"https://bank.example.com"}}'), /^BANKS_FILE: "sbap"/],

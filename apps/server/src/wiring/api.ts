@@ -61,7 +61,13 @@ function serverRoutes(api: Api, { settings }: Services): void {
   api.get(
     '/info',
     { schema: { summary: 'How this server is set up', security: [], response: answers(serverInfoSchema) } },
-    async () => ({ codeIsPrinted: settings.mail === null, sampleData: settings.sampleData }),
+    async () => ({
+      codeIsPrinted: settings.mail === null,
+      sampleData: settings.sampleData,
+      sendsMail: settings.mail !== null,
+      hasTeam: Boolean(settings.mail?.team),
+      operatorContact: settings.operatorContact,
+    }),
   );
   api.get('/openapi.json', { schema: { hide: true } }, async () => api.swagger());
 }

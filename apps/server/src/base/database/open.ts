@@ -1,6 +1,7 @@
-import { Kysely, sql } from 'kysely';
+import { Kysely } from 'kysely';
 
 import { OperatorError, reasonOf } from '../support/operator-error';
+import { currentSchema } from './catalog';
 import { eraseFromSqlite } from './erase';
 import { migrate } from './migrate';
 import { postgresDialect } from './postgres';
@@ -14,10 +15,6 @@ export interface Database {
   /** Takes what was just deleted off the disk, as far as the database allows. */
   eraseDeleted(how: { thorough: boolean }): Promise<void>;
 }
-
-/** Left to itself, the migrator takes another schema's tables for ours. */
-const currentSchema = async (db: Db) =>
-  (await sql<{ name: string }>`select current_schema() as name`.execute(db)).rows[0]?.name;
 
 /** Opens the database and brings it to this release's format. */
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {

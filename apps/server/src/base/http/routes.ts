@@ -33,7 +33,7 @@ export const pageQuery = z.object({ before: z.guid().optional().describe('The la
 export const answers = <Body extends z.ZodType>(body: Body) => ({ 200: body, default: refusalSchema });
 export const answersNothing = { 204: z.undefined().describe('Done'), default: refusalSchema };
 
-/** For a route that makes the server mail or call someone. Each process counts for itself. */
+/** For a route that makes the server mail, call someone or read a whole account. Each process counts for itself. */
 export const hourlyLimit = (max: number) => ({
   rateLimit: {
     max,

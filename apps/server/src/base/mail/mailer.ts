@@ -7,6 +7,8 @@ export interface Mail {
   replyTo?: string;
   subject: string;
   text: string;
+  /** Such as List-Unsubscribe. */
+  headers?: Record<string, string>;
 }
 
 export type Mailer = (mail: Mail) => Promise<unknown>;

@@ -19,6 +19,7 @@ export interface Settings {
   tls: { cert: Buffer; key: Buffer } | null;
   trustProxy: string[] | null;
   mail: { url: string; from: string; team: string | null } | null;
+  operatorContact: string | null;
   banks: ConfiguredBanks;
   ratesFile: string | null;
   /** Other origins that the web app calls. */
@@ -61,6 +62,7 @@ export function readSettings(environment: Environment): Settings {
           team: set.TEAM_EMAIL ?? null,
         }
       : null,
+    operatorContact: set.OPERATOR_CONTACT ?? null,
     banks: set.BANKS_FILE ? readBanks(set.BANKS_FILE) : {},
     ratesFile: set.RATES_FILE ?? null,
     appOrigins: [set.EXPO_PUBLIC_API_URL, set.EXPO_PUBLIC_SENTRY_DSN].flatMap((url) =>

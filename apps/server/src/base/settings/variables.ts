@@ -46,6 +46,7 @@ export const variablesSchema = z
     SMTP_URL: text(urlWith(/^smtps?:\/\/./), 'an smtp:// or smtps:// address'),
     MAIL_FROM: text(isOneMailbox, 'one mail address'),
     TEAM_EMAIL: text(isOneMailbox, 'one mail address'),
+    OPERATOR_CONTACT: text((line) => /^\P{Cc}{1,300}$/u.test(line), 'one line of at most 300 characters'),
     BANKS_FILE: z.string(),
     RATES_FILE: z.string(),
     EXPO_PUBLIC_API_URL: text(urlWith(/^https?:/), 'an https address'),

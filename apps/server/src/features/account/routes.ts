@@ -1,10 +1,25 @@
-import { answersNothing, type Api } from '../../base/http/routes';
+import { accountExportSchema } from '@mortgage-review/core/schemas';
+
+import { answers, answersNothing, type Api, hourlyLimit } from '../../base/http/routes';
 import type { Services } from '../../base/services';
 import { deleteAccount } from './deletion';
+import { exportAccount } from './export';
 import { profileRoutes } from './profile';
 
 export function accountRoutes(api: Api, services: Services): void {
   profileRoutes(api, services);
+
+  api.get(
+    '/account/export',
+    {
+      schema: {
+        summary: 'All that is stored about the user, with no secret',
+        response: answers(accountExportSchema),
+      },
+      config: hourlyLimit(60),
+    },
+    ({ userId }) => exportAccount(services, userId),
+  );
 
   api.delete(
     '/account',

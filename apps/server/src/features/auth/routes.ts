@@ -1,11 +1,11 @@
 import { normalizeIP } from '@fastify/rate-limit';
-import { codeRequestSchema, sessionSchema, signInSchema } from '@mortgage-review/core/schemas';
+import { codeRequestSchema, sessionSchema, signInSchema, signOutSchema } from '@mortgage-review/core/schemas';
 
 import { languageOf } from '../../base/http/language';
 import { answers, answersNothing, type Api } from '../../base/http/routes';
 import type { Services } from '../../base/services';
 import { HOUR } from '../../base/support/time';
-import { endSession, requireSession, tokenHashOf } from './sessions';
+import { endAllSessions, endSession, requireSession, tokenHashOf } from './sessions';
 import { sendCode, signIn } from './sign-in';
 
 export function authRoutes(api: Api, services: Services): void {
@@ -43,11 +43,16 @@ export function authRoutes(api: Api, services: Services): void {
   api.post(
     '/auth/sign-out',
     {
-      schema: { summary: 'End this session', response: answersNothing },
+      schema: {
+        summary: "End this session, or all of the user's",
+        body: signOutSchema,
+        response: answersNothing,
+      },
       onRequest: requireSession(services),
     },
     async (request, reply) => {
-      await endSession(services.db, tokenHashOf(request));
+      if (request.body?.everywhere) await endAllSessions(services.db, request.userId);
+      else await endSession(services.db, tokenHashOf(request));
       return reply.status(204).send();
     },
   );

@@ -51,3 +51,6 @@ export function requireSession(services: Services) {
 
 export const endSession = (db: Db, tokenHash: string) =>
   db.deleteFrom('sessions').where('tokenHash', '=', tokenHash).execute();
+
+export const endAllSessions = (db: Db, userId: string) =>
+  db.deleteFrom('sessions').where('userId', '=', userId).execute();

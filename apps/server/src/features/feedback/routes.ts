@@ -18,13 +18,16 @@ export function feedbackRoutes(api: Api, services: Services): void {
       },
       config: hourlyLimit(60),
     },
-    async ({ userId, body: { text } }, reply) => {
+    async ({ userId, body: { id = randomUUID(), text } }, reply) => {
       await withUserLocked(services.db, userId, async (trx, user) => {
-        await trx
+        const stored = await trx
           .insertInto('feedback')
-          .values({ id: randomUUID(), userId, text, createdAt: services.now() })
-          .execute();
-        await queueTeamMail(services, trx, user, 'Feedback on Mortgage Review', text);
+          // The client chooses the id, so it need only be unique for its user.
+          .values({ id: `${userId}/${id.toLowerCase()}`, userId, text, createdAt: services.now() })
+          .onConflict((conflict) => conflict.doNothing())
+          .returning('id')
+          .executeTakeFirst();
+        if (stored) await queueTeamMail(services, trx, user, 'Feedback on Mortgage Review', text);
       });
       return reply.status(204).send();
     },

@@ -10,6 +10,7 @@ import {
   type RateDecision,
   type RiskTolerance,
   stockholmDay,
+  WHOLE_MARKET,
 } from '@mortgage-review/core';
 
 import type { Log } from '../../base/support/log';
@@ -29,17 +30,23 @@ export interface MarketDay extends LatestMarket {
   today: Day;
   decisions: Record<RiskTolerance, RateDecision | null>;
   averages: MarketRate[];
+  /** The whole market's latest floating average dated `day` or earlier. */
+  floatingOn(day: Day): number | null;
 }
 
 function marketDayOf(rates: MarketRate[], today: Day): MarketDay {
   const latest = latestMarket(rates, today);
   if (!latest) throw ratesRefusal('no_market_rates');
   const decide = (riskTolerance: RiskTolerance) => decideRate({ today, riskTolerance, rates });
+  const newestFirst = rates
+    .filter(({ lender, term, date }) => lender === WHOLE_MARKET && term === 'floating' && date <= today)
+    .sort((a, b) => b.date.localeCompare(a.date));
   return {
     today,
     ...latest,
     decisions: { low: decide('low'), medium: decide('medium'), high: decide('high') },
     averages: lenderAverages(rates, today),
+    floatingOn: (day) => newestFirst.find(({ date }) => date <= day)?.rate ?? null,
   };
 }
 

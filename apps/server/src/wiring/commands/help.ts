@@ -20,5 +20,6 @@ Settings, as environment variables:
   SMTP_URL           The mail server; without it, sign-in codes are printed
   MAIL_FROM          The sender of all mail
   TEAM_EMAIL         Where feedback and switch requests go
+  OPERATOR_CONTACT   Who runs this server, for the privacy text
   BANKS_FILE         JSON with the address of each bank that can be connected
   RATES_FILE         CSV laid over the shipped market rates, reread hourly`;

@@ -3,7 +3,7 @@ export type Flag = 0 | 1;
 export type Instant = number;
 export type Json = string;
 /** Encrypted with the server's key. */
-export type Sealed = string;
+export type Sealed = string & { readonly sealed?: true };
 
 export const flag = (value: boolean): Flag => (value ? 1 : 0);
 
