@@ -19,19 +19,30 @@ const line = (maxLength: number, wrongLength: Problem) =>
     .max(maxLength, wrongLength)
     .refine((text) => !/[\p{Cc}\p{Cs}]/u.test(text), problem('text.unprintable'));
 
+const hasThreeDecimalsAtMost = (rate: number) => Math.abs(fromThousandths(toThousandths(rate)) - rate) < 1e-9;
+
 export const balanceField = wholeKronor(LIMITS.balance, 'balance.range');
 export const amortizationField = wholeKronor({ min: 0, max: LIMITS.balance.max }, 'amortization.range');
 export const propertyValueField = wholeKronor(LIMITS.propertyValue, 'propertyValue.range');
 export const monthlyIncomeField = wholeKronor(LIMITS.monthlyIncome, 'monthlyIncome.range');
 export const lenderField = line(LIMITS.lenderLength, 'lender.length');
 export const loanNumberField = line(LIMITS.loanNumberLength, 'loanNumber.length');
+export const nameField = line(LIMITS.nameLength, 'name.length');
 export const pushTokenField = line(200, 'invalid');
 
 export const rateField = z
   .number(problem('rate.range'))
   .min(LIMITS.rate.min, problem('rate.range'))
   .max(LIMITS.rate.max, problem('rate.range'))
-  .refine((rate) => Math.abs(fromThousandths(toThousandths(rate)) - rate) < 1e-9, problem('rate.unreadable'));
+  .refine(hasThreeDecimalsAtMost, problem('rate.unreadable'));
+
+export const discountField = z
+  .number(problem('discount.range'))
+  .min(fromThousandths(1), { error: problem('discount.range'), abort: true })
+  .max(LIMITS.discount.max, { error: problem('discount.range'), abort: true })
+  .refine(hasThreeDecimalsAtMost, problem('discount.range'));
+
+export const borrowersField = z.literal([1, 2], problem('borrowers.range'));
 
 export const dayField = z.iso
   .date(problem('date.unreadable'))
@@ -48,7 +59,7 @@ export const emailField = z
 export const signInCodeField = z
   .string(problem('code.invalid'))
   .overwrite((code) => code.replace(/[\s-]/g, ''))
-  .regex(/^\d{6}$/, problem('code.invalid'));
+  .regex(new RegExp(`^\\d{${LIMITS.codeLength.min},${LIMITS.codeLength.max}}$`), problem('code.invalid'));
 
 export const feedbackField = z
   .string(problem('feedback.length'))

@@ -1,15 +1,12 @@
 import { round } from '../arithmetic';
 import { dayOfMonth, monthOf, yearOf } from '../day';
 import type { Day, Language } from '../types';
+import { MONTH_NAMES } from './month-names';
 
 // Written out because Intl differs between Hermes, browsers and Node, and has no English with Swedish grouping.
 const SPACE = '\u00a0';
 const MINUS = '\u2212';
 const DECIMAL_MARK = { sv: ',', en: '.' };
-const MONTH_NAMES = {
-  sv: 'januari februari mars april maj juni juli augusti september oktober november december'.split(' '),
-  en: 'January February March April May June July August September October November December'.split(' '),
-};
 
 /** `2 000 000`, the same in both languages. */
 export function formatWhole(value: number): string {
