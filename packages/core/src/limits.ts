@@ -20,3 +20,6 @@ export const PLAUSIBLE = {
   lowestMonthlyIncome: 1000,
   mostYearsAhead: 15,
 } as const;
+
+/** Rows in one answer of a paged list. */
+export const PAGE_SIZE = 100;
