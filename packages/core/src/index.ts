@@ -4,7 +4,7 @@ export * from './day';
 export * from './lenders';
 export * from './limits';
 export * from './market/decide-rate';
-export { type LatestMarket, latestMarket, WHOLE_MARKET } from './market/latest';
+export * from './market/latest';
 export * from './market/offers';
 export * from './peers';
 export * from './review';

@@ -51,6 +51,34 @@ export const LENDERS: readonly Lender[] = [
   ...listed(LOGIN_LENDERS, 'login'),
 ];
 
+/** What statements add to a lender's name: its legal form, or the word for its mortgage company. */
+const COMPANY_WORDS = /\b(ab|abp|a\/s|asa|publ|bank|banken|hypotek|bolan|sverige|filial)\b|[().,]/g;
+const brandKey = (name: string): string => matchKey(foldText(name).replace(COMPANY_WORDS, ' '));
+
+const OTHER_NAMES = {
+  Stadshypotek: 'Handelsbanken',
+  'Svenska Handelsbanken': 'Handelsbanken',
+  SHB: 'Handelsbanken',
+  'Skandinaviska Enskilda Banken': 'SEB',
+  Skandiabanken: 'Skandia',
+  LF: 'Länsförsäkringar',
+  JAK: 'JAK Medlemsbank',
+};
+
+const NAMES = [...LENDERS.map(({ name }) => [name, name] as const), ...Object.entries(OTHER_NAMES)];
+let namesByKey: Map<string, string> | undefined;
+
+/** The listed name of the lender that `text` means, such as Swedbank for `Swedbank Hypotek AB`. */
+export function knownLenderName(text: string): string | null {
+  namesByKey ??= new Map(
+    NAMES.flatMap(([spelling, name]) => [
+      [matchKey(spelling), name],
+      [brandKey(spelling), name],
+    ]),
+  );
+  return namesByKey.get(matchKey(text)) ?? namesByKey.get(brandKey(text)) ?? null;
+}
+
 const UNNAMED_LENDER_LABEL = { en: 'Other lender', sv: 'Annan långivare' };
 
 /** What is stored until the user names the lender. */

@@ -1,3 +1,4 @@
+import { calendarMonthsApart } from '../day';
 import { type Day, type Market, type MarketRate, type Term, TERMS } from '../types';
 
 /** The `lender` of the rows that cover the whole market. */
@@ -22,3 +23,9 @@ export function latestMarket(rates: readonly MarketRate[], today: Day): LatestMa
   }
   return TERMS.every((term) => term in market) ? ({ market, marketDates } as LatestMarket) : null;
 }
+
+export const RATES_OLD_AFTER_MONTHS = 6;
+
+/** Whether the floating average from `month` is too old to score against without saying so. */
+export const ratesAreOld = (month: Day, today: Day): boolean =>
+  calendarMonthsApart(month, today) > RATES_OLD_AFTER_MONTHS;
