@@ -37,6 +37,10 @@ async function ifStale({ name, output, sources, settings = [] }, make) {
   fs.writeFileSync(stamp, current);
 }
 
+// What is not in the root's `dependencies` is bundled, and CommonJS packages among it need a `require`.
+const BANNER = `#!/usr/bin/env node
+const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);`;
+
 async function bundleServer() {
   // Imported late, since a fresh clone has no packages when this file loads.
   const esbuild = await import('esbuild');
@@ -50,7 +54,7 @@ async function bundleServer() {
     target: 'node20',
     format: 'esm',
     external: Object.keys(dependencies),
-    banner: { js: '#!/usr/bin/env node' },
+    banner: { js: BANNER },
   });
   fs.chmodSync(BIN, 0o755);
   fs.copyFileSync(join(ROOT, 'apps/server/data/market-rates.csv'), join(DIST, 'market-rates.csv'));
