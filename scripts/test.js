@@ -1,25 +1,69 @@
+// npm test                                  core, demo-bank, server and app, side by side
+// npm test -- SUITE…                        only those
+// npm test -- SUITE FILE… [-t TEST_NAME]    only the files whose path holds FILE
 import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
+import { availableParallelism } from 'node:os';
+import { join, relative } from 'node:path';
+import { parseArgs } from 'node:util';
 
 import { installIfStale } from './install.js';
 import { buildIfStale } from './package.js';
-import { APP, chosen, node, ROOT } from './run.js';
+import { APP, chosen, fail, ROOT, sideBySide } from './run.js';
 
-function nodeTests(folder, ...options) {
-  const names = readdirSync(join(ROOT, folder)).filter((name) => name.endsWith('.test.ts'));
-  const files = names.map((name) => join(folder, name));
-  node(['--import', 'tsx', '--test', '--test-reporter=spec', ...options, ...files]);
-}
+const CORES = availableParallelism();
+
+const nodeTest = (atOnce) => (files, testName) => ({
+  args: [
+    ...['--import', 'tsx', '--test', '--test-reporter=spec', `--test-concurrency=${atOnce}`],
+    ...(testName ? [`--test-name-pattern=${testName}`] : []),
+    ...files,
+  ],
+});
+
+const jest = (files, testName) => ({
+  args: [
+    join(ROOT, 'node_modules/jest/bin/jest.js'),
+    `--maxWorkers=${Math.min(CORES, files.length)}`,
+    ...(testName ? [`--testNamePattern=${testName}`] : []),
+    ...['--runTestsByPath', ...files],
+  ],
+  cwd: APP,
+});
 
 const SUITES = {
-  core: () => nodeTests('packages/core/test'),
-  'demo-bank': () => nodeTests('packages/demo-bank/test'),
-  server: () => nodeTests('apps/server/test'),
-  app: () => node([join(ROOT, 'node_modules/jest/bin/jest.js'), '--maxWorkers=2'], APP),
-  browser: () => buildIfStale().then(() => nodeTests('e2e', '--test-concurrency=1')),
-  install: () => nodeTests('e2e/install'),
+  core: { folder: 'packages/core/test', run: nodeTest(CORES) },
+  'demo-bank': { folder: 'packages/demo-bank/test', run: nodeTest(CORES) },
+  server: { folder: 'apps/server/test', run: nodeTest(CORES) },
+  app: { folder: 'apps/mobile/__tests__', run: jest },
+  // Each file has a server and a browser of its own.
+  browser: { folder: 'e2e', run: nodeTest(Math.max(1, CORES - 1)) },
+  install: { folder: 'e2e/install', run: nodeTest(1) },
 };
 
-const suites = chosen(process.argv.slice(2), SUITES, ['core', 'demo-bank', 'server', 'app']);
+const testFilesOf = (suite) =>
+  readdirSync(join(ROOT, SUITES[suite].folder))
+    .filter((name) => /\.test\.tsx?$/.test(name))
+    .map((name) => join(ROOT, SUITES[suite].folder, name));
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { test: { type: 'string', short: 't' } },
+});
+const isSuite = (word, index) => index === 0 || Object.hasOwn(SUITES, word);
+const suites = chosen(positionals.filter(isSuite), SUITES, ['core', 'demo-bank', 'server', 'app']);
+const wanted = positionals.filter((word, index) => !isSuite(word, index));
+
+const matches = (file, word) => relative(ROOT, file).includes(word);
+const unmatched = wanted.find((word) => !suites.flatMap(testFilesOf).some((file) => matches(file, word)));
+if (unmatched) fail(`No test file in ${suites.join(' or ')} has "${unmatched}" in its path.`);
+
 installIfStale();
-for (const suite of suites) await SUITES[suite]();
+if (suites.includes('browser')) await buildIfStale();
+
+const isWanted = (file) => wanted.length === 0 || wanted.some((word) => matches(file, word));
+await sideBySide(
+  suites.flatMap((name) => {
+    const files = testFilesOf(name).filter(isWanted);
+    return files.length > 0 ? { name, ...SUITES[name].run(files, values.test) } : [];
+  }),
+);
