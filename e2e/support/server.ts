@@ -7,21 +7,33 @@ import { join } from 'node:path';
 
 import { eventually } from '../../apps/server/test/support/process';
 import { BIN } from '../../scripts/package.js';
+import type { Mailbox } from './mail';
 
 export interface ServerOptions {
   demo?: boolean;
   env?: Record<string, string>;
   bin?: string;
+  /** Where the server's mail goes. Without one, it prints the sign-in codes. */
+  mailbox?: Mailbox;
+  /** How far ahead of the real clock it starts, in milliseconds. Without one, its clock cannot be moved. */
+  clockOffset?: number;
 }
 
+const CLOCK_PRELOAD = new URL('server-clock.js', import.meta.url);
+const SIX_DIGITS = /\b\d{6}\b/;
 const LOAN = { lender: 'SBAB', balance: 2_000_000, rate: 4, rateType: 'floating', monthlyAmortization: 3000 };
 
 /** The built command, on a free loopback port and an empty data folder. */
-export async function startServer({ demo, env, bin = BIN }: ServerOptions = {}) {
+export async function startServer({ demo, env, bin = BIN, mailbox, clockOffset }: ServerOptions = {}) {
   const dataDir = mkdtempSync(join(tmpdir(), 'mortgage-review-'));
+  const clock = clockOffset !== undefined && {
+    NODE_OPTIONS: `--import ${CLOCK_PRELOAD}`,
+    CLOCK_OFFSET: String(clockOffset),
+  };
   const child = spawn(bin, demo ? ['demo'] : [], {
     cwd: dataDir,
-    env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, ...env },
+    env: { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, ...clock, ...mailbox?.env, ...env },
+    stdio: ['ignore', 'pipe', 'pipe', clock ? 'ipc' : 'ignore'],
   });
   const closed = once(child, 'close');
   let output = '';
@@ -50,20 +62,25 @@ export async function startServer({ demo, env, bin = BIN }: ServerOptions = {}) 
 
   const codesRead = new Map<string, number>();
 
-  /** Waits for the next code that is printed for this address. */
+  /** Waits for the next code that is mailed or printed for this address. */
   async function codeFor(email: string): Promise<string> {
     const index = codesRead.get(email) ?? 0;
     codesRead.set(email, index + 1);
+    if (mailbox) return SIX_DIGITS.exec((await mailbox.waitForMail(email, SIX_DIGITS, index)).text)[0];
     const printed = () => output.split(`Sign-in code for ${email}: `)[index + 1]?.match(/^\d{6}/)?.[0];
     return eventually(printed, 'The sign-in code');
+  }
+
+  async function signIn(email: string): Promise<string> {
+    await callerWith()('POST', '/auth/code', { email });
+    return (await callerWith()('POST', '/auth/verify', { email, code: await codeFor(email) })).token;
   }
 
   let users = 0;
 
   /** A signed-in user. Each loan is laid over 2 000 000 kr at 4 % floating with 3 000 kr a month. */
   async function addUser({ email = `user${++users}@example.com`, loans = [], profile }: any = {}) {
-    await callerWith()('POST', '/auth/code', { email });
-    const { token } = await callerWith()('POST', '/auth/verify', { email, code: await codeFor(email) });
+    const token = await signIn(email);
     const api = callerWith(token);
     if (profile) await api('PUT', '/profile', profile);
     const saved = [];
@@ -79,6 +96,11 @@ export async function startServer({ demo, env, bin = BIN }: ServerOptions = {}) 
     return { email, token, api, loans: saved };
   }
 
+  async function moveClock(offset: number) {
+    child.send(offset);
+    await once(child, 'message');
+  }
+
   /** Gives the exit code. */
   async function stop(): Promise<number> {
     child.kill('SIGTERM');
@@ -87,5 +109,5 @@ export async function startServer({ demo, env, bin = BIN }: ServerOptions = {}) 
     return code;
   }
 
-  return { url, dataDir, codeFor, addUser, stop, output: () => output };
+  return { url, dataDir, codeFor, addUser, moveClock, stop, output: () => output };
 }
