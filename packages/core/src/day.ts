@@ -5,9 +5,14 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import type { Day } from './types';
 
-export const yearOf = (day: Day): number => Number(day.slice(0, 4));
-export const monthOf = (day: Day): number => Number(day.slice(5, 7));
-export const dayOfMonth = (day: Day): number => Number(day.slice(8, 10));
+const ZERO = '0'.charCodeAt(0);
+// A forecast reads hundreds of days, and slicing them was its largest cost.
+const twoDigitsAt = (day: Day, at: number) =>
+  (day.charCodeAt(at) - ZERO) * 10 + day.charCodeAt(at + 1) - ZERO;
+
+export const yearOf = (day: Day): number => twoDigitsAt(day, 0) * 100 + twoDigitsAt(day, 2);
+export const monthOf = (day: Day): number => twoDigitsAt(day, 5);
+export const dayOfMonth = (day: Day): number => twoDigitsAt(day, 8);
 
 const pad = (value: number, length: number) => String(value).padStart(length, '0');
 const spell = (year: number, month: number, date: number): Day =>
@@ -21,13 +26,22 @@ const fromDate = (date: Date) => spell(date.getFullYear(), date.getMonth() + 1, 
 export const dayFromParts = (year: number, month: number, date: number): Day | null =>
   isExists(year, month - 1, date) ? spell(year, month, date) : null;
 
-/** A bare date parses as midnight UTC, so no clock change can shorten a day. */
-export const daysBetween = (from: Day, to: Day): number =>
-  (Date.parse(to) - Date.parse(from)) / millisecondsInDay;
+/** Counted in UTC, so that no clock change can shorten a day. */
+export const dayNumber = (day: Day): number =>
+  Date.UTC(yearOf(day), monthOf(day) - 1, dayOfMonth(day)) / millisecondsInDay;
+
+export const daysBetween = (from: Day, to: Day): number => dayNumber(to) - dayNumber(from);
+
+export const monthNumber = (day: Day): number => yearOf(day) * 12 + monthOf(day) - 1;
 
 /** Calendar months, whatever the day of the month. */
-export const calendarMonthsApart = (from: Day, to: Day): number =>
-  (yearOf(to) - yearOf(from)) * 12 + monthOf(to) - monthOf(from);
+export const calendarMonthsApart = (from: Day, to: Day): number => monthNumber(to) - monthNumber(from);
+
+/** The first day of the month that lies `months` after this one. */
+export function monthStartAfter(day: Day, months: number): Day {
+  const month = monthNumber(day) + months;
+  return spell(Math.floor(month / 12), (month % 12) + 1, 1);
+}
 
 export const daysAfter = (day: Day, days: number): Day => fromDate(addDays(atNoon(day), days));
 export const monthsAfter = (day: Day, months: number): Day => fromDate(addMonths(atNoon(day), months));

@@ -19,24 +19,6 @@ export type Term = (typeof TERMS)[number];
 export const CATEGORIES = ['rate', 'duration', 'debt', 'amortization'] as const;
 export type Category = (typeof CATEGORIES)[number];
 
-export interface Household {
-  propertyValue: number | null;
-  monthlyIncome: number | null;
-  riskTolerance: RiskTolerance;
-}
-
-/** What the score needs of a loan. Money is whole kronor, and a rate is a percentage such as 3.85. */
-export interface LoanTerms {
-  id: string;
-  lender?: string;
-  balance: number;
-  rate: number;
-  rateType: RateType;
-  bindingEnd: Day | null;
-  /** Null when the bank did not say: it could be 0 or anything. */
-  monthlyAmortization: number | null;
-}
-
 export interface MarketRate {
   lender: string;
   term: Term;
@@ -58,15 +40,6 @@ export type BenchmarkBasis = (typeof BENCHMARK_BASES)[number];
 
 export interface Benchmark extends Quartiles {
   basis: BenchmarkBasis;
-}
-
-export interface ReviewInput {
-  today: Day;
-  household: Household;
-  loans: readonly LoanTerms[];
-  /** Other households' rates. With null the loans are compared with `market`. */
-  benchmark: (Quartiles & { basis?: BenchmarkBasis }) | null;
-  market: Market;
 }
 
 export interface Score {

@@ -23,6 +23,21 @@ describe('reviewMortgage', () => {
   }
 });
 
+describe('forecastMortgage', () => {
+  for (const { name, input, expected } of readCases('forecast')) {
+    test(name, () => {
+      const forecast = core.forecastMortgage(input);
+      const isShown = ({ date }) => expected.someMonths.some((month) => month.date === date);
+      const shown = forecast && {
+        ...forecast,
+        monthCount: forecast.months.length,
+        someMonths: forecast.months.filter(isShown),
+      };
+      assert.deepEqual(shapedLike(expected, shown), expected);
+    });
+  }
+});
+
 describe('decideRate', () => {
   for (const { name, input, expected } of readCases('rate-decision')) {
     test(name, () => assert.deepEqual(shapedLike(expected, core.decideRate(input)), expected));

@@ -11,4 +11,5 @@ export * from '@/features/compare/screens';
 export * from '@/features/switch/screens';
 export * from '@/features/score/screens';
 export * from '@/features/what-if/screens';
-export * from '@/features/history/screens';
+export * from '@/features/over-time/screens';
+export * from '@/features/check-in/screens';

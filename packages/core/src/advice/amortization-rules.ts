@@ -1,59 +1,60 @@
-import { amortizationDemand, incomeMatters } from '../score/amortization';
-import type { Mortgage, Standing } from '../score/standing';
-import type { AdviceRule, Finding, Rule, RulesOf, Severity } from './card';
+import { incomeMatters, incomePercentOf, revaluationDay, tierPercentOf } from '../score/amortization';
+import { ADVICE_THRESHOLDS, FULL_POINTS } from '../score/rules';
+import { totalsOf } from '../score/totals';
+import type { AdviceRule, Examined, Rule, RulesOf, Severity } from './card';
 
-const SUGGESTED_REPAYMENT_YEARS = 50;
-const SUGGESTED_EXTRA = 500;
+const { paymentGap, extraPayment, repaymentYears } = ADVICE_THRESHOLDS;
 
-/** Only one card speaks of the size of the payment: the first of these that holds. */
-function paymentRule(standing: Standing): AdviceRule | null {
-  const payment = standing.monthlyAmortization;
-  if (standing.amortizationUnknown) return 'amortization.unknown';
-  if (payment < (standing.amortizationMinimum ?? 0)) return 'amortization.below-minimum';
-  if (payment < (standing.amortizationTarget ?? 0)) return 'amortization.below-target';
-  if (payment === 0) return 'amortization.none';
-  return payment + SUGGESTED_EXTRA <= standing.totalDebt ? 'amortization.faster' : null;
+/** Only one card speaks of the size of the payment: the first of these that holds. With it comes its amount. */
+function paymentCard({ facts, figures }: Examined): [AdviceRule, number] | null {
+  const {
+    monthlyAmortization: payment,
+    amortizationRequirement: required,
+    amortizationTarget: target,
+  } = figures;
+  if (figures.amortizationUnknown) return null;
+  if (required !== null && required - payment >= paymentGap)
+    return ['amortization.below-minimum', required - payment];
+  if (target !== null && figures.score.amortScore < FULL_POINTS)
+    return ['amortization.below-target', target - payment];
+  if (required !== null && target !== null && required - target >= paymentGap) {
+    const allowedFrom = revaluationDay(facts.household);
+    if (allowedFrom && allowedFrom <= facts.today) return ['amortization.revalue', required - target];
+  }
+  if (payment === 0) return ['amortization.none', Math.ceil(figures.totalDebt / (repaymentYears * 12))];
+  return payment + extraPayment <= figures.totalDebt ? ['amortization.faster', extraPayment] : null;
 }
 
-/** A rule that suggests raising the payment to `wanted`. */
-const payMore =
-  (rule: AdviceRule, severity: Severity, wanted: (standing: Standing) => number | null): Rule =>
-  ({ input }: Mortgage, standing): Finding | null => {
-    const amortization = paymentRule(standing) === rule ? wanted(standing) : null;
-    if (amortization === null) return null;
-    const demand = amortizationDemand(standing.totalDebt, input.household);
-    return {
-      severity,
-      amount: amortization - standing.monthlyAmortization,
-      change: { amortization },
-      marker: demand ? demand.tierPercent + demand.incomePercent : '',
-    };
+/** The target's percentage and the payment: a change in either is a new situation. */
+function paymentMarker({ facts, figures: { totalDebt, monthlyAmortization } }: Examined): string {
+  const { propertyValue, monthlyIncome } = facts.household;
+  const percent =
+    propertyValue === null
+      ? ''
+      : tierPercentOf(totalDebt, propertyValue) + incomePercentOf(totalDebt, monthlyIncome);
+  return `${percent}/${monthlyAmortization}`;
+}
+
+const aboutThePayment =
+  (rule: AdviceRule, severity: Severity, step: 'amortize' | 'no step'): Rule =>
+  (examined) => {
+    const card = paymentCard(examined);
+    if (card?.[0] !== rule) return null;
+    const [, amount] = card;
+    const plan = step === 'amortize' ? { amortize: amount } : undefined;
+    return { severity, amount, plan, marker: paymentMarker(examined) };
   };
 
 export const amortizationRules: RulesOf<'amortization'> = {
-  'amortization.unknown': ({ parts, totals }) =>
-    totals.amortizationUnknown
-      ? { severity: 'info', parts: parts.filter(({ loan }) => loan.monthlyAmortization === null) }
+  'amortization.unknown': ({ parts, figures }) =>
+    figures.amortizationUnknown
+      ? { severity: 'info', parts: parts.filter((part) => part.paymentUnknown) }
       : null,
-
-  'amortization.below-minimum': payMore(
-    'amortization.below-minimum',
-    'warn',
-    (now) => now.amortizationMinimum,
-  ),
-
-  'amortization.below-target': payMore('amortization.below-target', 'info', (now) => now.amortizationTarget),
-
-  'amortization.none': payMore('amortization.none', 'info', (now) =>
-    Math.ceil(now.totalDebt / (SUGGESTED_REPAYMENT_YEARS * 12)),
-  ),
-
-  'amortization.faster': payMore(
-    'amortization.faster',
-    'info',
-    (now) => now.monthlyAmortization + SUGGESTED_EXTRA,
-  ),
-
-  'amortization.income-missing': ({ input, totals }) =>
-    incomeMatters(totals, input.household) ? { severity: 'info' } : null,
+  'amortization.below-minimum': aboutThePayment('amortization.below-minimum', 'warn', 'amortize'),
+  'amortization.below-target': aboutThePayment('amortization.below-target', 'info', 'amortize'),
+  'amortization.revalue': aboutThePayment('amortization.revalue', 'info', 'no step'),
+  'amortization.none': aboutThePayment('amortization.none', 'info', 'amortize'),
+  'amortization.faster': aboutThePayment('amortization.faster', 'info', 'amortize'),
+  'amortization.income-missing': ({ facts, parts }) =>
+    incomeMatters(totalsOf(parts), facts.household) ? { severity: 'info' } : null,
 };

@@ -3,28 +3,22 @@ import { nextDebtStep } from '../score/gaps';
 import type { RulesOf } from './card';
 
 export const debtRules: RulesOf<'debt'> = {
-  'debt.check-value': ({ input: { household }, totals }) =>
-    household.propertyValue !== null && totals.debt > household.propertyValue
+  'debt.check-value': ({ facts: { household }, figures }) =>
+    household.propertyValue !== null && figures.totalDebt > household.propertyValue
       ? { severity: 'warn', marker: household.propertyValue }
       : null,
-
-  'debt.value-missing': ({ input }) => (input.household.propertyValue === null ? { severity: 'info' } : null),
-
-  'debt.next-step': ({ input: { household }, totals }) => {
-    if (household.propertyValue === null || totals.debt > household.propertyValue) return null;
-    const step = nextDebtStep(totals.debt, household.propertyValue);
-    return (
-      step && {
-        severity: 'info',
-        amount: step.amount,
-        change: { oneOffPayment: step.amount },
-        marker: step.ltv,
-      }
-    );
+  'debt.value-missing': ({ facts }) => (facts.household.propertyValue === null ? { severity: 'info' } : null),
+  'debt.next-step': ({ facts: { household }, figures: { totalDebt, fixedDebt } }) => {
+    if (household.propertyValue === null || totalDebt > household.propertyValue) return null;
+    const step = nextDebtStep(totalDebt, household.propertyValue);
+    if (!step) return null;
+    const { amount, ltv } = step;
+    // Paying more than what floats would break a binding.
+    const canBePaid = amount <= totalDebt - fixedDebt && amount < totalDebt;
+    return { severity: 'info', amount, plan: canBePaid ? { pay: amount } : undefined, marker: ltv };
   },
-
-  'debt.fine': ({ input: { household }, totals }) =>
-    household.propertyValue !== null && !tierOf(totals.debt, household.propertyValue)
+  'debt.fine': ({ facts: { household }, figures }) =>
+    household.propertyValue !== null && !tierOf(figures.totalDebt, household.propertyValue)
       ? { severity: 'info' }
       : null,
 };

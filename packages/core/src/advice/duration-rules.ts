@@ -1,41 +1,34 @@
+import { isFixed } from '../loans/part';
 import { fixedShareGap } from '../score/gaps';
-import { balanceOf, endsWithin, type Part } from '../score/parts';
-import { SCORE_RULES } from '../score/rules';
-import type { Mortgage } from '../score/standing';
-import type { Finding, RulesOf } from './card';
+import { ADVICE_THRESHOLDS, FULL_POINTS } from '../score/rules';
+import type { Examined, Finding, RulesOf } from './card';
+import { endingRule, nextEnding } from './ending-rule';
 
-const { bindingEndsWithinDays } = SCORE_RULES;
-
-const endsSoon = (part: Part) => endsWithin(part, bindingEndsWithinDays);
-
-const aboutTheMix = ({ input, parts }: Mortgage): Finding => ({
+const aboutTheMix = ({ facts, parts }: Examined): Finding => ({
   severity: 'info',
-  parts: parts.filter(({ kind }) => kind === 'fixed'),
-  marker: input.household.riskTolerance,
+  parts: parts.filter(isFixed),
+  marker: facts.household.riskTolerance,
 });
 
+const isFull = ({ figures }: Examined) => figures.score.durationScore === FULL_POINTS;
+
+const gapOf = ({ facts, figures }: Examined) =>
+  fixedShareGap(figures.fixedDebt, figures.totalDebt, facts.household.riskTolerance);
+
 export const durationRules: RulesOf<'duration'> = {
-  'duration.binding-ends': ({ parts }) => {
-    const ending = parts.filter(endsSoon);
-    if (ending.length === 0) return null;
-    const change = { bindingsEndWithinDays: bindingEndsWithinDays };
-    return { severity: 'warn', amount: balanceOf(ending), change, parts: ending };
+  'duration.binding-ends': endingRule('binding-ends'),
+  'duration.fix-more': (examined) => {
+    const { under } = gapOf(examined);
+    if (under === 0 || isFull(examined) || examined.figures.totalDebt < ADVICE_THRESHOLDS.smallestDebtToFix)
+      return null;
+    const severity = examined.facts.household.riskTolerance === 'low' ? 'warn' : 'info';
+    return { ...aboutTheMix(examined), severity, amount: under, plan: { fix: under } };
   },
-
-  'duration.fix-more': (mortgage) => {
-    const { under } = fixedShareGap(mortgage);
-    if (under <= 0) return null;
-    const severity = mortgage.input.household.riskTolerance === 'low' ? 'warn' : 'info';
-    return { ...aboutTheMix(mortgage), severity, amount: under, change: { fixMore: under } };
+  'duration.float-more': (examined) => {
+    const { over } = gapOf(examined);
+    if (over === 0 || isFull(examined) || nextEnding(examined, 'binding-ends')) return null;
+    return { ...aboutTheMix(examined), amount: over };
   },
-
-  'duration.float-more': (mortgage) => {
-    const { over } = fixedShareGap(mortgage);
-    return over > 0 ? { ...aboutTheMix(mortgage), amount: over } : null;
-  },
-
-  'duration.fine': (mortgage) => {
-    const { under, over } = fixedShareGap(mortgage);
-    return under <= 0 && over <= 0 && !mortgage.parts.some(endsSoon) ? aboutTheMix(mortgage) : null;
-  },
+  'duration.fine': (examined) =>
+    isFull(examined) && !nextEnding(examined, 'binding-ends') ? aboutTheMix(examined) : null,
 };

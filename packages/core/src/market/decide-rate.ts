@@ -1,6 +1,6 @@
 import { clamp, fromThousandths, toThousandths } from '../arithmetic';
 import { calendarMonthsApart } from '../day';
-import { type Day, FIXED_TERMS, type FixedTerm, type MarketRate, type RiskTolerance } from '../types';
+import { type Day, FIXED_TERMS, type FixedTerm, type MarketRate, type RiskTolerance, TERMS } from '../types';
 import { latestMarket, publishedMarketRows } from './latest';
 
 export const OUTCOMES = ['fixed', 'floating', 'neutral'] as const;
@@ -69,7 +69,7 @@ export function decideRate(input: {
   const holds: Record<Doubt, boolean> = {
     'close-call': outcome === 'neutral',
     'short-history': new Set(trendRows.map(({ date }) => date.slice(0, 7))).size < FEWEST_TREND_MONTHS,
-    'old-rates': calendarMonthsApart(marketDates.floating, today) > FRESH_FOR_MONTHS,
+    'old-rates': TERMS.some((term) => calendarMonthsApart(marketDates[term], today) > FRESH_FOR_MONTHS),
     'rests-on-trend': outcomeAt(margin - drift) !== outcome,
   };
   const doubts = DOUBTS.filter((doubt) => holds[doubt]);

@@ -1,8 +1,10 @@
-import { INTEREST_UNITS_PER_KRONA, round, sumOf, toThousandths } from '../arithmetic';
+import { INTEREST_UNITS_PER_KRONA, round } from '../arithmetic';
 import { calendarMonthsApart } from '../day';
 import { matchKey } from '../lenders';
+import { interestSaved, type Part } from '../loans/part';
+import { withAllAt } from '../loans/steps';
 import type { Offer } from '../schemas';
-import type { Day, LoanTerms, MarketRate } from '../types';
+import type { Day, MarketRate } from '../types';
 import { WHOLE_MARKET } from './latest';
 
 const OFFER_FRESH_FOR_MONTHS = 12;
@@ -21,17 +23,26 @@ export function lenderAverages(rates: readonly MarketRate[], today: Day): Market
 }
 
 /** Parts move together, so a switch takes every loan that is not at that lender already. */
-export const loansToMove = <Loan extends LoanTerms>(loans: readonly Loan[], lender: string): Loan[] =>
-  loans.filter((loan) => matchKey(loan.lender ?? '') !== matchKey(lender));
+export const partsToMove = (parts: readonly Part[], lender: string): Part[] =>
+  parts.filter(({ loan }) => matchKey(loan.lender) !== matchKey(lender));
+
+/** Kronor a year that the parts would save at `rate`. Negative for a cost. */
+export const savingAt = (parts: readonly Part[], rate: number): number =>
+  interestSaved(parts, withAllAt(parts, rate));
 
 /** The lenders whose average would save something, largest saving first. */
-export function switchOffers(loans: readonly LoanTerms[], averages: readonly MarketRate[]): Offer[] {
+export function switchOffers(parts: readonly Part[], averages: readonly MarketRate[]): Offer[] {
   return averages
-    .map(({ lender, rate, date }) => {
-      const gap = (loan: LoanTerms) => loan.balance * (toThousandths(loan.rate) - toThousandths(rate));
-      const savingPerYear = round(sumOf(loansToMove(loans, lender), gap) / INTEREST_UNITS_PER_KRONA);
-      return { lender, rate, date, savingPerYear };
-    })
+    .map(({ lender, rate, date }) => ({
+      lender,
+      rate,
+      date,
+      savingPerYear: savingAt(partsToMove(parts, lender), rate),
+    }))
     .filter(({ savingPerYear }) => savingPerYear > 0)
     .sort((a, b) => b.savingPerYear - a.savingPerYear);
 }
+
+/** Moving a fixed part before it is free pays only if the bank's fee is under this. 0 when it cannot pay. */
+export const highestFeeThatPays = ({ balance, rate, marketRate, daysLeft }: Part): number =>
+  Math.max(0, round((balance * (rate - marketRate) * daysLeft) / (INTEREST_UNITS_PER_KRONA * 365)));

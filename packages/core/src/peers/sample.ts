@@ -1,5 +1,8 @@
-import { fromThousandths, round, sumOf, toThousandths } from '../arithmetic';
-import type { LoanTerms, Quartiles } from '../types';
+import { round } from '../arithmetic';
+import { monthsAfter } from '../day';
+import { isEstimated, type Part } from '../loans/part';
+import { totalsOf, weightedRateOf } from '../score/totals';
+import type { Day, Quartiles } from '../types';
 import { type Bin, histogramOf } from './histogram';
 import { type PercentileStep, percentileSteps } from './percentile';
 
@@ -22,28 +25,50 @@ export interface PeerGroup {
   medianAmortPct: number | null;
 }
 
-/** The household must have a loan. */
-export function peerFigures(loans: readonly LoanTerms[], propertyValue: number | null): PeerFigures {
-  const debt = sumOf(loans, ({ balance }) => balance);
-  const isUnknown = loans.some(({ monthlyAmortization }) => monthlyAmortization === null);
+const SMALLEST_DEBT = 100_000;
+const LIKELY_RATES = { from: 0.5, to: 10 };
+const OLDEST_ESTIMATE_MONTHS = 12;
+
+/** Null for a household that says nothing true about the market: tiny, unlikely, or long unchecked. */
+export function peerFigures(
+  parts: readonly Part[],
+  propertyValue: number | null,
+  today: Day,
+): PeerFigures | null {
+  const totals = totalsOf(parts);
+  const { debt, payment, paymentUnknown } = totals;
+  const weightedRate = weightedRateOf(totals);
+  const isStale = (part: Part) =>
+    isEstimated(part) && monthsAfter(part.loan.rateDate, OLDEST_ESTIMATE_MONTHS) < today;
+  if (
+    debt < SMALLEST_DEBT ||
+    weightedRate < LIKELY_RATES.from ||
+    weightedRate > LIKELY_RATES.to ||
+    parts.some(isStale)
+  )
+    return null;
   return {
-    weightedRate: fromThousandths(sumOf(loans, ({ balance, rate }) => balance * toThousandths(rate)) / debt),
+    weightedRate,
     ltv: propertyValue === null ? null : (debt * 100) / propertyValue,
-    amortPct: isUnknown ? null : (sumOf(loans, (loan) => loan.monthlyAmortization ?? 0) * 1200) / debt,
+    amortPct: paymentUnknown ? null : (payment * 1200) / debt,
   };
 }
+
+/** Published figures are rounded this coarsely, in hundredths, so that none gives away one household's. */
+const STEPS = { rate: 5, ltv: 500, amortPct: 25 };
 
 const sorted = (values: readonly number[]) => new Float64Array(values).sort();
 
 /** Interpolated as SQL's `percentile_cont` does. */
-function quantile(ascending: Float64Array, share: number, decimals: number): number {
+function quantile(ascending: Float64Array, share: number, step: number): number {
   const at = (ascending.length - 1) * share;
   const [below = 0, above = below] = ascending.subarray(Math.floor(at));
   // The nudge keeps a true half from rounding down as ….4999.
-  return round((below + (above - below) * (at % 1)) * 10 ** decimals + 1e-9) / 10 ** decimals;
+  return (round(((below + (above - below) * (at % 1)) * 100) / step + 1e-9) * step) / 100;
 }
 
-const median = (values: readonly number[]) => (values.length > 0 ? quantile(sorted(values), 0.5, 2) : null);
+const median = (values: readonly number[], step: number) =>
+  values.length > 0 ? quantile(sorted(values), 0.5, step) : null;
 
 /** Gathers a group one household at a time. */
 export class PeerSample {
@@ -62,14 +87,14 @@ export class PeerSample {
     return {
       households: rates.length,
       quartiles: {
-        p25: quantile(rates, 0.25, 3),
-        p50: quantile(rates, 0.5, 3),
-        p75: quantile(rates, 0.75, 3),
+        p25: quantile(rates, 0.25, STEPS.rate),
+        p50: quantile(rates, 0.5, STEPS.rate),
+        p75: quantile(rates, 0.75, STEPS.rate),
       },
       histogram: histogramOf(rates),
       steps: percentileSteps(rates),
-      medianLtv: median(this.ltvs),
-      medianAmortPct: median(this.amortPcts),
+      medianLtv: median(this.ltvs, STEPS.ltv),
+      medianAmortPct: median(this.amortPcts, STEPS.amortPct),
     };
   }
 }

@@ -3,6 +3,7 @@ export * from './account';
 export * from './alerts';
 export * from './bank';
 export * from './fields';
+export * from './forms';
 export * from './loan';
 export * from './market';
 export * from './overview';

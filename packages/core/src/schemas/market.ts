@@ -35,6 +35,9 @@ const offerSchema = z.object({
 export const ratesSchema = z.object({
   decision: rateDecisionSchema.nullable(),
   offers: z.array(offerSchema),
+  averages: z
+    .array(offerSchema.omit({ savingPerYear: true }).extend({ term: z.enum(TERMS) }))
+    .describe("Each lender's latest floating average of the last twelve months"),
   ...marketFields,
 });
 

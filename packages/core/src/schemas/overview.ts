@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 import { ADVICE_RULES } from '../advice/card';
-import { SNAPSHOT_CAUSES } from '../score/snapshot';
+import { SNAPSHOT_CAUSES } from '../history/snapshot';
 import { BENCHMARK_BASES, CATEGORIES, RISK_TOLERANCES } from '../types';
 import { householdSchema } from './profile';
 import { loanSchema } from './loan';
@@ -57,6 +57,7 @@ export const overviewSchema = z.object({
   fixedDebt: z.int(),
   weightedRate: z.number().nullable(),
   monthlyCost: z.int(),
+  monthlyCostAfterTax: z.int(),
   monthlyInterest: z.int(),
   monthlyAmortization: z.int(),
   amortizationUnknown: z.boolean(),
@@ -65,12 +66,17 @@ export const overviewSchema = z.object({
   ltv: z.number().nullable(),
   debtFreeYear: z.int().nullable(),
   advice: z.array(adviceSchema),
+  together: z
+    .object({ points: z.int(), savingPerYear: z.int() })
+    .nullable()
+    .describe('Two or more of the rate, duration and amortization steps, made together'),
 });
 
 export const scoreSnapshotSchema = scoreSchema.extend({
   id: z.guid(),
   computedAt: z.iso.datetime(),
   cause: z.enum(SNAPSHOT_CAUSES),
+  rules: z.int().describe('The version of the rules that gave the score'),
   figures: z.object({
     totalDebt: z.int(),
     fixedDebt: z.int(),

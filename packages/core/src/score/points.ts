@@ -23,11 +23,11 @@ const SCORE_FIELD = {
   amortization: 'amortScore',
 } as const;
 
-export const pointsOf = (score: Score, category: Category): number => score[SCORE_FIELD[category]];
+export const subScoreOf = (score: Score, category: Category): number => score[SCORE_FIELD[category]];
 
 /** The sub-scores that differ, each with its gain or loss. */
 export const subScoreMoves = (before: Score, after: Score): { category: Category; points: number }[] =>
   CATEGORIES.map((category) => ({
     category,
-    points: pointsOf(after, category) - pointsOf(before, category),
+    points: subScoreOf(after, category) - subScoreOf(before, category),
   })).filter(({ points }) => points !== 0);

@@ -1,4 +1,4 @@
-import { yearOf } from '../day';
+import { monthStartAfter, yearOf } from '../day';
 import type { Day } from '../types';
 
 /** Beyond this a year says nothing useful, so it is worded as "more than 100 years". */
@@ -8,10 +8,16 @@ export const LONGEST_YEARS_SHOWN = 100;
 export const monthsToRepay = (amount: number, monthlyPayment: number): number | null =>
   monthlyPayment > 0 ? Math.ceil(amount / monthlyPayment) : null;
 
-/** The year by which `amount` is paid off. Every year on a screen or a card comes from here. */
+/** The year by which `amount` is paid off. */
 export function yearRepaid(amount: number, monthlyPayment: number, today: Day): number | null {
   const months = amount === 0 ? 0 : monthsToRepay(amount, monthlyPayment);
   return months === null ? null : yearOf(today) + Math.ceil(months / 12);
+}
+
+/** The turn of the month at which `amount` is paid off. Null when that is never, or too distant to name. */
+export function monthRepaid(amount: number, monthlyPayment: number, today: Day): Day | null {
+  const months = monthsToRepay(amount, monthlyPayment);
+  return months === null || months > LONGEST_YEARS_SHOWN * 12 ? null : monthStartAfter(today, months);
 }
 
 export const isTooDistant = (year: number, today: Day): boolean => year - yearOf(today) > LONGEST_YEARS_SHOWN;

@@ -1,5 +1,8 @@
 import type { RiskTolerance } from '../types';
 
+/** Stored with each score. Raise it whenever the same facts can give other points. */
+export const RULES_VERSION = 2;
+
 export const FULL_POINTS = 25;
 
 /** What a sub-score gets when a missing fact could move it either way. */
@@ -24,6 +27,26 @@ export const SCORE_RULES = {
     { aboveLtv: 70, percent: 2 },
     { aboveLtv: 50, percent: 1 },
   ],
-  /** Law until 1 April 2026, and still in older contracts. It counts in the target but not in the minimum. */
-  incomePoint: { aboveYearlyIncomes: 4.5, percent: 1, worthAskingAboveDebt: 1_000_000 },
+  /** Law until 1 April 2026, and still in older contracts. It counts in the target but not in the estimate. */
+  incomePoint: { aboveYearlyIncomes: 4.5, percent: 1, worthAskingAboveDebt: 500_000 },
+  /** A floating rate is reset every three months, so one that was stated longer ago is an estimate. */
+  statedRateHoldsDays: 92,
+  yearsBetweenValuations: 5,
+  /** A year's interest up to the limit, for each borrower, gets the higher relief. */
+  taxRelief: { limit: 100_000, percent: 30, percentAboveLimit: 21 },
+  /** About what banks test new borrowers at. */
+  stressRate: 6,
+} as const;
+
+/** When a card is worth showing. Rates are in thousandths, and amounts in kronor. */
+export const ADVICE_THRESHOLDS = {
+  dearRate: 50,
+  veryDearRate: 250,
+  largeSavingPerYear: 1000,
+  /** How far an estimate lies from the stated rate before it brings a warning and an alert. */
+  rateMoved: 100,
+  paymentGap: 50,
+  smallestDebtToFix: 100_000,
+  extraPayment: 500,
+  repaymentYears: 50,
 } as const;

@@ -1,10 +1,11 @@
 import { clamp, fromThousandths, roundedShare, toThousandths } from '../arithmetic';
-import type { Benchmark, Household, ReviewInput, RiskTolerance, Score } from '../types';
+import type { Setting } from '../facts';
+import type { Benchmark, RiskTolerance, Score } from '../types';
 import { amortizationPoints } from './amortization';
 import { FULL_POINTS, SCORE_RULES, UNKNOWN_POINTS } from './rules';
-import { type Pool, type Totals, wholePool } from './totals';
+import type { Totals } from './totals';
 
-type PeerBenchmark = ReviewInput['benchmark'];
+type PeerBenchmark = Setting['benchmark'];
 
 /** Full points at or below `best`, none at or above `worst`, and a straight line between. All are whole numbers. */
 function pointsBetween(value: number, best: number, worst: number): number {
@@ -12,11 +13,11 @@ function pointsBetween(value: number, best: number, worst: number): number {
   return value >= worst ? 0 : roundedShare(FULL_POINTS, worst - value, worst - best);
 }
 
-function ratePoints({ balance, interest, marketInterest }: Pool, peers: PeerBenchmark): number {
-  if (peers)
-    return pointsBetween(interest, toThousandths(peers.p25) * balance, toThousandths(peers.p75) * balance);
-  const spread = SCORE_RULES.marketSpread * balance;
-  return pointsBetween(interest, marketInterest - spread, marketInterest + spread);
+/** The benchmark's p25 and p75 as interest on the whole debt, which keeps the comparison in whole numbers. */
+export function interestLimits({ debt, marketInterest }: Totals, peers: PeerBenchmark) {
+  if (peers) return { best: toThousandths(peers.p25) * debt, worst: toThousandths(peers.p75) * debt };
+  const spread = SCORE_RULES.marketSpread * debt;
+  return { best: marketInterest - spread, worst: marketInterest + spread };
 }
 
 /** Full points inside the tolerance's range, and none 50 percentage points outside it. */
@@ -32,11 +33,14 @@ export function debtPoints(debt: number, propertyValue: number | null): number {
   return pointsBetween(debt * 100, fullPoints * propertyValue, noPoints * propertyValue);
 }
 
-/** The one scoring function. Advice and What if change the totals and call it again. */
-export function scoreTotals(totals: Totals, household: Household, peers: PeerBenchmark): Score {
-  const whole = wholePool(totals);
-  const rateScore = ratePoints(whole, peers);
-  const durationScore = durationPoints(totals.fixed.balance, whole.balance, household.riskTolerance);
+/** The one scoring function. */
+export function scoreTotals(
+  totals: Totals,
+  { household, benchmark }: Pick<Setting, 'household' | 'benchmark'>,
+): Score {
+  const { best, worst } = interestLimits(totals, benchmark);
+  const rateScore = pointsBetween(totals.interest, best, worst);
+  const durationScore = durationPoints(totals.fixedDebt, totals.debt, household.riskTolerance);
   const debtScore = debtPoints(totals.debt, household.propertyValue);
   const amortScore = amortizationPoints(totals, household).points;
   return {
@@ -56,7 +60,10 @@ export const marketBenchmark = (mean: number): Benchmark => ({
   p75: fromThousandths(mean + SCORE_RULES.marketSpread),
 });
 
-export function benchmarkUsed({ balance, marketInterest }: Pool, peers: PeerBenchmark): Benchmark {
-  if (!peers) return marketBenchmark(marketInterest / balance);
+export function benchmarkUsed(
+  { debt, marketInterest }: Totals,
+  { benchmark: peers, market }: Setting,
+): Benchmark {
+  if (!peers) return marketBenchmark(debt === 0 ? toThousandths(market.floating) : marketInterest / debt);
   return { basis: peers.basis ?? 'peers', p25: peers.p25, p50: peers.p50, p75: peers.p75 };
 }

@@ -1,62 +1,51 @@
-import { INTEREST_UNITS_PER_KRONA, round, roundedShare, toThousandths } from '../arithmetic';
-import type { Part } from './parts';
+import { fromThousandths, INTEREST_UNITS_PER_KRONA, round, toThousandths } from '../arithmetic';
+import type { Part } from '../loans/part';
+import { SCORE_RULES } from './rules';
 
-/** Some loan parts taken together. Both interests are sums of kronor times thousandths, so they stay exact. */
-export interface Pool {
-  balance: number;
-  interest: number;
-  marketInterest: number;
-}
-
-/**
- * All that the score knows of the loans. The pools give the ratios, and `debt` gives the size: a one-off
- * payment comes off all parts in proportion, so it lowers `debt` and leaves the pools as they are.
- */
+/** All that the score knows of the parts. Both interests are a year's, in kronor times thousandths. */
 export interface Totals {
   debt: number;
-  fixed: Pool;
-  /** Floating parts, and those whose binding has ended. */
-  unfixed: Pool;
-  /** The known part of the monthly payment. */
-  amortization: number;
-  amortizationUnknown: boolean;
-}
-
-export function addToPool(pool: Pool, balance: number, rate: number, marketRate: number): void {
-  pool.balance += balance;
-  pool.interest += balance * rate;
-  pool.marketInterest += balance * marketRate;
+  fixedDebt: number;
+  interest: number;
+  /** What the market charges for the same bindings. */
+  marketInterest: number;
+  /** The known part of the monthly amortization. */
+  payment: number;
+  paymentUnknown: boolean;
 }
 
 export function totalsOf(parts: readonly Part[]): Totals {
-  const fixed = { balance: 0, interest: 0, marketInterest: 0 };
-  const unfixed = { balance: 0, interest: 0, marketInterest: 0 };
-  let amortization = 0;
-  let amortizationUnknown = false;
+  const totals = { debt: 0, fixedDebt: 0, interest: 0, marketInterest: 0, payment: 0, paymentUnknown: false };
   for (const part of parts) {
-    addToPool(part.kind === 'fixed' ? fixed : unfixed, part.balance, part.rate, part.marketRate);
-    amortization += part.loan.monthlyAmortization ?? 0;
-    amortizationUnknown ||= part.loan.monthlyAmortization === null;
+    totals.debt += part.balance;
+    if (part.fixedUntil !== null) totals.fixedDebt += part.balance;
+    totals.interest += part.balance * part.rate;
+    totals.marketInterest += part.balance * part.marketRate;
+    totals.payment += part.payment;
+    totals.paymentUnknown ||= part.paymentUnknown;
   }
-  return { debt: fixed.balance + unfixed.balance, fixed, unfixed, amortization, amortizationUnknown };
+  return totals;
 }
 
-export const wholePool = ({ fixed, unfixed }: Totals): Pool => ({
-  balance: fixed.balance + unfixed.balance,
-  interest: fixed.interest + unfixed.interest,
-  marketInterest: fixed.marketInterest + unfixed.marketInterest,
-});
+const UNITS_PER_MONTHLY_KRONA = INTEREST_UNITS_PER_KRONA * 12;
 
-/** The interest on `amount` kronor at the pool's mean rate, in kronor for a year or for one of its `periods`. */
-export const interestOn = (amount: number, pool: Pool, periods = 1): number =>
-  roundedShare(amount, pool.interest, pool.balance * INTEREST_UNITS_PER_KRONA * periods);
+export const weightedRateOf = ({ interest, debt }: Totals): number =>
+  debt === 0 ? 0 : fromThousandths(interest / debt);
 
-/** Kronor a year: the interest on what was paid off, plus what new rates save on the rest. */
-export function interestSaved(before: Totals, after: Totals): number {
-  const [poolBefore, poolAfter] = [wholePool(before), wholePool(after)];
-  const byRates = round((poolBefore.interest - poolAfter.interest) / INTEREST_UNITS_PER_KRONA);
-  return byRates + interestOn(before.debt - after.debt, poolAfter);
+export const monthlyInterestOf = ({ interest }: Totals): number => round(interest / UNITS_PER_MONTHLY_KRONA);
+
+export const monthlyCostOf = (totals: Totals): number => monthlyInterestOf(totals) + totals.payment;
+
+/** Assumes equal shares, no capital income, and enough tax to set the relief against. */
+export function monthlyCostAfterTaxOf({ interest, payment }: Totals, borrowers: number): number {
+  const { limit, percent, percentAboveLimit } = SCORE_RULES.taxRelief;
+  const upToLimit = Math.min(interest, limit * borrowers * INTEREST_UNITS_PER_KRONA);
+  const hundredthsLeft = upToLimit * (100 - percent) + (interest - upToLimit) * (100 - percentAboveLimit);
+  return round(hundredthsLeft / (100 * UNITS_PER_MONTHLY_KRONA)) + payment;
 }
 
 export const monthlyInterestAt = (debt: number, rate: number): number =>
-  roundedShare(debt, toThousandths(rate), INTEREST_UNITS_PER_KRONA * 12);
+  round((debt * toThousandths(rate)) / UNITS_PER_MONTHLY_KRONA);
+
+export const yearlyInterestAt = (debt: number, rate: number): number =>
+  round((debt * toThousandths(rate)) / INTEREST_UNITS_PER_KRONA);

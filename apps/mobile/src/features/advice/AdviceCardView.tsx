@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useFailureText } from '@/shared/lib/api';
 import { useLanguage } from '@/shared/lib/i18n';
-import { type Reviewed, useReviewTexts } from '@/shared/lib/review';
+import { type ReviewContext, useReviewTexts } from '@/shared/lib/review';
 import { Button, ButtonRow, Card, MOODS, radius, showToast, space, Text } from '@/shared/ui';
 import { PointsTag, Spread } from '@/shared/ui/review';
 
@@ -16,17 +16,17 @@ import { useAdviceTexts } from './texts';
 
 interface Props {
   card: AdviceCard;
-  reviewed: Reviewed;
+  context: ReviewContext;
   place: 'list' | 'next-step' | 'sub-score';
 }
 
-export function AdviceCardView({ card, reviewed, place }: Props) {
+export function AdviceCardView({ card, context, place }: Props) {
   const t = useAdviceTexts();
   const category = useReviewTexts()(`category.${card.category}`);
   const language = useLanguage();
   const [showsMessage, setShowsMessage] = useState(false);
 
-  const { title, body, effect } = describeAdvice(card, reviewed, language);
+  const { title, body, effect } = describeAdvice(card, context, language);
   const isWarning = card.severity === 'warn';
   const kicker = isWarning ? t('warning', { category }) : category;
   const actions = actionsOf(card).filter(({ name }) => name !== 'seeWhy' || place !== 'sub-score');
@@ -58,12 +58,12 @@ export function AdviceCardView({ card, reviewed, place }: Props) {
               onPress={() => (href ? router.push(href) : setShowsMessage(true))}
             />
           ))}
-          {place === 'list' && <HideButton card={card} title={title} hidden={isHidden(card, reviewed)} />}
+          {place === 'list' && <HideButton card={card} title={title} hidden={isHidden(card, context)} />}
         </ButtonRow>
       )}
       {showsMessage && (
         <MessageSheet
-          message={negotiationMessage(card, reviewed, language)}
+          message={negotiationMessage(card, context, language)}
           onClose={() => setShowsMessage(false)}
         />
       )}

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { DecisionCard } from '@/features/rate-decision';
 import { useCommonTexts } from '@/shared/lib/i18n';
-import { type Reviewed, useReview } from '@/shared/lib/review';
+import { type ReviewContext, useReview } from '@/shared/lib/review';
 import { Button, TabScreen } from '@/shared/ui';
 import { Disclaimer, WithReview } from '@/shared/ui/review';
 
@@ -13,22 +13,22 @@ import { useAdviceTexts } from './texts';
 export function AdviceScreen() {
   return (
     <TabScreen title={useCommonTexts()('tabs.advice')}>
-      <WithReview answer={useReview()}>{(reviewed) => <Cards reviewed={reviewed} />}</WithReview>
+      <WithReview answer={useReview()}>{(context) => <Cards context={context} />}</WithReview>
     </TabScreen>
   );
 }
 
-function Cards({ reviewed }: { reviewed: Reviewed }) {
+function Cards({ context }: { context: ReviewContext }) {
   const t = useAdviceTexts();
   const [showsHidden, setShowsHidden] = useState(false);
-  const hidden = reviewed.review.advice.filter((card) => isHidden(card, reviewed));
+  const hidden = context.review.advice.filter((card) => isHidden(card, context));
   const list = (cards: typeof hidden) =>
-    cards.map((card) => <AdviceCardView key={card.rule} card={card} reviewed={reviewed} place="list" />);
+    cards.map((card) => <AdviceCardView key={card.rule} card={card} context={context} place="list" />);
 
   return (
     <>
-      {list(shownCards(reviewed))}
-      {reviewed.decision && <DecisionCard decision={reviewed.decision} />}
+      {list(shownCards(context))}
+      {context.decision && <DecisionCard decision={context.decision} />}
       {hidden.length > 0 && (
         <Button
           variant="outline"

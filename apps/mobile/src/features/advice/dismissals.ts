@@ -1,7 +1,7 @@
 import type { AdviceCard, AdviceRule } from '@mortgage-review/core';
 
 import { api } from '@/shared/lib/api';
-import type { Reviewed } from '@/shared/lib/review';
+import type { ReviewContext } from '@/shared/lib/review';
 
 export const { useDismissAdviceMutation } = api.injectEndpoints({
   endpoints: (build) => ({
@@ -12,10 +12,10 @@ export const { useDismissAdviceMutation } = api.injectEndpoints({
   }),
 });
 
-export const isHidden = (card: AdviceCard, { overview }: Reviewed): boolean =>
+export const isHidden = (card: AdviceCard, { overview }: ReviewContext): boolean =>
   overview.advice.some(
     ({ rule, situation, dismissed }) => dismissed && rule === card.rule && situation === card.situation,
   );
 
-export const shownCards = (reviewed: Reviewed): AdviceCard[] =>
-  reviewed.review.advice.filter((card) => !isHidden(card, reviewed));
+export const shownCards = (context: ReviewContext): AdviceCard[] =>
+  context.review.advice.filter((card) => !isHidden(card, context));

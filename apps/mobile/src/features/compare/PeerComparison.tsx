@@ -32,7 +32,7 @@ function verdictFor(percentile: number) {
   return percentile < 50 ? 'less' : 'more';
 }
 
-function Standing({ peers, band, loans, propertyValue }: Props & { peers: Peers; band: string }) {
+function Figures({ peers, band, loans, propertyValue }: Props & { peers: Peers; band: string }) {
   const t = useCompareTexts();
   const language = useLanguage();
   const own = peerFigures(loans, propertyValue);
@@ -84,7 +84,7 @@ export function PeerComparison(props: Props) {
       {(comparison) =>
         comparison.enough ? (
           <>
-            <Standing {...props} peers={comparison} band={band} />
+            <Figures {...props} peers={comparison} band={band} />
             {otherLenders}
           </>
         ) : (

@@ -1,4 +1,4 @@
-import { CATEGORIES, FULL_POINTS, gradeOf, pointsOf, type Review } from '@mortgage-review/core';
+import { CATEGORIES, FULL_POINTS, gradeOf, subScoreOf, type Review } from '@mortgage-review/core';
 import { StyleSheet, View } from 'react-native';
 
 import { useReviewTexts } from '@/shared/lib/review';
@@ -11,9 +11,9 @@ export function Headline({ review: { score, estimated } }: { review: Review }) {
   const t = useOverviewTexts();
   const shared = useReviewTexts();
   const weakest = CATEGORIES.reduce((low, next) =>
-    pointsOf(score, next) < pointsOf(score, low) ? next : low,
+    subScoreOf(score, next) < subScoreOf(score, low) ? next : low,
   );
-  const focus = pointsOf(score, weakest) === FULL_POINTS ? t('fullMarks') : t(`gainMost.${weakest}`);
+  const focus = subScoreOf(score, weakest) === FULL_POINTS ? t('fullMarks') : t(`gainMost.${weakest}`);
 
   return (
     <View style={styles.headline}>

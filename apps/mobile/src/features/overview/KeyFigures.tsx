@@ -2,7 +2,7 @@ import { formatKronor, formatMeanRate, isTooDistant, yearOf } from '@mortgage-re
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import { type Reviewed, useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
+import { type ReviewContext, useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
 import { Card, space, Text } from '@/shared/ui';
 import { RepaymentChart } from '@/shared/ui/charts';
 
@@ -18,7 +18,7 @@ function Figure({ label, value, note }: { label: string; value: string; note?: s
   );
 }
 
-export function KeyFigures({ reviewed: { review, input } }: { reviewed: Reviewed }) {
+export function KeyFigures({ context: { review, input } }: { context: ReviewContext }) {
   const t = useOverviewTexts();
   const shared = useReviewTexts();
   const language = useLanguage();

@@ -1,13 +1,13 @@
 import { formatDay, formatKronor, formatMonth, formatRate, lookAhead } from '@mortgage-review/core';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import type { Reviewed } from '@/shared/lib/review';
+import type { ReviewContext } from '@/shared/lib/review';
 import { Notice } from '@/shared/ui';
 
 import { useOverviewTexts } from './texts';
 
 /** What the next binding to end would do, and where the last one of the coming year would leave things. */
-export function LookAhead({ reviewed: { mortgage, review, input, marketDates } }: { reviewed: Reviewed }) {
+export function LookAhead({ context: { mortgage, review, input, marketDates } }: { context: ReviewContext }) {
   const t = useOverviewTexts();
   const language = useLanguage();
   const [next, ...later] = lookAhead(mortgage);

@@ -11,7 +11,7 @@ import { BankNotices, useBankRefresh } from '@/features/connect';
 import { LoanList } from '@/features/loans';
 import { AfterFirstPaint } from '@/shared/lib/first-paint';
 import { useCommonTexts } from '@/shared/lib/i18n';
-import { type Reviewed, useReview } from '@/shared/lib/review';
+import { type ReviewContext, useReview } from '@/shared/lib/review';
 import { Blank, Button, Card, Loaded, MenuRow, RoundButton, Rows, space, TabScreen } from '@/shared/ui';
 
 import { Headline } from './Headline';
@@ -45,15 +45,15 @@ export function OverviewScreen() {
     >
       <BankNotices />
       <Loaded answer={answer}>
-        {(reviewed) => (reviewed ? <Review reviewed={reviewed} /> : <NoLoans offline={answer.offline} />)}
+        {(context) => (context ? <Review context={context} /> : <NoLoans offline={answer.offline} />)}
       </Loaded>
     </TabScreen>
   );
 }
 
-function Review({ reviewed }: { reviewed: Reviewed }) {
+function Review({ context }: { context: ReviewContext }) {
   const t = useOverviewTexts();
-  const [nextStep] = shownCards(reviewed);
+  const [nextStep] = shownCards(context);
   const link = (name: 'whatIf' | 'history') => ({
     label: t(`${name}.label`),
     description: t(`${name}.description`),
@@ -61,21 +61,21 @@ function Review({ reviewed }: { reviewed: Reviewed }) {
 
   return (
     <>
-      <Headline review={reviewed.review} />
-      <SubScores reviewed={reviewed} />
+      <Headline review={context.review} />
+      <SubScores context={context} />
       <AfterFirstPaint>
-        <LookAhead reviewed={reviewed} />
+        <LookAhead context={context} />
         {nextStep && (
-          <AdviceCardView key={nextStep.rule} card={nextStep} reviewed={reviewed} place="next-step" />
+          <AdviceCardView key={nextStep.rule} card={nextStep} context={context} place="next-step" />
         )}
-        <KeyFigures reviewed={reviewed} />
+        <KeyFigures context={context} />
         <Card style={styles.links}>
           <Rows>
             <MenuRow icon={SlidersHorizontal} {...link('whatIf')} onPress={() => router.push('/what-if')} />
             <MenuRow icon={ChartLine} {...link('history')} onPress={() => router.push('/history')} />
           </Rows>
         </Card>
-        <LoanList loans={reviewed.overview.loans} today={reviewed.input.today} />
+        <LoanList loans={context.overview.loans} today={context.input.today} />
       </AfterFirstPaint>
     </>
   );

@@ -9,7 +9,7 @@ import {
   formatMonth,
   formatShareRange,
   FULL_POINTS,
-  pointsOf,
+  subScoreOf,
   SCORE_RULES,
 } from '@mortgage-review/core';
 import { router } from 'expo-router';
@@ -22,7 +22,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { EstimateLink } from '@/features/advice';
 import { useLanguage } from '@/shared/lib/i18n';
-import { benchmarkDate, type Reviewed, useReviewTexts } from '@/shared/lib/review';
+import { benchmarkDate, type ReviewContext, useReviewTexts } from '@/shared/lib/review';
 import { Card, colors, IconTile, PRESSED, scalable, space, Text } from '@/shared/ui';
 import { colorOfPoints, Meter } from '@/shared/ui/charts';
 import { Spread } from '@/shared/ui/review';
@@ -31,10 +31,10 @@ import { useOverviewTexts } from './texts';
 
 const ICONS = { rate: Percent, duration: Clock, debt: House, amortization: TrendingDown };
 
-function useSummaries(reviewed: Reviewed): Record<Category, string> {
+function useSummaries(context: ReviewContext): Record<Category, string> {
   const t = useOverviewTexts();
   const language = useLanguage();
-  const { review, mortgage, input } = reviewed;
+  const { review, mortgage, input } = context;
   const { under, over } = fixedShareGap(mortgage);
   const payment = t(review.amortizationTarget ? 'summary.target' : 'summary.noTarget', {
     amount: formatKronor(review.monthlyAmortization),
@@ -44,7 +44,7 @@ function useSummaries(reviewed: Reviewed): Record<Category, string> {
     rate: t(`summary.${review.benchmark.basis}`, {
       rate: formatMeanRate(review.weightedRate, language),
       median: formatMeanRate(review.benchmark.p50, language),
-      month: formatMonth(benchmarkDate(reviewed), language),
+      month: formatMonth(benchmarkDate(context), language),
     }),
     duration: t(under > 0 || over > 0 ? 'summary.mixOff' : 'summary.mixSuits', {
       share: formatFixedShare(review, language),
@@ -58,16 +58,16 @@ function useSummaries(reviewed: Reviewed): Record<Category, string> {
   };
 }
 
-export function SubScores({ reviewed }: { reviewed: Reviewed }) {
+export function SubScores({ context }: { context: ReviewContext }) {
   const t = useOverviewTexts();
   const shared = useReviewTexts();
-  const summaries = useSummaries(reviewed);
+  const summaries = useSummaries(context);
 
   return (
     <Card raised>
       {CATEGORIES.map((category) => {
         const name = shared(`category.${category}`);
-        const points = pointsOf(reviewed.review.score, category);
+        const points = subScoreOf(context.review.score, category);
         return (
           <View key={category} testID={`sub-score-${category}`}>
             <Pressable
@@ -92,7 +92,7 @@ export function SubScores({ reviewed }: { reviewed: Reviewed }) {
               </View>
             </Pressable>
             <View style={styles.estimate}>
-              <EstimateLink review={reviewed.review} category={category} />
+              <EstimateLink review={context.review} category={category} />
             </View>
           </View>
         );

@@ -1,9 +1,9 @@
-import { type Category, FULL_POINTS, pointsOf, strengthOf } from '@mortgage-review/core';
+import { type Category, FULL_POINTS, subScoreOf, strengthOf } from '@mortgage-review/core';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AdviceCardView, EstimateLink, shownCards } from '@/features/advice';
-import type { Reviewed } from '@/shared/lib/review';
+import type { ReviewContext } from '@/shared/lib/review';
 import { Card, colors, radius, Rows, space, Tag, Text } from '@/shared/ui';
 import { Spread } from '@/shared/ui/review';
 
@@ -13,7 +13,7 @@ const MOOD = { strong: 'good', middling: 'neutral', weak: 'warning' } as const;
 
 interface Props {
   category: Category;
-  reviewed: Reviewed;
+  context: ReviewContext;
   verdict: string;
   /** The scale, and any control that belongs with it. */
   scale: ReactNode;
@@ -32,7 +32,7 @@ interface Props {
 /** The layout that the four sub-score pages share. */
 export function Explanation({
   category,
-  reviewed,
+  context,
   verdict,
   scale,
   figures,
@@ -42,9 +42,9 @@ export function Explanation({
   children,
 }: Props) {
   const t = useScoreTexts();
-  const points = pointsOf(reviewed.review.score, category);
+  const points = subScoreOf(context.review.score, category);
   const strength = strengthOf(points);
-  const isEstimate = reviewed.review.estimated.includes(category);
+  const isEstimate = context.review.estimated.includes(category);
   const isFull = points === FULL_POINTS;
 
   return (
@@ -61,7 +61,7 @@ export function Explanation({
           </View>
         </Spread>
         <Text>{verdict}</Text>
-        <EstimateLink review={reviewed.review} category={category} />
+        <EstimateLink review={context.review} category={category} />
         {scale}
       </Card>
       <Card title={t('workedOut')}>
@@ -88,10 +88,10 @@ export function Explanation({
           <Text>{toFull ?? t('needsFact')}</Text>
         </Card>
       )}
-      {shownCards(reviewed)
+      {shownCards(context)
         .filter((card) => card.category === category)
         .map((card) => (
-          <AdviceCardView key={card.rule} card={card} reviewed={reviewed} place="sub-score" />
+          <AdviceCardView key={card.rule} card={card} context={context} place="sub-score" />
         ))}
       {children}
     </>

@@ -33,9 +33,9 @@ function SubScore({ category }: { category: Category }) {
       actions={<RoundButton icon={CircleQuestionMark} label={t('help')} onPress={() => setShowsHelp(true)} />}
     >
       <WithReview answer={useReview()}>
-        {(reviewed) => (
+        {(context) => (
           <>
-            <Page reviewed={reviewed} />
+            <Page context={context} />
             <Disclaimer />
           </>
         )}

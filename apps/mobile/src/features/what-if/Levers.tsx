@@ -16,12 +16,12 @@ import { useLeverSpecs } from './lever-specs';
 import { useWhatIfTexts } from './texts';
 import { type EditTrial, outcomeOf, type TrialProps } from './trial';
 
-export const Levers = memo(function Levers({ reviewed, trial, edit }: TrialProps & { edit: EditTrial }) {
+export const Levers = memo(function Levers({ context, trial, edit }: TrialProps & { edit: EditTrial }) {
   const t = useWhatIfTexts();
   const language = useLanguage();
-  const { changed, after } = outcomeOf(reviewed, trial);
-  const specs = useLeverSpecs(reviewed, edit);
-  const { mortgage, input, marketDates } = reviewed;
+  const { changed, after } = outcomeOf(context, trial);
+  const specs = useLeverSpecs(context, edit);
+  const { mortgage, input, marketDates } = context;
   const { market } = input;
   const minimum = after.amortizationMinimum ?? 0;
 

@@ -4,8 +4,8 @@ import {
   FULL_POINTS,
   interestSaved,
   isTooDistant,
-  pointsOf,
-  type Standing,
+  subScoreOf,
+  type Figures,
 } from '@mortgage-review/core';
 import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
@@ -19,15 +19,15 @@ import { useWhatIfTexts } from './texts';
 import { type Outcome, outcomeOf, type TrialProps } from './trial';
 
 /** The score and the two figures that matter most, which stay in view while a slider moves. */
-export const Summary = memo(function Summary({ reviewed, trial }: TrialProps) {
+export const Summary = memo(function Summary({ context, trial }: TrialProps) {
   const t = useWhatIfTexts();
-  const { after } = outcomeOf(reviewed, trial);
-  const debtFreeText = useDebtFreeText(reviewed.input.today);
+  const { after } = outcomeOf(context, trial);
+  const debtFreeText = useDebtFreeText(context.input.today);
   return (
     <Card raised style={styles.summary} testID="what-if-summary">
       <ScoreRing small total={after.score.total} />
       <View style={styles.summaryWords}>
-        <PointsTag points={after.score.total - reviewed.review.score.total} />
+        <PointsTag points={after.score.total - context.review.score.total} />
         <Text variant="label">{t('aMonth', { cost: formatKronor(after.monthlyCost) })}</Text>
         <Text variant="caption">{t('debtFree', { when: debtFreeText(after) })}</Text>
       </View>
@@ -35,32 +35,32 @@ export const Summary = memo(function Summary({ reviewed, trial }: TrialProps) {
   );
 });
 
-function useVerdict({ reviewed, trial }: TrialProps, { changed, after }: Outcome): string {
+function useVerdict({ context, trial }: TrialProps, { changed, after }: Outcome): string {
   const t = useWhatIfTexts();
   if (Object.keys(trial).length === 0) return t('verdict.untouched');
 
-  const saved = interestSaved(reviewed.mortgage.totals, changed.totals);
+  const saved = interestSaved(context.mortgage.totals, changed.totals);
   const direction = saved > 0 ? 'lessInterest' : 'moreInterest';
   const interest = t(`verdict.${saved === 0 ? 'sameInterest' : direction}`, {
     amount: formatKronor(Math.abs(saved)),
   });
 
-  const [from, to] = [reviewed.review.debtFreeYear, after.debtFreeYear];
-  if (from === null || to === null || from === to || isTooDistant(Math.max(from, to), reviewed.input.today))
+  const [from, to] = [context.review.debtFreeYear, after.debtFreeYear];
+  if (from === null || to === null || from === to || isTooDistant(Math.max(from, to), context.input.today))
     return interest;
   const years = Math.abs(from - to);
   const keys = to < from ? (['yearEarlier', 'earlier'] as const) : (['yearLater', 'later'] as const);
   return `${t(`verdict.${keys[years === 1 ? 0 : 1]}`, { years })} ${interest}`;
 }
 
-export const Comparison = memo(function Comparison({ reviewed, trial }: TrialProps) {
+export const Comparison = memo(function Comparison({ context, trial }: TrialProps) {
   const t = useWhatIfTexts();
   const shared = useReviewTexts();
-  const { changed, after } = outcomeOf(reviewed, trial);
-  const verdict = useVerdict({ reviewed, trial }, { changed, after });
-  const { review, input } = reviewed;
+  const { changed, after } = outcomeOf(context, trial);
+  const verdict = useVerdict({ context, trial }, { changed, after });
+  const { review, input } = context;
   const debtFreeText = useDebtFreeText(input.today);
-  const row = (label: string, textOf: (standing: Standing) => string) => ({
+  const row = (label: string, textOf: (standing: Figures) => string) => ({
     label,
     before: textOf(review),
     after: textOf(after),
@@ -71,7 +71,7 @@ export const Comparison = memo(function Comparison({ reviewed, trial }: TrialPro
     const isEstimate = [review, after].some(({ estimated }) => estimated.includes(category));
     return row(
       isEstimate ? shared('estimated', { name }) : name,
-      ({ score }) => `${pointsOf(score, category)}/${FULL_POINTS}`,
+      ({ score }) => `${subScoreOf(score, category)}/${FULL_POINTS}`,
     );
   });
 
@@ -103,10 +103,10 @@ const CurveKey = memo(function CurveKey({ text, line }: { text: string; line: Vi
   );
 });
 
-export const Curves = memo(function Curves({ reviewed, trial }: TrialProps) {
+export const Curves = memo(function Curves({ context, trial }: TrialProps) {
   const t = useWhatIfTexts();
-  const { after } = outcomeOf(reviewed, trial);
-  const { review, input } = reviewed;
+  const { after } = outcomeOf(context, trial);
+  const { review, input } = context;
   const debtFreeText = useDebtFreeText(input.today);
 
   return (

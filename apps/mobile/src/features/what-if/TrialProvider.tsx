@@ -10,7 +10,7 @@ import {
   useState,
 } from 'react';
 
-import type { Reviewed } from '@/shared/lib/review';
+import type { ReviewContext } from '@/shared/lib/review';
 
 import type { EditTrial, Trial, TrialProps } from './trial';
 
@@ -26,7 +26,7 @@ export const PAUSE_MS = 50;
 type Panel = (typeof PANELS)[number];
 
 interface TrialState {
-  reviewed: Reviewed;
+  context: ReviewContext;
   edit: EditTrial;
   shown: Record<Panel, Trial>;
 }
@@ -40,13 +40,13 @@ const settled = (trial: Trial) => ({
 });
 
 interface Props {
-  reviewed: Reviewed;
+  context: ReviewContext;
   start: Trial;
   children: ReactNode;
 }
 
 /** Holds the trial above the screen, so that a moving slider redraws only the panels. */
-export function TrialProvider({ reviewed, start, children }: Props) {
+export function TrialProvider({ context, start, children }: Props) {
   const [{ trial: latest, shown, turns }, setState] = useState(() => settled(start));
   const clock = useRef({ movedAt: 0, restsUntil: 0 });
 
@@ -72,7 +72,7 @@ export function TrialProvider({ reviewed, start, children }: Props) {
     return () => clearTimeout(pause);
   }, [latest, shown]);
 
-  return <TrialContext value={{ reviewed, shown, edit }}>{children}</TrialContext>;
+  return <TrialContext value={{ context, shown, edit }}>{children}</TrialContext>;
 }
 
 /** `view` must be memoized, so that it rests between its turns. */
@@ -84,5 +84,5 @@ export function InTurn({
   view: ComponentType<TrialProps & { edit: EditTrial }>;
 }) {
   const state = use(TrialContext);
-  return state && <View reviewed={state.reviewed} trial={state.shown[panel]} edit={state.edit} />;
+  return state && <View context={state.context} trial={state.shown[panel]} edit={state.edit} />;
 }

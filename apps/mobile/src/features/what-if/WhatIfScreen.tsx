@@ -18,9 +18,9 @@ export function WhatIfScreen() {
   const [resets, setResets] = useState(0);
   const { card } = useLocalSearchParams();
   const answer = useReview();
-  const reviewed = answer.data;
+  const context = answer.data;
 
-  if (!reviewed) {
+  if (!context) {
     return (
       <DetailScreen title={title} leave="close">
         <WithReview answer={answer}>{() => null}</WithReview>
@@ -28,10 +28,10 @@ export function WhatIfScreen() {
     );
   }
 
-  const { review } = reviewed;
+  const { review } = context;
   const start = (resets === 0 && review.advice.find(({ rule }) => rule === card)?.change) || {};
   return (
-    <TrialProvider key={`${resets}${JSON.stringify(start)}`} reviewed={reviewed} start={start}>
+    <TrialProvider key={`${resets}${JSON.stringify(start)}`} context={context} start={start}>
       <DetailScreen title={title} leave="close" pinned={<InTurn panel="summary" view={Summary} />}>
         <InTurn panel="levers" view={Levers} />
         <InTurn panel="table" view={Comparison} />

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import * as z from 'zod';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import { type Reviewed, useReviewTexts } from '@/shared/lib/review';
+import { type ReviewContext, useReviewTexts } from '@/shared/lib/review';
 
 import { useWhatIfTexts } from './texts';
 import type { EditTrial, Trial } from './trial';
@@ -25,7 +25,7 @@ export interface LeverSpec {
 const roundUpTo = (step: number, value: number) => Math.ceil(value / step) * step;
 
 /** The five levers, with spans that suit this household. They keep their identity while a slider moves. */
-export function useLeverSpecs({ review, mortgage, input }: Reviewed, edit: EditTrial) {
+export function useLeverSpecs({ review, mortgage, input }: ReviewContext, edit: EditTrial) {
   const t = useWhatIfTexts();
   const shared = useReviewTexts();
   const language = useLanguage();

@@ -2,12 +2,12 @@ import {
   type Change,
   type Mortgage,
   pickBenchmark,
-  type Standing,
+  type Figures,
   standingOf,
   withChange,
 } from '@mortgage-review/core';
 
-import type { Reviewed } from '@/shared/lib/review';
+import type { ReviewContext } from '@/shared/lib/review';
 
 /** What the user is trying: a change to the loans, and perhaps another value for the home. */
 export interface Trial extends Change {
@@ -17,16 +17,16 @@ export interface Trial extends Change {
 export type EditTrial = (change: (trial: Trial) => Trial) => void;
 
 export interface TrialProps {
-  reviewed: Reviewed;
+  context: ReviewContext;
   trial: Trial;
 }
 
 export interface Outcome {
   changed: Mortgage;
-  after: Standing;
+  after: Figures;
 }
 
-export function outcomeOf({ mortgage, input, overview }: Reviewed, trial: Trial): Outcome {
+export function outcomeOf({ mortgage, input, overview }: ReviewContext, trial: Trial): Outcome {
   const propertyValue = trial.propertyValue ?? input.household.propertyValue;
   const household = { ...input.household, propertyValue };
   // Another value can put the home in another band, with other households to compare with.

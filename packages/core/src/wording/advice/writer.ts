@@ -1,15 +1,16 @@
 import type { AdviceCard, AdviceRule } from '../../advice/card';
 import { fromThousandths, sumOf } from '../../arithmetic';
+import type { MortgageFacts } from '../../facts';
 import type { RateDecision } from '../../market/decide-rate';
 import type { Review } from '../../review';
 import { balanceOf, type Part } from '../../score/parts';
 import type { Standing } from '../../score/standing';
 import { formatKronor, formatMeanRate, formatMonth, formatRate } from '../../text/format';
-import type { Category, Day, Language, ReviewInput, Term } from '../../types';
+import type { Category, Day, Language, Term } from '../../types';
 import type { Phrases } from './phrases.en';
 
 export interface AdviceContext {
-  input: ReviewInput;
+  facts: MortgageFacts;
   review: Review;
   marketDates: Record<Term, Day>;
   decision: RateDecision | null;

@@ -8,17 +8,17 @@ import {
 } from '@mortgage-review/core';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import type { Reviewed } from '@/shared/lib/review';
+import type { ReviewContext } from '@/shared/lib/review';
 import { ValueRow } from '@/shared/ui';
 
 import { Explanation } from '../Explanation';
 import { Scale } from '../Scale';
 import { useScoreTexts } from '../texts';
 
-export function AmortizationPage({ reviewed }: { reviewed: Reviewed }) {
+export function AmortizationPage({ context }: { context: ReviewContext }) {
   const t = useScoreTexts();
   const language = useLanguage();
-  const { review, mortgage, input } = reviewed;
+  const { review, mortgage, input } = context;
   const payment = review.monthlyAmortization;
   const demand = amortizationDemand(review.totalDebt, input.household);
   const { lowest, highest, highestTarget } = amortizationPoints(mortgage.totals, input.household);
@@ -57,7 +57,7 @@ export function AmortizationPage({ reviewed }: { reviewed: Reviewed }) {
   return (
     <Explanation
       category="amortization"
-      reviewed={reviewed}
+      context={context}
       verdict={t(`amortization.verdict.${verdict()}`)}
       scale={
         demand && target > 0 && <Scale ticks={ticks} you={{ value: payment, label: formatKronor(payment) }} />

@@ -16,7 +16,7 @@ import {
 import { router } from 'expo-router';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import { type Reviewed, useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
+import { type ReviewContext, useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
 import { Button, Card, Rows, Text, ValueRow } from '@/shared/ui';
 
 import { Explanation } from '../Explanation';
@@ -27,12 +27,12 @@ const { fullPoints, noPoints } = SCORE_RULES.ltv;
 const THRESHOLDS = [fullPoints, SCORE_RULES.amortizationTiers[0].aboveLtv, noPoints];
 const PRICE_FALLS = [10, 20];
 
-export function DebtPage({ reviewed }: { reviewed: Reviewed }) {
+export function DebtPage({ context }: { context: ReviewContext }) {
   const t = useScoreTexts();
   const shared = useReviewTexts();
   const language = useLanguage();
-  const { totalDebt, ltv } = reviewed.review;
-  const { propertyValue, monthlyIncome } = reviewed.input.household;
+  const { totalDebt, ltv } = context.review;
+  const { propertyValue, monthlyIncome } = context.input.household;
 
   const ticks = THRESHOLDS.map((value) => ({
     value,
@@ -46,7 +46,7 @@ export function DebtPage({ reviewed }: { reviewed: Reviewed }) {
     return (
       <Explanation
         category="debt"
-        reviewed={reviewed}
+        context={context}
         verdict={t('debt.noValue')}
         scale={<Scale ticks={ticks} />}
         figures={[debtRow]}
@@ -68,7 +68,7 @@ export function DebtPage({ reviewed }: { reviewed: Reviewed }) {
   return (
     <Explanation
       category="debt"
-      reviewed={reviewed}
+      context={context}
       verdict={t('debt.verdict', { share })}
       scale={<Scale ticks={ticks} you={{ value: ltv, label: share }} />}
       figures={[
@@ -80,7 +80,7 @@ export function DebtPage({ reviewed }: { reviewed: Reviewed }) {
       notes={[t('debt.source')]}
       toFull={t('debt.toFull', { debt: formatKronor(totalDebt - gap), gap: formatKronor(gap) })}
     >
-      <NextStep reviewed={reviewed} propertyValue={propertyValue} />
+      <NextStep context={context} propertyValue={propertyValue} />
       <IfPricesFall debt={totalDebt} propertyValue={propertyValue} />
       {income}
     </Explanation>
@@ -88,10 +88,10 @@ export function DebtPage({ reviewed }: { reviewed: Reviewed }) {
 }
 
 function NextStep({
-  reviewed: { review, input },
+  context: { review, input },
   propertyValue,
 }: {
-  reviewed: Reviewed;
+  context: ReviewContext;
   propertyValue: number;
 }) {
   const t = useScoreTexts();

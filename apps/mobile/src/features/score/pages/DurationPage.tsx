@@ -11,7 +11,7 @@ import {
 } from '@mortgage-review/core';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import { type Reviewed, useReviewTexts } from '@/shared/lib/review';
+import { type ReviewContext, useReviewTexts } from '@/shared/lib/review';
 import { ValueRow } from '@/shared/ui';
 import { SavedRiskSelect } from '@/shared/ui/forms/SavedRiskSelect';
 
@@ -20,11 +20,11 @@ import { Scale } from '../Scale';
 import { useScoreTexts } from '../texts';
 import { BindingTimeline } from './BindingTimeline';
 
-export function DurationPage({ reviewed }: { reviewed: Reviewed }) {
+export function DurationPage({ context }: { context: ReviewContext }) {
   const t = useScoreTexts();
   const shared = useReviewTexts();
   const language = useLanguage();
-  const { review, mortgage, input } = reviewed;
+  const { review, mortgage, input } = context;
   const { riskTolerance } = input.household;
 
   const range = SCORE_RULES.fixedShareRange[riskTolerance];
@@ -46,7 +46,7 @@ export function DurationPage({ reviewed }: { reviewed: Reviewed }) {
   return (
     <Explanation
       category="duration"
-      reviewed={reviewed}
+      context={context}
       verdict={t(`duration.verdict.${place}`)}
       scale={
         <>

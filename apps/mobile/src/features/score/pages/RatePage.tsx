@@ -16,7 +16,7 @@ import {
 } from '@mortgage-review/core';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import { benchmarkDate, type Reviewed, useBandText } from '@/shared/lib/review';
+import { benchmarkDate, type ReviewContext, useBandText } from '@/shared/lib/review';
 import { Card, Rows, Text, ValueRow } from '@/shared/ui';
 
 import { Explanation } from '../Explanation';
@@ -26,26 +26,26 @@ import { useScoreTexts } from '../texts';
 /** Percentage points from the median that still count as "about the same". */
 const ABOUT_THE_SAME = 0.025;
 
-function useBasisNote(reviewed: Reviewed): string {
+function useBasisNote(context: ReviewContext): string {
   const t = useScoreTexts();
   const language = useLanguage();
-  const { review, input, marketDates } = reviewed;
+  const { review, input, marketDates } = context;
   const band = useBandText(input.household.propertyValue ?? 0);
   const months = new Set(TERMS.map((term) => formatMonth(marketDates[term], language)));
 
   return t(`rate.basis.${review.benchmark.basis}`, {
     band,
     best: formatMeanRate(review.benchmark.p25, language),
-    day: formatDay(benchmarkDate(reviewed), language),
+    day: formatDay(benchmarkDate(context), language),
     month: [...months].join(', '),
   });
 }
 
-export function RatePage({ reviewed }: { reviewed: Reviewed }) {
+export function RatePage({ context }: { context: ReviewContext }) {
   const t = useScoreTexts();
   const language = useLanguage();
-  const basisNote = useBasisNote(reviewed);
-  const { review, mortgage } = reviewed;
+  const basisNote = useBasisNote(context);
+  const { review, mortgage } = context;
   const { weightedRate, benchmark } = review;
   const { basis, p25, p50, p75 } = benchmark;
 
@@ -70,7 +70,7 @@ export function RatePage({ reviewed }: { reviewed: Reviewed }) {
   return (
     <Explanation
       category="rate"
-      reviewed={reviewed}
+      context={context}
       verdict={t(`rate.verdict.${basis}.${Math.abs(weightedRate - p50) < ABOUT_THE_SAME ? 'same' : side}`)}
       scale={
         <Scale

@@ -1,4 +1,5 @@
+export { linkWithPlan, useLinkedPlan } from './plan-link';
 export { useReviewTexts } from './texts';
 export { useDebtFreeText } from './use-debt-free-text';
-export { benchmarkDate, type Reviewed, useReview } from './use-review';
+export { benchmarkDate, type ReviewContext, useFacts, useReview } from './use-review';
 export { useBandText } from './use-band-text';

@@ -1,48 +1,54 @@
 import {
   type AdviceContext,
   type Day,
-  type Mortgage,
+  type MortgageFacts,
   type Overview,
   pickBenchmark,
-  reduceLoans,
   reviewMortgage,
   stockholmDay,
 } from '@mortgage-review/core';
 import { useMemo } from 'react';
-
 import { type Answer, useOverview } from '../api';
 
-export interface Reviewed extends AdviceContext {
+/** What every screen about the score starts from. */
+export interface ReviewContext extends AdviceContext {
   overview: Overview;
-  mortgage: Mortgage;
 }
 
 /** The server's day plus the time since it answered, so a wrong clock on the phone changes no figure. */
 const dayNow = ({ generatedAt }: Overview, receivedAt: number | undefined): Day =>
   stockholmDay(Date.parse(generatedAt) + (receivedAt ? Math.max(0, Date.now() - receivedAt) : 0));
 
-function reviewOn(today: Day, overview: Overview): Reviewed | null {
-  const { household, loans, market, marketDates, peerRates, decision } = overview;
-  const input = {
-    today,
-    household,
-    loans,
-    market,
-    benchmark: pickBenchmark(peerRates, household.propertyValue),
-  };
-  const review = reviewMortgage(input);
-  return review && { input, review, marketDates, decision, overview, mortgage: reduceLoans(input) };
+function factsOn(today: Day, { household, loans, market, peerRates }: Overview) {
+  const benchmark = pickBenchmark(peerRates, household.propertyValue, market);
+  return { today, household, loans, market, benchmark } satisfies MortgageFacts;
 }
 
-/** Reviews the overview's facts on the device, so the score stays right offline. The data is null with no loans. */
-export function useReview(): Answer<Reviewed | null> {
+/** The overview's facts with the app's one idea of today. It has data also when there are no loans. */
+export function useFacts(): Answer<{ facts: ReturnType<typeof factsOn>; overview: Overview }> {
   const answer = useOverview();
   const overview = answer.data;
   const today = overview && dayNow(overview, answer.receivedAt);
-  const data = useMemo(() => (overview && today ? reviewOn(today, overview) : undefined), [overview, today]);
+  const data = useMemo(
+    () => (overview && today ? { facts: factsOn(today, overview), overview } : undefined),
+    [overview, today],
+  );
+  return { ...answer, data };
+}
+
+/** Reviews the facts on the device, so the score stays right offline. The data is null with no debt. */
+export function useReview(): Answer<ReviewContext | null> {
+  const answer = useFacts();
+  const known = answer.data;
+  const data = useMemo(() => {
+    if (!known) return undefined;
+    const { marketDates, decision } = known.overview;
+    const review = reviewMortgage(known.facts);
+    return review && { ...known, review, marketDates, decision };
+  }, [known]);
   return { ...answer, data };
 }
 
 /** The day that the benchmark in use is from. */
-export const benchmarkDate = ({ review, overview, marketDates }: Reviewed): Day =>
+export const benchmarkDate = ({ review, overview, marketDates }: ReviewContext): Day =>
   review.benchmark.basis === 'market' ? marketDates.floating : (overview.peerRates?.date ?? overview.today);

@@ -5,7 +5,7 @@ import {
   formatWhole,
   LONGEST_YEARS_SHOWN,
   repaymentCurve,
-  type Standing,
+  type Figures,
   yearOf,
 } from '@mortgage-review/core';
 
@@ -17,9 +17,9 @@ const YEARS_WITH_NO_END = 30;
 
 interface Props {
   today: Day;
-  standing: Standing;
+  standing: Figures;
   /** A second curve, drawn over the first. */
-  alternative?: Standing;
+  alternative?: Figures;
 }
 
 export function RepaymentChart({ today, standing, alternative }: Props) {

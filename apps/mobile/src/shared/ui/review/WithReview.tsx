@@ -3,13 +3,13 @@ import House from 'lucide-react-native/icons/house';
 import type { ReactNode } from 'react';
 
 import type { Answer } from '../../lib/api';
-import { type Reviewed, useReviewTexts } from '../../lib/review';
+import { type ReviewContext, useReviewTexts } from '../../lib/review';
 import { Button } from '../components/Button';
 import { Blank, Loaded } from '../components/states';
 
 interface Props {
-  answer: Answer<Reviewed | null>;
-  children: (reviewed: Reviewed) => ReactNode;
+  answer: Answer<ReviewContext | null>;
+  children: (context: ReviewContext) => ReactNode;
 }
 
 /** Shows its content once there is a review, and otherwise what is in the way. */
@@ -17,9 +17,9 @@ export function WithReview({ answer, children }: Props) {
   const t = useReviewTexts();
   return (
     <Loaded answer={answer}>
-      {(reviewed) =>
-        reviewed ? (
-          children(reviewed)
+      {(context) =>
+        context ? (
+          children(context)
         ) : (
           <Blank icon={House} title={t('noLoans.title')} message={t('noLoans.message')}>
             <Button label={t('noLoans.action')} onPress={() => router.push('/loans/new')} />

@@ -2,7 +2,7 @@ import {
   formatFixedShare,
   formatKronor,
   formatMeanRate,
-  pointsOf,
+  subScoreOf,
   type ScoreSnapshot,
   type SnapshotFigures,
   subScoreMoves,
@@ -81,8 +81,8 @@ function WhatMoved({ before, after }: Record<'before' | 'after', ScoreSnapshot>)
           <Text key={category} variant="strong">
             {t('change', {
               name: after.figures.estimated.includes(category) ? shared('estimated', { name }) : name,
-              before: pointsOf(before, category),
-              after: pointsOf(after, category),
+              before: subScoreOf(before, category),
+              after: subScoreOf(after, category),
             })}
           </Text>
         );

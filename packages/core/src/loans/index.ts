@@ -1,0 +1,17 @@
+export { TERM_DAYS } from './market-rate';
+export * from './names';
+export * from './on-day';
+export {
+  balanceOf,
+  discountUntil,
+  floats,
+  interestSaved,
+  isDear,
+  isEstimated,
+  isFixed,
+  type Part,
+  type RateEstimate,
+  rateHasMoved,
+} from './part';
+export * from './restate';
+export * from './steps';

@@ -1,0 +1,3 @@
+export * from './decide-rate';
+export * from './latest';
+export * from './offers';
