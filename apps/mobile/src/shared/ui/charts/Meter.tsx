@@ -12,6 +12,6 @@ export function Meter({ share, color }: { share: number; color: string }) {
 }
 
 const styles = StyleSheet.create({
-  track: { height: 8, overflow: 'hidden', borderRadius: 4, backgroundColor: colors.tintStrong },
-  fill: { height: 8, borderRadius: 4 },
+  track: { height: 6, overflow: 'hidden', borderRadius: 3, backgroundColor: colors.tintStrong },
+  fill: { height: 6, borderRadius: 3 },
 });

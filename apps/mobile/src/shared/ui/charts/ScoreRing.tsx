@@ -13,11 +13,12 @@ const ring = { cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: 10 } as con
 
 export const ScoreRing = memo(function ScoreRing({ total, small }: { total: number; small?: boolean }) {
   const t = useReviewTexts();
+  const grade = t(`grade.${gradeOf(total)}`);
   return (
     <View
       accessible
       role="img"
-      aria-label={t('spokenScore', { total, grade: t(`grade.${gradeOf(total)}`) })}
+      aria-label={t('spokenScore', { total, grade })}
       style={[styles.frame, small ? styles.small : styles.large]}
     >
       <Svg viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
@@ -36,8 +37,8 @@ export const ScoreRing = memo(function ScoreRing({ total, small }: { total: numb
         {total}
       </Text>
       {!small && (
-        <Text allowFontScaling={false} style={styles.outOf}>
-          {t('ofHundred')}
+        <Text allowFontScaling={false} style={styles.grade}>
+          {grade}
         </Text>
       )}
     </View>
@@ -47,10 +48,17 @@ export const ScoreRing = memo(function ScoreRing({ total, small }: { total: numb
 // The figure is part of the picture, and large already, so it keeps its size when text grows.
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
-  large: { width: 168, height: 168 },
+  large: { width: 124, height: 124 },
   small: { width: 80, height: 80 },
   total: { fontFamily: fonts.bold, color: colors.navy },
-  largeTotal: { fontSize: 52, lineHeight: 58 },
+  largeTotal: { fontSize: 40, lineHeight: 44 },
   smallTotal: { fontSize: 28, lineHeight: 34 },
-  outOf: { fontSize: 14, lineHeight: 18, color: colors.secondary },
+  grade: {
+    maxWidth: 72,
+    fontFamily: fonts.bold,
+    fontSize: 13,
+    lineHeight: 15,
+    textAlign: 'center',
+    color: colors.secondary,
+  },
 });

@@ -1,7 +1,10 @@
 import { useReviewTexts } from '../../lib/review';
-import { Notice } from '../components/Notice';
+import { Text } from '../components/Text';
 
 export function Disclaimer() {
-  const t = useReviewTexts();
-  return <Notice title={t('disclaimer.title')} text={t('disclaimer.text')} />;
+  return (
+    <Text variant="caption" centered>
+      {useReviewTexts()('disclaimer')}
+    </Text>
+  );
 }

@@ -1,0 +1,60 @@
+import type { en } from './en';
+
+export const sv: typeof en = {
+  category: { rate: 'Ränta', duration: 'Bindningstid', debt: 'Skuld', amortization: 'Amortering' },
+  grade: { excellent: 'Utmärkt', good: 'Bra', fair: 'Godkänt', needsAttention: 'Behöver ses över' },
+  basis: { peers: 'Liknande hushåll', everyone: 'Alla hushåll', market: 'Marknaden' },
+  band: {
+    under: 'under {{to}} miljoner kr',
+    between: '{{from}} till {{to}} miljoner kr',
+    from: '{{from}} miljoner kr eller mer',
+  },
+  score: 'Poäng',
+  spokenScore: '{{total}} av 100 poäng: {{grade}}',
+  estimate: 'Uppskattad',
+  estimated: '{{name}} (uppskattad)',
+  totalDebt: 'Total skuld',
+  weightedRate: 'Viktad ränta',
+  fixedShare: 'Bunden andel',
+  propertyValue: 'Bostadens värde',
+  amortization: 'Amortering per månad',
+  monthlyCost: 'Månadskostnad',
+  debtFree: {
+    label: 'Skuldfri',
+    by: 'senast {{year}}',
+    never: 'Skulden betalas inte av',
+    unknown: 'Amortering saknas',
+    tooDistant: 'Mer än 100 år',
+  },
+  curve: {
+    millions: '{{millions}} mkr',
+    summary: 'Skuldkurva. {{lines}}',
+    line: 'Från {{debt}}. Skuldfri: {{when}}.',
+  },
+  disclaimer: 'Beräkningar, inte personliga råd eller ett erbjudande.',
+  checkFigures: 'Stäm av',
+  showAll: 'Visa alla {{number}}',
+  mark: {
+    estimated: 'Uppskattad ränta',
+    oldAverage: 'Gammal snittränta',
+    about: 'cirka {{value}}',
+    titleEstimated: 'Det här är uppskattat',
+    titleOld: 'Snitträntan är gammal',
+    stated: 'Angiven som {{rate}} den {{day}}.',
+    'binding-ended': 'Bindningstiden gick ut den {{day}}, så vi räknar delen som rörlig.',
+    'discount-ended': 'Ränterabatten på {{points}} procentenheter gick ut den {{day}}.',
+    aged: 'Rörlig ränta sätts om var tredje månad, så vi låter den följa marknaden.',
+    old: 'Den senaste snitträntan på den här servern är från {{month}}. Räntorna kan ha ändrats sedan dess, och därmed din poäng för räntan.',
+  },
+  noLoans: {
+    title: 'Inga lån ännu',
+    message: 'Anslut din bank eller skriv in ditt lån, så får du din poäng.',
+    connect: 'Anslut bank',
+    add: 'Lägg till lån',
+  },
+  paidOff: {
+    title: 'Ditt bolån är avbetalat',
+    message:
+      'Med den amortering vi känner till finns inget kvar att betala. Rätta siffrorna om du fortfarande har en skuld.',
+  },
+};
