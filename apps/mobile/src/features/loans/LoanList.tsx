@@ -1,32 +1,48 @@
-import type { Day, Loan } from '@mortgage-review/core';
 import { router } from 'expo-router';
+import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Card, space, Text } from '@/shared/ui';
+import { Button, ButtonRow, Card, space, Text } from '@/shared/ui';
 
 import { LoanSummary } from './LoanSummary';
 import { useLoanTexts } from './texts';
+import { type LoanToday, useLoansToday } from './use-loans-today';
 
-export const LoanList = memo(function LoanList({ loans, today }: { loans: readonly Loan[]; today: Day }) {
+const LoanCard = memo(function LoanCard({ shown }: { shown: LoanToday }) {
+  return (
+    <Card onPress={() => router.navigate(`/loans/${shown.loan.id}`)}>
+      <LoanSummary {...shown} />
+    </Card>
+  );
+});
+
+export const LoanList = memo(function LoanList() {
   const t = useLoanTexts();
+  const loans = useLoansToday().data ?? [];
   return (
     <View style={styles.list}>
       <Text variant="capitals" heading={2} style={styles.title}>
         {t('list.title')}
       </Text>
-      {loans.map((loan) => (
-        <Card key={loan.id} onPress={() => router.navigate(`/loans/${loan.id}`)}>
-          <LoanSummary loan={loan} today={today} />
-        </Card>
+      {loans.map((shown) => (
+        <LoanCard key={shown.loan.id} shown={shown} />
       ))}
-      <Button
-        variant="outline"
-        icon={Plus}
-        label={t('list.add')}
-        onPress={() => router.navigate('/loans/new')}
-      />
+      <ButtonRow>
+        <Button
+          variant="outline"
+          icon={ListChecks}
+          label={t('list.check')}
+          onPress={() => router.navigate('/check-in')}
+        />
+        <Button
+          variant="outline"
+          icon={Plus}
+          label={t('list.add')}
+          onPress={() => router.navigate('/loans/new')}
+        />
+      </ButtonRow>
     </View>
   );
 });

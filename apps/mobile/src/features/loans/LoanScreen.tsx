@@ -1,4 +1,4 @@
-import { type Day, formatDay, formatKronor, kindOf, type Loan, stockholmDay } from '@mortgage-review/core';
+import { formatDay, formatKronor, type Loan, stockholmDay } from '@mortgage-review/core';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 
@@ -9,6 +9,7 @@ import { LoanSummary } from './LoanSummary';
 import { RateHistory } from './RateHistory';
 import { RemoveLoan } from './RemoveLoan';
 import { useLoanTexts } from './texts';
+import type { LoanToday } from './use-loans-today';
 import { WithLoan } from './WithLoan';
 
 function LoanFacts({ loan }: { loan: Loan }) {
@@ -40,19 +41,19 @@ function LoanFacts({ loan }: { loan: Loan }) {
   );
 }
 
-function LoanPage({ loan, today }: { loan: Loan; today: Day }) {
+function LoanPage(shown: LoanToday) {
+  const { loan } = shown;
   const t = useLoanTexts();
   return (
     <DetailScreen title={t('detail.title')}>
       <Card raised>
-        <LoanSummary loan={loan} today={today} />
+        <LoanSummary {...shown} />
         <Button
           icon={Pencil}
           label={t('detail.edit')}
           onPress={() => router.navigate(`/loans/${loan.id}/edit`)}
         />
       </Card>
-      {kindOf(loan, today) === 'ended' && <Notice mood="warning" text={t('detail.ended')} />}
       {loan.missingAtBank && <Notice mood="warning" text={t('detail.missing')} />}
       <LoanFacts loan={loan} />
       <RateHistory loanId={loan.id} />
@@ -62,5 +63,5 @@ function LoanPage({ loan, today }: { loan: Loan; today: Day }) {
 }
 
 export function LoanScreen() {
-  return <WithLoan>{(loan, today) => <LoanPage loan={loan} today={today} />}</WithLoan>;
+  return <WithLoan>{(found) => <LoanPage {...found} />}</WithLoan>;
 }

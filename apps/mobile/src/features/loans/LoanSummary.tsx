@@ -1,11 +1,15 @@
 import {
   type Day,
+  discountUntil,
   formatDay,
   formatKronor,
+  formatMeanRate,
   formatRate,
-  kindOf,
+  fromThousandths,
+  givenLoanNumber,
   lenderLabel,
-  type Loan,
+  type Part,
+  partName,
 } from '@mortgage-review/core';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,24 +17,44 @@ import { useLanguage } from '@/shared/lib/i18n';
 import { space, Tag, Text } from '@/shared/ui';
 
 import { useLoanTexts } from './texts';
+import type { LoanToday } from './use-loans-today';
 
-export function LoanSummary({ loan, today }: { loan: Loan; today: Day }) {
+function TermTags({ part, today }: { part: Part; today: Day }) {
   const t = useLoanTexts();
   const language = useLanguage();
-  const kind = kindOf(loan, today);
-  const day = loan.bindingEnd ? formatDay(loan.bindingEnd, language) : '';
+  const rate = fromThousandths(part.rate);
+  const discountEnd = discountUntil(part, today);
+  const on = (day: Day) => ({ day: formatDay(day, language) });
+  return (
+    <>
+      {part.estimate ? (
+        <Tag label={t('tag.estimated', { rate: formatMeanRate(rate, language) })} mood="warning" />
+      ) : (
+        <Tag label={formatRate(rate, language)} />
+      )}
+      <Tag label={part.fixedUntil ? t('tag.fixed', on(part.fixedUntil)) : t('tag.floating')} />
+      {discountEnd && <Tag label={t('tag.discount', on(discountEnd))} />}
+    </>
+  );
+}
+
+export function LoanSummary({ loan, part, loans, today }: LoanToday) {
+  const t = useLoanTexts();
+  const language = useLanguage();
+  const number = loan.name && givenLoanNumber(loan);
   return (
     <>
       <View style={styles.head}>
         <View style={styles.name}>
           <Text variant="strong">{lenderLabel(loan.lender, language)}</Text>
-          <Text variant="caption">{loan.loanNumber}</Text>
+          <Text variant="caption">
+            {number ? `${loan.name} · ${number}` : partName(loan, loans, language)}
+          </Text>
         </View>
-        <Text variant="figure">{formatKronor(loan.balance)}</Text>
+        <Text variant="figure">{formatKronor(part?.balance ?? 0)}</Text>
       </View>
       <View style={styles.tags}>
-        <Tag label={formatRate(loan.rate, language)} />
-        <Tag label={t(`tag.${kind}`, { day })} mood={kind === 'ended' ? 'warning' : 'neutral'} />
+        {part ? <TermTags part={part} today={today} /> : <Tag label={t('tag.paidOff')} mood="good" />}
         {loan.missingAtBank && <Tag label={t('tag.missing')} mood="warning" />}
         {loan.sample && <Tag label={t('tag.sample')} mood="warning" />}
       </View>

@@ -1,26 +1,25 @@
-import type { Day, Loan } from '@mortgage-review/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactNode } from 'react';
 
-import { useOverview } from '@/shared/lib/api';
 import { Blank, Button, DetailScreen, Loaded, Loading } from '@/shared/ui';
 
 import { useLoanTexts } from './texts';
+import { type LoanToday, useLoansToday } from './use-loans-today';
 
-/** Finds the route's loan in the overview, which is there offline too, or else says why it cannot. */
-export function WithLoan({ children }: { children: (loan: Loan, today: Day) => ReactNode }) {
+/** Finds the route's loan, or else says why it cannot. */
+export function WithLoan({ children }: { children: (found: LoanToday) => ReactNode }) {
   const t = useLoanTexts();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const overview = useOverview();
-  const loan = overview.data?.loans.find((candidate) => candidate.id === id);
-  if (overview.data && loan) return children(loan, overview.data.today);
+  const answer = useLoansToday();
+  const found = answer.data?.find(({ loan }) => loan.id === id);
+  if (found) return children(found);
 
   return (
     <DetailScreen title={t('detail.title')}>
-      <Loaded answer={overview}>
+      <Loaded answer={answer}>
         {() =>
-          overview.isFetching && !overview.offline ? (
+          answer.isFetching && !answer.offline ? (
             <Loading />
           ) : (
             <Blank icon={FileX} title={t('gone.title')} message={t('gone.message')}>

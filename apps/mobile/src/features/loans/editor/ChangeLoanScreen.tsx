@@ -48,5 +48,5 @@ function ChangeForm({ loan }: { loan: Loan }) {
 }
 
 export function ChangeLoanScreen() {
-  return <WithLoan>{(loan) => <ChangeForm key={loan.id} loan={loan} />}</WithLoan>;
+  return <WithLoan>{({ loan }) => <ChangeForm key={loan.id} loan={loan} />}</WithLoan>;
 }

@@ -1,5 +1,5 @@
 export const en = {
-  list: { title: 'Your loans', add: 'Add a loan' },
+  list: { title: 'Your loans', add: 'Add a loan', check: 'Check your figures' },
   field: {
     lender: 'Lender',
     lenderName: "Lender's name (optional)",
@@ -15,7 +15,9 @@ export const en = {
   tag: {
     floating: 'Floating',
     fixed: 'Fixed until {{day}}',
-    ended: 'Binding ended {{day}}',
+    estimated: '{{rate}}, estimated',
+    discount: 'Discount until {{day}}',
+    paidOff: 'Paid off',
     sample: 'Sample',
     missing: 'Missing at the bank',
   },

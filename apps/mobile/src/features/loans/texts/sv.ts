@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const sv: typeof en = {
-  list: { title: 'Dina lån', add: 'Lägg till lån' },
+  list: { title: 'Dina lån', add: 'Lägg till lån', check: 'Stäm av' },
   field: {
     lender: 'Långivare',
     lenderName: 'Långivarens namn (valfritt)',
@@ -17,7 +17,9 @@ export const sv: typeof en = {
   tag: {
     floating: 'Rörlig',
     fixed: 'Bunden till {{day}}',
-    ended: 'Bindningen gick ut {{day}}',
+    estimated: '{{rate}}, uppskattad',
+    discount: 'Rabatt till {{day}}',
+    paidOff: 'Avbetalat',
     sample: 'Exempel',
     missing: 'Saknas hos banken',
   },
