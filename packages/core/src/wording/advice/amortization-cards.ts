@@ -1,84 +1,134 @@
-import { incomeThatCovers } from '../../score/amortization';
-import { balanceOf } from '../../score/parts';
-import { isTooDistant } from '../../score/repayment';
-import { formatKronor } from '../../text/format';
-import { formatLtv } from '../../text/shares';
-import { amountOf, type Draft, type Effect, type Subject, type WritersOf } from './writer';
+import { balanceOf } from '../../loans/part';
+import { estimateOf, incomePercentOf, incomeThatCovers, tierPercentOf } from '../../score/amortization';
+import { isTooDistant, LONGEST_YEARS_SHOWN, yearRepaid } from '../../score/repayment';
+import { SCORE_RULES } from '../../score/rules';
+import { formatDecimal, formatKronor, formatPercent } from '../../text/format';
+import {
+  amountOf,
+  changeInCost,
+  type Draft,
+  type Effect,
+  type Subject,
+  whichParts,
+  type WritersOf,
+} from './writer';
 
 const paymentOf = ({ review, say }: Subject) =>
   review.monthlyAmortization > 0
     ? say.youAmortize(formatKronor(review.monthlyAmortization))
     : say.youAmortizeNothing;
 
-const extraPayment = (subject: Subject, label = subject.say.youWouldPay): Effect => ({
+/** Names the part that gets the extra payment. */
+function addedTo(subject: Subject): string | false {
+  const { review, after, say } = subject;
+  const which = whichParts(
+    review.parts.filter((part, at) => after[at]?.payment !== part.payment),
+    subject,
+  );
+  return which !== '' && say.addedTo(which);
+}
+
+const yearAfter = ({ card, review, facts }: Subject) =>
+  yearRepaid(review.totalDebt, review.monthlyAmortization + (card.amount ?? 0), facts.today) ?? Infinity;
+
+const extraPayment = (subject: Subject, label: string): Effect => ({
   label,
-  value: subject.say.moreAMonth(amountOf(subject)),
-  tone: 'cost',
+  ...changeInCost(subject.card.amount ?? 0, 'month', subject),
 });
 
 /** What the extra payment does to the debt-free year. */
-function yearGained(subject: Subject): Omit<Draft, 'effect'> {
-  const { say, card, review, after, input } = subject;
-  const [before, sooner] = [review.debtFreeYear ?? Infinity, after.debtFreeYear ?? Infinity];
+function yearGained(subject: Subject): Pick<Draft, 'title'> & { sentence: string } {
+  const { say, card, review, facts } = subject;
+  const [before, sooner] = [review.debtFreeYear ?? Infinity, yearAfter(subject)];
   const figures = { amount: amountOf(subject), before: String(before), after: String(sooner) };
-
-  if (isTooDistant(before, input.today)) {
+  if (isTooDistant(sooner, facts.today)) {
     const yearly = formatKronor((card.amount ?? 0) * 12);
-    const gain = isTooDistant(sooner, input.today)
-      ? say.moreOffEachYear({ ...figures, yearly })
-      : say.yearComesInSight(figures);
-    return { title: say.fasterTitle, sentences: [say.presentPaceTooSlow, gain] };
+    return { title: say.fasterTitle, sentence: say.moreOffEachYear({ ...figures, yearly }) };
   }
-  if (sooner === before) return { title: say.fasterTitle, sentences: [say.yearStays(figures)] };
-  return { title: say.earlierTitle(before - sooner), sentences: [say.yearMoves(figures)] };
+  if (isTooDistant(before, facts.today))
+    return {
+      title: say.fasterTitle,
+      sentence: say.yearComesInSight({ ...figures, years: String(LONGEST_YEARS_SHOWN) }),
+    };
+  if (sooner === before) return { title: say.fasterTitle, sentence: say.yearStays(figures) };
+  return { title: say.earlierTitle(before - sooner), sentence: say.yearMoves(figures) };
 }
 
 export const amortizationCards: WritersOf<'amortization'> = {
-  'amortization.unknown': ({ say, cardParts }) => ({
-    title: say.unknownTitle,
-    sentences: [say.unknown(formatKronor(balanceOf(cardParts)))],
+  'amortization.unknown': (subject) => ({
+    title: subject.say.unknownTitle,
+    body: [
+      subject.say.unknown({
+        balance: formatKronor(balanceOf(subject.cardParts)),
+        which: whichParts(subject.cardParts, subject),
+      }),
+    ],
   }),
-
   'amortization.below-minimum': (subject) => {
-    const { say, review, after, language } = subject;
-    const ltv = review.ltv ?? 0;
+    const { say, review } = subject;
     return {
       title: say.belowMinimumTitle,
-      sentences: [
-        paymentOf(subject),
-        say.belowMinimum({
-          share: formatLtv(ltv, language),
-          minimum: formatKronor(after.monthlyAmortization),
-        }),
-        ltv > 100 && say.ifValueIsRight,
-      ],
-      effect: extraPayment(subject, say.toReachEstimate),
+      body: [paymentOf(subject), say.belowMinimum(formatKronor(review.amortizationRequirement ?? 0))],
+      effect: extraPayment(subject, say.toReachIt),
+      details: [say.exemptions, addedTo(subject)],
     };
   },
-
-  'amortization.below-target': (subject) => ({
-    title: subject.say.belowTargetTitle(amountOf(subject)),
-    sentences: [paymentOf(subject), subject.say.belowTarget(formatKronor(subject.after.monthlyAmortization))],
-    effect: extraPayment(subject),
-  }),
-
+  'amortization.below-target': (subject) => {
+    const { say, review, facts, language } = subject;
+    const { totalDebt: debt, amortizationTarget: target } = review;
+    const { propertyValue, monthlyIncome } = facts.household;
+    const incomePercent = incomePercentOf(debt, monthlyIncome);
+    const percent = formatPercent(tierPercentOf(debt, propertyValue ?? 0) + incomePercent, language);
+    const fromIncome = formatKronor((target ?? 0) - (estimateOf(debt, facts.household) ?? 0));
+    return {
+      title: say.belowTargetTitle(amountOf(subject)),
+      body: [say.belowTarget(percent), incomePercent > 0 && say.ofWhichIncomeRule(fromIncome)],
+      details: [
+        paymentOf(subject),
+        say.targetIs(formatKronor(target ?? 0)),
+        incomePercent > 0 &&
+          say.incomeRule(formatDecimal(SCORE_RULES.incomePoint.aboveYearlyIncomes, language, 1)),
+        addedTo(subject),
+      ],
+    };
+  },
+  'amortization.revalue': (subject) => {
+    const { say, card, review } = subject;
+    return {
+      title: say.revalueTitle,
+      body: [
+        say.revalue({
+          required: formatKronor(review.amortizationRequirement ?? 0),
+          target: formatKronor(review.amortizationTarget ?? 0),
+        }),
+      ],
+      effect: {
+        label: say.ifBankAgrees,
+        value: changeInCost(-(card.amount ?? 0), 'month', subject).value,
+        tone: 'neutral',
+      },
+      details: [say.revalueWhen(String(SCORE_RULES.yearsBetweenValuations))],
+    };
+  },
   'amortization.none': (subject) => {
-    const { say, review, after } = subject;
+    const { say, review } = subject;
     const figures = {
       debt: formatKronor(review.totalDebt),
       amount: amountOf(subject),
-      year: String(after.debtFreeYear),
+      year: String(yearAfter(subject)),
     };
-    return { title: say.noneTitle, sentences: [say.none(figures)], effect: extraPayment(subject) };
+    return {
+      title: say.noneTitle,
+      body: [review.amortizationTarget === 0 && say.noneNeeded, say.none(figures)],
+      details: [addedTo(subject)],
+    };
   },
-
   'amortization.faster': (subject) => {
-    const { title, sentences } = yearGained(subject);
-    return { title, sentences: [paymentOf(subject), ...sentences] };
+    const { title, sentence } = yearGained(subject);
+    return { title, body: [sentence], details: [paymentOf(subject), addedTo(subject)] };
   },
-
   'amortization.income-missing': ({ say, review }) => ({
     title: say.incomeMissingTitle,
-    sentences: [say.incomeMissing(formatKronor(incomeThatCovers(review.totalDebt)))],
+    body: [say.incomeMissing(formatKronor(incomeThatCovers(review.totalDebt)))],
   }),
 };

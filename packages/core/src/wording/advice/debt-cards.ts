@@ -1,54 +1,58 @@
+import { isEstimated } from '../../loans/part';
 import { tierOf } from '../../score/amortization';
-import { isTooDistant, yearRepaid } from '../../score/repayment';
-import { SCORE_RULES } from '../../score/rules';
-import { formatKronor, formatPercent } from '../../text/format';
+import { LONGEST_YEARS_SHOWN, monthRepaid } from '../../score/repayment';
+import { FULL_POINTS, SCORE_RULES, UNKNOWN_POINTS } from '../../score/rules';
+import { formatKronor, formatMonth, formatPercent } from '../../text/format';
 import { formatLtv } from '../../text/shares';
-import { amountOf, type Subject, type WritersOf, yearlyEffect } from './writer';
+import { amountOf, partsChanged, type Subject, whichParts, type WritersOf, yearlyEffect } from './writer';
 
 const debtShareOf = ({ review, say, language }: Subject) =>
   say.debtShare(formatLtv(review.ltv ?? 0, language));
 
-function whenReached({ card, review, input, say }: Subject, step: string): string {
-  const year = yearRepaid(card.amount ?? 0, review.monthlyAmortization, input.today);
-  if (year === null)
-    return review.amortizationUnknown ? say.stepUnknownPayment(step) : say.stepNoPayment(step);
-  return isTooDistant(year, input.today)
-    ? say.stepTooDistant(step)
-    : say.stepReached({ step, year: String(year) });
+function atPresentPace({ card, review, facts, say, language }: Subject): string {
+  if (review.amortizationUnknown) return say.paceUnknown;
+  if (review.monthlyAmortization === 0) return say.paceNone;
+  const month = monthRepaid(card.amount ?? 0, review.monthlyAmortization, facts.today);
+  return month ? say.paceReaches(formatMonth(month, language)) : say.paceTooSlow(String(LONGEST_YEARS_SHOWN));
 }
 
 export const debtCards: WritersOf<'debt'> = {
-  'debt.check-value': ({ say, review, input }) => ({
+  'debt.check-value': ({ say, review, facts }) => ({
     title: say.checkValueTitle,
-    sentences: [
+    body: [
       say.checkValue({
         debt: formatKronor(review.totalDebt),
-        value: formatKronor(input.household.propertyValue ?? 0),
+        value: formatKronor(facts.household.propertyValue ?? 0),
       }),
     ],
+    details: [say.valueCounts],
   }),
-
-  'debt.value-missing': ({ say, review }) => ({
+  'debt.value-missing': ({ say }) => ({
     title: say.valueMissingTitle,
-    sentences: [say.valueMissing(formatKronor(review.totalDebt))],
+    body: [say.valueMissing({ points: String(UNKNOWN_POINTS), full: String(FULL_POINTS) })],
+    details: [say.valueCounts],
   }),
-
   'debt.next-step': (subject) => {
-    const { say, review, input, language } = subject;
+    const { say, card, review, facts, language } = subject;
     const step = formatPercent(
-      tierOf(review.totalDebt, input.household.propertyValue ?? 0)?.aboveLtv ?? 0,
+      tierOf(review.totalDebt, facts.household.propertyValue ?? 0)?.aboveLtv ?? 0,
       language,
     );
+    const paid = partsChanged(subject);
     return {
       title: say.nextStepTitle({ amount: amountOf(subject), step }),
-      sentences: [debtShareOf(subject), whenReached(subject, step)],
-      effect: yearlyEffect(subject, say.savedFromThen),
+      body: [
+        atPresentPace(subject),
+        card.plan !== null && say.payNow(whichParts(paid, subject)),
+        paid.some(isEstimated) && say.restsOnEstimate,
+      ],
+      effect: yearlyEffect(subject, say.ifPaidNow),
+      details: [debtShareOf(subject), card.plan === null && review.fixedDebt > 0 && say.notEnoughFloats],
     };
   },
-
   'debt.fine': (subject) => ({
     title: subject.say.debtFineTitle,
-    sentences: [
+    body: [
       debtShareOf(subject),
       subject.say.debtFine(formatPercent(SCORE_RULES.ltv.fullPoints, subject.language)),
     ],

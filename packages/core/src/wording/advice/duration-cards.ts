@@ -1,19 +1,22 @@
 import { fromThousandths, toThousandths } from '../../arithmetic';
-import { FULL_POINTS, SCORE_RULES } from '../../score/rules';
+import { isEstimated } from '../../loans/part';
+import { SCORE_RULES } from '../../score/rules';
+import { monthlyInterestAt } from '../../score/totals';
 import { formatDay, formatKronor, formatMonth, formatPoints } from '../../text/format';
 import { formatFixedShare, formatShareRange } from '../../text/shares';
+import { endingCard } from './ending-cards';
 import {
   amountOf,
   bindingEndsOf,
-  floatingAverageOf,
-  rateOf,
+  partsChanged,
   type Subject,
+  whichParts,
   type WritersOf,
   yearlyEffect,
 } from './writer';
 
-function mixOf({ input, review, say, language }: Subject): string {
-  const { riskTolerance } = input.household;
+function mixOf({ facts, review, say, language }: Subject): string {
+  const { riskTolerance } = facts.household;
   return say.mix({
     share: formatFixedShare(review, language),
     tolerance: say.tolerance[riskTolerance],
@@ -24,14 +27,9 @@ function mixOf({ input, review, say, language }: Subject): string {
 /** Fixing more and Rate Decision answer different questions, so the card says where the other stands. */
 function decisionToday({ decision, say }: Subject): string | false {
   if (!decision) return false;
-  if (decision.term) return say.decisionFixed(say.term[decision.term]);
-  return decision.outcome === 'floating' ? say.decisionFloating : say.decisionNeutral;
-}
-
-function fixMoreTitle(subject: Subject): string {
-  const { say, review, card } = subject;
-  if (review.score.durationScore === FULL_POINTS) return say.almostInRangeTitle;
-  return (card.points ?? 0) < 0 ? say.fixingLosesTitle : say.fixMoreTitle(amountOf(subject));
+  if (decision.outcome === 'neutral') return say.decisionNeutral;
+  const choice = decision.term ? say.fixedFor[decision.term] : say.floating;
+  return decision.confidence === 'low' ? say.decisionLeans(choice) : say.decisionPoints(choice);
 }
 
 function nextEndOf({ cardParts, language }: Subject): string {
@@ -40,64 +38,39 @@ function nextEndOf({ cardParts, language }: Subject): string {
 }
 
 export const durationCards: WritersOf<'duration'> = {
-  'duration.binding-ends': (subject) => {
-    const { say, cardParts, input, review, after, language } = subject;
-    const ends = bindingEndsOf(cardParts);
-    const last = ends.at(-1) ?? input.today;
-    const ending = {
-      balance: amountOf(subject),
-      rate: rateOf(cardParts, subject),
-      day: formatDay(last, language),
-    };
-    const costs = {
-      ...floatingAverageOf(subject),
-      before: formatKronor(review.monthlyCost),
-      after: formatKronor(after.monthlyCost),
-    };
-    return {
-      title: ends[0] === input.today ? say.endsTodayTitle : say.endsTitle(nextEndOf(subject)),
-      sentences: [
-        ends[0] === last ? say.ends(ending) : say.endsSeveral(ending),
-        costs.before === costs.after ? say.sameMonthlyCost(costs) : say.newMonthlyCost(costs),
-      ],
-      effect: yearlyEffect(subject, say.floatingSaves, say.floatingCosts),
-    };
-  },
-
+  'duration.binding-ends': endingCard,
   'duration.fix-more': (subject) => {
-    const { say, input, parts, marketDates, decision, language } = subject;
-    const gap = fromThousandths(toThousandths(input.market['1y']) - toThousandths(input.market.floating));
-    const amount = amountOf(subject);
+    const { say, facts, card, marketDates, language } = subject;
+    const fixed = partsChanged(subject);
+    const gap = fromThousandths(toThousandths(facts.market['1y']) - toThousandths(facts.market.floating));
     return {
-      title: fixMoreTitle(subject),
-      sentences: [
+      title: say.fixMoreTitle(amountOf(subject)),
+      body: [
+        say.fixingBuys({
+          which: whichParts(fixed, subject),
+          amount: formatKronor(monthlyInterestAt(card.amount ?? 0, 1)),
+        }),
+        decisionToday(subject),
+        (card.points ?? 0) < 0 && say.fixingLosesPoints,
+      ],
+      effect: yearlyEffect(subject, say.ifYouFix),
+      details: [
         mixOf(subject),
-        parts.some(({ kind }) => kind === 'ended') && say.updateFirst,
-        say.fixMore({
-          amount,
+        say.fixingPrice({
           gap: formatPoints(gap, language),
           month: formatMonth(marketDates['1y'], language),
         }),
-        decisionToday(subject),
-        decision?.confidence === 'low' && decision.outcome !== 'neutral' && say.decisionUncertain,
+        fixed.some(isEstimated) && say.restsOnEstimate,
       ],
-      effect: yearlyEffect(subject),
     };
   },
-
   'duration.float-more': (subject) => ({
     title: subject.say.floatMoreTitle,
-    sentences: [
-      mixOf(subject),
-      subject.say.floatMore({ amount: amountOf(subject), day: nextEndOf(subject) }),
-    ],
+    body: [subject.say.floatMore({ amount: amountOf(subject), day: nextEndOf(subject) })],
+    details: [mixOf(subject)],
   }),
-
   'duration.fine': (subject) => ({
     title: subject.say.mixFineTitle,
-    sentences: [
-      mixOf(subject),
-      subject.cardParts.length > 0 && subject.say.nextBindingEnd(nextEndOf(subject)),
-    ],
+    body: [mixOf(subject), subject.cardParts.length > 0 && subject.say.nextBindingEnd(nextEndOf(subject))],
   }),
 };

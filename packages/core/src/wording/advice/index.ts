@@ -1,60 +1,73 @@
 import type { AdviceCard } from '../../advice/card';
+import { applyPlan } from '../../loans/steps';
+import { scoreOf } from '../../score/figures';
 import { subScoreMoves } from '../../score/points';
-import { reduceLoans, standingOf, withChange } from '../../score/standing';
-import { withSign } from '../../text/format';
+import { formatKronor, withSign } from '../../text/format';
 import type { Language } from '../../types';
 import { amortizationCards } from './amortization-cards';
 import { debtCards } from './debt-cards';
 import { durationCards } from './duration-cards';
-import { en } from './phrases.en';
-import { sv } from './phrases.sv';
-import { messageToBank, rateCards } from './rate-cards';
-import type { AdviceContext, Effect, Subject } from './writer';
+import { type Letter, writeLetters } from './letters';
+import { PHRASES } from './phrases';
+import { rateCards } from './rate-cards';
+import { type AdviceContext, type Effect, listOf, type Subject, type Voice } from './writer';
 
-export type { AdviceContext, Effect };
+export type { AdviceContext, Effect, Letter };
 
 export interface AdviceWords {
+  /** The category, or how soon an ending comes. */
+  label: string;
   title: string;
   body: string;
   effect: Effect | null;
+  /** Sums and sources. */
+  details: string[];
 }
 
-const PHRASES = { en, sv };
 const WRITERS = { ...rateCards, ...durationCards, ...debtCards, ...amortizationCards };
 
-function subjectOf(card: AdviceCard, context: AdviceContext, language: Language): Subject {
-  const { input, review, marketDates, decision } = context;
-  const mortgage = reduceLoans(input);
-  const { parts } = mortgage;
-  const cardParts = parts.filter(({ loan }) => card.loanIds.includes(loan.id));
-  const after = card.change ? standingOf(withChange(mortgage, card.change)) : review;
-  return {
-    input,
-    review,
-    marketDates,
-    decision,
+const voiceOf = ({ facts, review, marketDates, decision }: AdviceContext, language: Language): Voice => ({
+  facts,
+  review,
+  marketDates,
+  decision,
+  say: PHRASES[language],
+  language,
+});
+
+function subjectOf(card: AdviceCard, voice: Voice): Subject {
+  const { parts } = voice.review;
+  return Object.assign(voice, {
     card,
-    parts,
-    cardParts,
-    after,
-    say: PHRASES[language],
-    language,
-  };
+    cardParts: parts.filter(({ loan }) => card.loanIds.includes(loan.id)),
+    after: card.plan ? applyPlan(parts, card.plan, voice.facts) : parts,
+  });
 }
 
-/** When a change moves another sub-score than its own, the total alone would puzzle the reader. */
-function pointMoves({ card, review, after, say }: Subject): string | false {
-  const moves = subScoreMoves(review.score, after.score);
+/** When a step moves another sub-score than its own, the total alone would puzzle the reader. */
+function pointMoves({ card, facts, review, after, say }: Subject): string | false {
+  if (!card.plan) return false;
+  const moves = subScoreMoves(review.score, scoreOf(after, facts));
   if (moves.every(({ category }) => category === card.category)) return false;
   return say.pointMoves(
-    moves.map(({ category, points }) => `${say.category[category]} ${withSign(points)}`).join(', '),
+    moves
+      .map(({ category, points }) => `${say.category[category].toLowerCase()} ${withSign(points)}`)
+      .join(', '),
   );
 }
 
+const said = (sentences: (string | false)[]) => sentences.filter((sentence) => sentence !== false);
+
 export function describeAdvice(card: AdviceCard, context: AdviceContext, language: Language): AdviceWords {
-  const subject = subjectOf(card, context, language);
-  const { title, sentences, effect = null } = WRITERS[card.rule](subject);
-  return { title, body: [...sentences, pointMoves(subject)].filter(Boolean).join(' '), effect };
+  const subject = subjectOf(card, voiceOf(context, language));
+  const { label, title, body, effect = null, details = [] } = WRITERS[card.rule](subject);
+  return {
+    label: label ?? subject.say.category[card.category],
+    title,
+    body: said(body).join(' '),
+    effect,
+    details: said([...details, pointMoves(subject)]),
+  };
 }
 
 /** `+10 points`, `−1 point` or `Same score`. */
@@ -65,11 +78,33 @@ export function describePoints(points: number, language: Language): string {
 
 /** A whole card as plain lines of text. */
 export function adviceText(card: AdviceCard, context: AdviceContext, language: Language): string {
-  const { title, body, effect } = describeAdvice(card, context, language);
-  const heading = card.points === null ? title : `${title} (${describePoints(card.points, language)})`;
-  return effect ? `${heading}\n${body}\n${effect.label} ${effect.value}.` : `${heading}\n${body}`;
+  const { title, body, effect, details } = describeAdvice(card, context, language);
+  const heading =
+    card.plan && card.points !== null ? `${title} (${describePoints(card.points, language)})` : title;
+  const strip = effect !== null && `${effect.label}: ${effect.value}.`;
+  return said([heading, body, strip, details.length > 0 && details.join(' ')]).join('\n');
 }
 
-/** What to send the bank about a `rate.negotiate` card. */
-export const negotiationMessage = (card: AdviceCard, context: AdviceContext, language: Language): string =>
-  messageToBank(subjectOf(card, context, language));
+/** Null when fewer than two steps apply. */
+export function describeTogether(context: AdviceContext, language: Language) {
+  const voice = voiceOf(context, language);
+  const { say, review } = voice;
+  if (!review.together) return null;
+  const { points, savingPerYear, plan, rules } = review.together;
+  const interest = formatKronor(Math.abs(savingPerYear));
+  const changes = said([
+    savingPerYear !== 0 && (savingPerYear > 0 ? say.lessInterest(interest) : say.moreInterest(interest)),
+    plan.fix !== undefined && say.isFixedForAYear(formatKronor(plan.fix)),
+    plan.amortize !== undefined && say.moreAmortized(formatKronor(plan.amortize)),
+  ]);
+  return {
+    label: say.stepsTogether(rules.length),
+    title: say.fromTo({ from: String(review.score.total), to: String(review.score.total + points) }),
+    body: said([`${listOf(changes, voice)}.`, review.estimated.includes('rate') && say.restsOnEstimate]).join(
+      ' ',
+    ),
+  };
+}
+
+export const lettersToLenders = (context: AdviceContext, language: Language): Letter[] =>
+  writeLetters(voiceOf(context, language));

@@ -1,93 +1,121 @@
+import { costOverMarket } from '../../advice/rate-rules';
 import { sumOf, toThousandths } from '../../arithmetic';
 import { isUnnamedLender } from '../../lenders';
-import { balanceOf, type Part } from '../../score/parts';
+import { balanceOf, isEstimated, type Part } from '../../loans/part';
 import { strengthOf } from '../../score/points';
-import { formatDay, formatKronor, formatMeanRate } from '../../text/format';
+import { formatDay, formatKronor, formatMeanRate, formatRate } from '../../text/format';
+import { endingCard } from './ending-cards';
 import {
+  amountOf,
   bindingEndsOf,
+  byLender,
   floatingAverageOf,
+  listOf,
   rateOf,
   type Subject,
+  whichParts,
   type WritersOf,
   yearlyEffect,
 } from './writer';
 
-const priceOf = (subject: Subject) => ({
-  rate: rateOf(subject.cardParts, subject),
-  balance: formatKronor(balanceOf(subject.cardParts)),
+const MOST_LISTED = 3;
+
+const priceOf = (parts: readonly Part[], subject: Subject) => ({
+  rate: rateOf(parts, subject),
+  balance: formatKronor(balanceOf(parts)),
+  which: whichParts(parts, subject),
 });
-
-const againstAverage = (subject: Subject) => [
-  subject.say.youPay(priceOf(subject)),
-  subject.say.floatingAverage(floatingAverageOf(subject)),
-];
-
-function soleLender(parts: readonly Part[]): string | null {
-  const lender = parts[0]?.loan.lender;
-  return lender && !isUnnamedLender(lender) && parts.every(({ loan }) => loan.lender === lender)
-    ? lender
-    : null;
-}
 
 /** A reassuring card must not leave a low sub-score unexplained. */
 function whatHoldsItDown(subject: Subject): string | false {
-  const { review, parts, cardParts, say, language } = subject;
+  const { review, cardParts, say, language } = subject;
   const { benchmark, score } = review;
   if (strengthOf(score.rateScore) === 'strong') return false;
-
   const points = String(score.rateScore);
-  const others = parts.filter((part) => !cardParts.includes(part));
+  const others = review.parts.filter((part) => !cardParts.includes(part));
   const usualRate = (part: Part) =>
     benchmark.basis === 'market' ? part.marketRate : toThousandths(benchmark.p50);
   const excess = (some: Part[]) => sumOf(some, (part) => part.balance * (part.rate - usualRate(part)));
-  if (excess(others) > Math.max(0, excess(cardParts))) {
+  if (excess(others) > Math.max(0, excess(cardParts)))
     return say.heldByOtherParts({ points, rate: rateOf(others, subject) });
-  }
-  const best = formatMeanRate(benchmark.p25, language);
-  return say.heldByBenchmark({ points, best, rate: formatMeanRate(review.weightedRate, language) });
+  return say.heldByBenchmark({ points, best: formatMeanRate(benchmark.p25, language) });
+}
+
+function whyEstimated(part: Part, subject: Subject): string {
+  const { say, language } = subject;
+  const { loan, estimate } = part;
+  const since = { 'binding-ended': loan.bindingEnd, 'discount-ended': loan.discountEnd, aged: loan.rateDate };
+  const cause = estimate ?? 'aged';
+  return say.estimatedBecause[cause]({
+    ...priceOf([part], subject),
+    stated: formatRate(loan.rate, language),
+    day: formatDay(since[cause] ?? loan.rateDate, language),
+  });
 }
 
 export const rateCards: WritersOf<'rate'> = {
   'rate.update': (subject) => {
-    const { say, cardParts, input, language } = subject;
-    const ends = bindingEndsOf(cardParts);
-    const figures = { ...priceOf(subject), day: formatDay(ends.at(-1) ?? input.today, language) };
+    const { say, cardParts, card } = subject;
+    const reasons = cardParts.map((part) => whyEstimated(part, subject));
+    const isOne = cardParts.length === 1;
     return {
-      title: say.updateTitle,
-      sentences: [
-        ends[0] === ends.at(-1) ? say.updateOne(figures) : say.update(figures),
+      title: card.severity === 'warn' ? say.rateChangedTitle : say.checkRateTitle,
+      body: [
+        ...(isOne
+          ? reasons
+          : [say.severalEstimated({ balance: amountOf(subject), rate: rateOf(cardParts, subject) })]),
+        say.checkStatement,
+      ],
+      details: isOne ? [] : reasons,
+    };
+  },
+  'rate.discount-ends': endingCard,
+  'rate.negotiate': (subject) => {
+    const { say, cardParts } = subject;
+    const lenders = byLender(cardParts);
+    const named = lenders.filter(([lender]) => !isUnnamedLender(lender));
+    const isListable = lenders.length > 1 && named.length === lenders.length && named.length <= MOST_LISTED;
+    const rates = named.map(([lender, parts]) => say.rateAt({ rate: rateOf(parts, subject), lender }));
+    return {
+      title: say.negotiateTitle(lenders.length === 1 ? (named[0]?.[0] ?? null) : null),
+      body: [
+        isListable ? say.youPayRates(listOf(rates, subject)) : say.youPay(priceOf(cardParts, subject)),
         say.floatingAverage(floatingAverageOf(subject)),
+        cardParts.some(isEstimated) && say.restsOnEstimate,
+      ],
+      effect: yearlyEffect(subject, say.ifMatched),
+      details: [
+        ...(cardParts.length > 1 ? cardParts : []).map((part) =>
+          say.partOverAverage({ ...priceOf([part], subject), amount: formatKronor(costOverMarket([part])) }),
+        ),
+        say.averageNotList,
       ],
     };
   },
-
-  'rate.negotiate': (subject) => ({
-    title: subject.say.negotiateTitle(soleLender(subject.cardParts)),
-    sentences: againstAverage(subject),
-    effect: yearlyEffect(subject, subject.say.ifMatched),
-  }),
-
   'rate.locked': (subject) => {
-    const { say, parts, input, language } = subject;
-    const day = formatDay(bindingEndsOf(parts)[0] ?? input.today, language);
+    const { say, cardParts, facts, review, language } = subject;
+    const [next = facts.today] = bindingEndsOf(cardParts);
+    const first = cardParts.filter(({ fixedUntil }) => fixedUntil === next);
+    const isLow = strengthOf(review.score.rateScore) !== 'strong';
     return {
       title: say.lockedTitle,
-      sentences: [say.locked({ rate: rateOf(parts, subject), day }), whatHoldsItDown(subject)],
+      body: [
+        say.allFixed(rateOf(cardParts, subject)),
+        say.freeAfter({ ...priceOf(first, subject), day: formatDay(next, language) }),
+        isLow && say.fairWhenBound,
+      ],
+      details: [whatHoldsItDown(subject)],
     };
   },
-
   'rate.fine': (subject) => {
     const { say, cardParts } = subject;
-    const isBelow = sumOf(cardParts, ({ balance, rate, marketRate }) => balance * (rate - marketRate)) < 0;
     return {
-      title: isBelow ? say.beatsAverageTitle : say.nearAverageTitle,
-      sentences: [...againstAverage(subject), whatHoldsItDown(subject)],
+      title: costOverMarket(cardParts) < 0 ? say.beatsAverageTitle : say.nearAverageTitle,
+      body: [
+        say.youPay({ ...priceOf(cardParts, subject), which: '' }),
+        say.floatingAverage(floatingAverageOf(subject)),
+      ],
+      details: [whatHoldsItDown(subject)],
     };
   },
 };
-
-export function messageToBank(subject: Subject): string {
-  const { rate: average, month } = floatingAverageOf(subject);
-  const saving = formatKronor(subject.card.savingPerYear ?? 0);
-  return subject.say.messageToBank({ ...priceOf(subject), average, month, saving });
-}

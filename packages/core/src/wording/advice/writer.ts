@@ -1,13 +1,13 @@
 import type { AdviceCard, AdviceRule } from '../../advice/card';
-import { fromThousandths, sumOf } from '../../arithmetic';
+import { fromThousandths } from '../../arithmetic';
 import type { MortgageFacts } from '../../facts';
+import { partTitle } from '../../loans/names';
+import { balanceOf, interestUnitsOf, isEstimated, type Part } from '../../loans/part';
 import type { RateDecision } from '../../market/decide-rate';
 import type { Review } from '../../review';
-import { balanceOf, type Part } from '../../score/parts';
-import type { Standing } from '../../score/standing';
 import { formatKronor, formatMeanRate, formatMonth, formatRate } from '../../text/format';
 import type { Category, Day, Language, Term } from '../../types';
-import type { Phrases } from './phrases.en';
+import type { Phrases } from './phrases';
 
 export interface AdviceContext {
   facts: MortgageFacts;
@@ -16,30 +16,37 @@ export interface AdviceContext {
   decision: RateDecision | null;
 }
 
-/** What a card's change gains or costs in kronor. */
+/** What a card's step or ending gains or costs in kronor. */
 export interface Effect {
   label: string;
   value: string;
-  tone: 'gain' | 'cost';
+  tone: 'gain' | 'cost' | 'neutral';
 }
 
+/** Those that do not apply are false. */
+type Sentences = (string | false)[];
+
 export interface Draft {
+  /** In the place of the category. */
+  label?: string;
   title: string;
-  /** Those that do not apply are false. */
-  sentences: (string | false)[];
+  body: Sentences;
   effect?: Effect | null;
+  details?: Sentences;
+}
+
+export interface Voice extends AdviceContext {
+  say: Phrases;
+  language: Language;
 }
 
 /** All that a rule's writer works from. Writers choose the sentences, and the phrase tables word them. */
-export interface Subject extends AdviceContext {
+export interface Subject extends Voice {
   card: AdviceCard;
-  parts: Part[];
   /** The parts that the card is about. */
   cardParts: Part[];
-  /** With the card's change made, or today's standing if it has none. */
-  after: Standing;
-  say: Phrases;
-  language: Language;
+  /** Once the card's step is made, or today's if it has none. */
+  after: readonly Part[];
 }
 
 export type WritersOf<Of extends Category> = Record<
@@ -49,28 +56,58 @@ export type WritersOf<Of extends Category> = Record<
 
 export const amountOf = ({ card }: Subject): string => formatKronor(card.amount ?? 0);
 
-/** The parts' own rate if they share one, else their mean. */
-export function rateOf(parts: readonly Part[], { say, language }: Subject): string {
-  const mean = fromThousandths(sumOf(parts, ({ balance, rate }) => balance * rate) / balanceOf(parts));
-  const shared = parts.every(({ rate }) => rate === parts[0]?.rate);
-  return shared ? formatRate(mean, language) : say.meanRate(formatMeanRate(mean, language));
+/** The parts' own rate if they share one, else their mean. An estimate is `about`. */
+export function rateOf(parts: readonly Part[], { say, language }: Voice): string {
+  const mean = fromThousandths(interestUnitsOf(parts) / balanceOf(parts));
+  if (parts.some(isEstimated)) return say.about(formatMeanRate(mean, language));
+  const isShared = parts.every(({ rate }) => rate === parts[0]?.rate);
+  return isShared ? formatRate(mean, language) : say.meanRate(formatMeanRate(mean, language));
 }
 
-export const floatingAverageOf = ({ input, marketDates, language }: Subject) => ({
-  rate: formatRate(input.market.floating, language),
+export const listOf = (items: readonly string[], { say }: Voice): string =>
+  items.length > 1 ? `${items.slice(0, -1).join(', ')} ${say.and} ${items.at(-1)}` : (items[0] ?? '');
+
+const MOST_NAMED = 3;
+
+/** ` (SEB, part 2)`, to follow a figure. Nothing when the household has only one part. */
+export function whichParts(parts: readonly Part[], { facts, review, say, language }: Voice): string {
+  if (review.parts.length === 1 || parts.length === 0) return '';
+  if (parts.length > MOST_NAMED) return ` (${say.manyParts(parts.length)})`;
+  return ` (${parts.map(({ loan }) => partTitle(loan, facts.loans, language)).join('; ')})`;
+}
+
+/** Today's parts that the card's step changes. */
+export const partsChanged = ({ review, after }: Subject): Part[] =>
+  review.parts.filter((part) => {
+    const same = after.find(({ loan }) => loan === part.loan);
+    return same?.balance !== part.balance || same.fixedUntil !== part.fixedUntil;
+  });
+
+/** The parts at each lender, in list order. */
+export function byLender(parts: readonly Part[]): [lender: string, parts: Part[]][] {
+  const lenders = [...new Set(parts.map(({ loan }) => loan.lender))];
+  return lenders.map((lender) => [lender, parts.filter(({ loan }) => loan.lender === lender)]);
+}
+
+export const floatingAverageOf = ({ facts, marketDates, language }: Voice) => ({
+  rate: formatRate(facts.market.floating, language),
   month: formatMonth(marketDates.floating, language),
 });
 
 /** Earliest first. */
 export const bindingEndsOf = (parts: readonly Part[]): Day[] =>
-  parts.flatMap(({ loan }) => loan.bindingEnd ?? []).sort();
+  parts.flatMap(({ fixedUntil }) => fixedUntil ?? []).sort();
 
-export function yearlyEffect(
-  { card, say }: Subject,
-  gain = say.interestSaved,
-  cost = say.interestCost,
-): Effect | null {
-  if (!card.savingPerYear) return null;
-  const value = say.aYear(formatKronor(Math.abs(card.savingPerYear)));
-  return card.savingPerYear > 0 ? { label: gain, value, tone: 'gain' } : { label: cost, value, tone: 'cost' };
+/** `1 896 kr more a month`. A cost is as plain as a gain. */
+export function changeInCost(extra: number, period: 'month' | 'year', { say }: Voice): Omit<Effect, 'label'> {
+  if (extra === 0) return { value: say.sameCost, tone: 'neutral' };
+  const amount = formatKronor(Math.abs(extra));
+  return extra > 0
+    ? { value: say.more[period](amount), tone: 'cost' }
+    : { value: say.less[period](amount), tone: 'gain' };
 }
+
+export const yearlyEffect = (subject: Subject, label: string): Effect | null =>
+  subject.card.savingPerYear === null
+    ? null
+    : { label, ...changeInCost(-subject.card.savingPerYear, 'year', subject) };
