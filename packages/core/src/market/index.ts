@@ -1,3 +1,5 @@
 export * from './decide-rate';
 export * from './latest';
 export * from './offers';
+export * from './switch-request';
+export * from './shares';

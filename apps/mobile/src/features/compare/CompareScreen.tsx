@@ -1,9 +1,8 @@
-import type { Overview } from '@mortgage-review/core';
 import { router } from 'expo-router';
 import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 
-import { useOverview } from '@/shared/lib/api';
+import { type ReviewContext, useReview } from '@/shared/lib/review';
 import { Blank, Button, Loaded, TabScreen } from '@/shared/ui';
 
 import { PeerComparison } from './PeerComparison';
@@ -23,15 +22,16 @@ export function CompareScreen() {
     </Blank>
   );
 
-  function content({ loans, household: { propertyValue } }: Overview) {
-    if (loans.length === 0) return askFor('noLoans');
+  function content(context: ReviewContext | null) {
+    if (!context) return askFor('noLoans');
+    const { propertyValue } = context.facts.household;
     if (propertyValue === null) return askFor('noValue');
-    return <PeerComparison loans={loans} propertyValue={propertyValue} />;
+    return <PeerComparison review={context.review} propertyValue={propertyValue} />;
   }
 
   return (
     <TabScreen title={t('title')}>
-      <Loaded answer={useOverview()}>{content}</Loaded>
+      <Loaded answer={useReview()}>{content}</Loaded>
     </TabScreen>
   );
 }

@@ -5,10 +5,10 @@ import {
   formatMeanRate,
   formatPercent,
   formatWhole,
-  type Loan,
-  peerFigures,
+  type Review,
   stockholmDay,
   sumOf,
+  yearlyAmortizationShare,
 } from '@mortgage-review/core';
 import { router } from 'expo-router';
 import Users from 'lucide-react-native/icons/users';
@@ -22,7 +22,7 @@ import { Histogram } from './Histogram';
 import { useCompareTexts } from './texts';
 
 interface Props {
-  loans: Loan[];
+  review: Review;
   propertyValue: number;
 }
 
@@ -32,10 +32,9 @@ function verdictFor(percentile: number) {
   return percentile < 50 ? 'less' : 'more';
 }
 
-function Figures({ peers, band, loans, propertyValue }: Props & { peers: Peers; band: string }) {
+function Figures({ peers, band, review: own }: Props & { peers: Peers; band: string }) {
   const t = useCompareTexts();
   const language = useLanguage();
-  const own = peerFigures(loans, propertyValue);
   const households = sumOf(peers.histogram, ({ count }) => count);
   const share = formatPercent(Math.max(peers.percentile, 100 - peers.percentile), language);
 
@@ -59,7 +58,7 @@ function Figures({ peers, band, loans, propertyValue }: Props & { peers: Peers; 
         rows={[
           row(t('rate'), peers.p50, own.weightedRate, formatMeanRate),
           row(t('ltv'), peers.medianLtv, own.ltv, formatLtv),
-          row(t('amortization'), peers.medianAmortPct, own.amortPct, formatPercent),
+          row(t('amortization'), peers.medianAmortPct, yearlyAmortizationShare(own), formatPercent),
         ]}
       />
       <Text variant="caption">

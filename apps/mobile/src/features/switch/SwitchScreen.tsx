@@ -1,8 +1,8 @@
 import {
   formatDay,
   formatKronor,
-  kindOf,
-  loansToMove,
+  partsToday,
+  partsToMove,
   matchKey,
   type Offer,
   type Overview,
@@ -20,13 +20,14 @@ import { OfferCard } from './OfferCard';
 import { isOpen, RequestProgress } from './RequestProgress';
 import { useSwitchTexts } from './texts';
 
-function FeeNotice({ overview: { loans, today }, offers }: { overview: Overview; offers: Offer[] }) {
+function FeeNotice({ overview: { loans, today, market }, offers }: { overview: Overview; offers: Offer[] }) {
   const t = useSwitchTexts();
   const language = useLanguage();
-  const moved = new Set(offers.flatMap(({ lender }) => loansToMove(loans, lender)));
+  const parts = partsToday({ loans, today, market });
+  const moved = new Set(offers.flatMap(({ lender }) => partsToMove(parts, lender)));
   const lines = [...moved].flatMap((loan) =>
-    loan.bindingEnd && kindOf(loan, today) === 'fixed'
-      ? t('fee.part', { balance: formatKronor(loan.balance), day: formatDay(loan.bindingEnd, language) })
+    loan.fixedUntil
+      ? t('fee.part', { balance: formatKronor(loan.balance), day: formatDay(loan.fixedUntil, language) })
       : [],
   );
   if (lines.length === 0) return null;

@@ -1,45 +1,66 @@
-import { clamp, describeProblem } from '@mortgage-review/core';
+import { clamp } from '@mortgage-review/core';
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useLanguage } from '@/shared/lib/i18n';
 import { scalable, space, Text, TextField } from '@/shared/ui';
 import { Spread } from '@/shared/ui/review';
 
 import type { LeverSpec } from './lever-specs';
 import { Slider } from './Slider';
 import { useWhatIfTexts } from './texts';
+import type { LeverName } from './trial';
+
+/** With no figure, the lever goes back to where the screen opened. */
+export type MoveLever = (name: LeverName, figure: number | undefined) => void;
 
 interface Props {
   spec: LeverSpec;
-  /** Null leaves the field empty. */
-  value: number | null;
+  /** What the user has set, if anything. */
+  moved: number | undefined;
+  /** Where the lever stands in the results on screen. Null leaves the field empty. */
+  shown: number | null;
   note?: string;
+  onMove: MoveLever;
 }
 
-/** A slider and a typed field for the same figure. Text that cannot be read leaves the last good figure in use. */
-export const Lever = memo(function Lever({ spec, value, note }: Props) {
+interface Typing {
+  text: string;
+  /** Stays in use for as long as the text is no usable figure. */
+  before: number | undefined;
+  isFinished?: boolean;
+}
+
+/** A slider and a typed field for the same figure. */
+export const Lever = memo(function Lever({ spec, moved, shown, note, onMove }: Props) {
   const t = useWhatIfTexts();
-  const language = useLanguage();
-  const [typed, setTyped] = useState<{ text: string; error?: string }>();
-  const { label, unit, min, max, step, ceiling, format, schema, set } = spec;
+  const [typing, setTyping] = useState<Typing>();
+  const { name, label, unit, min, max, step, lowest, highest, format, parse } = spec;
   const withUnit = (figure: number) => `${format(figure)}\u00a0${unit}`;
-  const position = clamp(value ?? (min + max) / 2, min, max);
+  const position = clamp(moved ?? shown ?? (min + max) / 2, min, max);
+
+  function usable(text: string) {
+    const figure = parse(text);
+    return figure !== null && figure >= lowest && figure <= highest ? figure : undefined;
+  }
 
   function type(text: string) {
-    const { data = null, error } = schema.safeParse(text);
-    if (error) return setTyped({ text, error: describeProblem(error.issues[0]?.message ?? '', language) });
-    if (data !== null && (data < 0 || data > ceiling)) {
-      return setTyped({ text, error: t('outOfRange', { max: withUnit(ceiling) }) });
-    }
-    setTyped({ text });
-    if (data !== null) set(data);
+    const before = typing ? typing.before : moved;
+    setTyping({ text, before });
+    onMove(name, usable(text) ?? before);
+  }
+
+  function finishTyping() {
+    const isWrong = typing && typing.text.trim() !== '' && usable(typing.text) === undefined;
+    setTyping(isWrong ? { ...typing, isFinished: true } : undefined);
   }
 
   function slide(figure: number) {
-    setTyped(undefined);
-    set(figure);
+    setTyping(undefined);
+    onMove(name, figure);
   }
+
+  // More typing can mend "3 5", so only a figure that is too large is wrong at once.
+  const hasError = typing && (typing.isFinished || (parse(typing.text) ?? 0) > highest);
 
   return (
     <View>
@@ -54,10 +75,10 @@ export const Lever = memo(function Lever({ spec, value, note }: Props) {
             unit={unit}
             inputMode="decimal"
             selectTextOnFocus
-            value={typed?.text ?? (value === null ? '' : format(value))}
-            error={typed?.error}
+            value={typing?.text ?? (shown === null ? '' : format(shown))}
+            error={hasError ? t('outOfRange', { min: format(lowest), max: withUnit(highest) }) : undefined}
             onChangeText={type}
-            onBlur={() => !typed?.error && setTyped(undefined)}
+            onBlur={finishTyping}
             style={styles.figure}
           />
         </View>

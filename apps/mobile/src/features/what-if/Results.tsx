@@ -10,19 +10,24 @@ import {
 import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
+import { type ReviewContext, useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
 import { BeforeAfterTable, Card, colors, space, Text } from '@/shared/ui';
 import { RepaymentChart, ScoreRing } from '@/shared/ui/charts';
 import { PointsTag, Spread } from '@/shared/ui/review';
 
 import { useWhatIfTexts } from './texts';
-import { type Outcome, outcomeOf, type TrialProps } from './trial';
+import type { Outcome } from './trial';
+
+interface TrialProps {
+  context: ReviewContext;
+  outcome: Outcome;
+}
 
 /** The score and the two figures that matter most, which stay in view while a slider moves. */
-export const Summary = memo(function Summary({ context, trial }: TrialProps) {
+export const Summary = memo(function Summary({ context, outcome }: TrialProps) {
   const t = useWhatIfTexts();
-  const { after } = outcomeOf(context, trial);
-  const debtFreeText = useDebtFreeText(context.input.today);
+  const after = outcome.figures;
+  const debtFreeText = useDebtFreeText(context.facts.today);
   return (
     <Card raised style={styles.summary} testID="what-if-summary">
       <ScoreRing small total={after.score.total} />
@@ -35,31 +40,31 @@ export const Summary = memo(function Summary({ context, trial }: TrialProps) {
   );
 });
 
-function useVerdict({ context, trial }: TrialProps, { changed, after }: Outcome): string {
+function useVerdict({ context, outcome: { parts, figures: after, changesLoans } }: TrialProps): string {
   const t = useWhatIfTexts();
-  if (Object.keys(trial).length === 0) return t('verdict.untouched');
+  if (!changesLoans) return t('verdict.untouched');
 
-  const saved = interestSaved(context.mortgage.totals, changed.totals);
+  const saved = interestSaved(context.review.parts, parts);
   const direction = saved > 0 ? 'lessInterest' : 'moreInterest';
   const interest = t(`verdict.${saved === 0 ? 'sameInterest' : direction}`, {
     amount: formatKronor(Math.abs(saved)),
   });
 
   const [from, to] = [context.review.debtFreeYear, after.debtFreeYear];
-  if (from === null || to === null || from === to || isTooDistant(Math.max(from, to), context.input.today))
+  if (from === null || to === null || from === to || isTooDistant(Math.max(from, to), context.facts.today))
     return interest;
   const years = Math.abs(from - to);
   const keys = to < from ? (['yearEarlier', 'earlier'] as const) : (['yearLater', 'later'] as const);
   return `${t(`verdict.${keys[years === 1 ? 0 : 1]}`, { years })} ${interest}`;
 }
 
-export const Comparison = memo(function Comparison({ context, trial }: TrialProps) {
+export const Comparison = memo(function Comparison({ context, outcome }: TrialProps) {
   const t = useWhatIfTexts();
   const shared = useReviewTexts();
-  const { changed, after } = outcomeOf(context, trial);
-  const verdict = useVerdict({ context, trial }, { changed, after });
-  const { review, input } = context;
-  const debtFreeText = useDebtFreeText(input.today);
+  const after = outcome.figures;
+  const verdict = useVerdict({ context, outcome });
+  const { review, facts } = context;
+  const debtFreeText = useDebtFreeText(facts.today);
   const row = (label: string, textOf: (standing: Figures) => string) => ({
     label,
     before: textOf(review),
@@ -103,15 +108,15 @@ const CurveKey = memo(function CurveKey({ text, line }: { text: string; line: Vi
   );
 });
 
-export const Curves = memo(function Curves({ context, trial }: TrialProps) {
+export const Curves = memo(function Curves({ context, outcome }: TrialProps) {
   const t = useWhatIfTexts();
-  const { after } = outcomeOf(context, trial);
-  const { review, input } = context;
-  const debtFreeText = useDebtFreeText(input.today);
+  const after = outcome.figures;
+  const { review, facts } = context;
+  const debtFreeText = useDebtFreeText(facts.today);
 
   return (
     <Card title={t('curves')}>
-      <RepaymentChart today={input.today} standing={review} alternative={after} />
+      <RepaymentChart today={facts.today} standing={review} alternative={after} />
       <Spread>
         <CurveKey text={`${t('today')}: ${debtFreeText(review)}`} line={styles.todayLine} />
         <CurveKey text={`${t('title')}: ${debtFreeText(after)}`} line={styles.trialLine} />

@@ -1,9 +1,8 @@
-import { type CSSProperties, useEffect, useState } from 'react';
+import type { CSSProperties } from 'react';
 
 import { colors, TOUCH_SIZE } from '@/shared/ui';
 
 import type { SliderProps } from './slider-props';
-import { PAUSE_MS } from './TrialProvider';
 
 const track = `height: 6px; border-radius: 3px; background: linear-gradient(to right, ${colors.teal} var(--filled), ${colors.tintStrong} 0);`;
 const thumb = `appearance: none; box-sizing: border-box; width: 28px; height: 28px; margin-top: -11px; border: 2px solid ${colors.navy}; border-radius: 50%; background: ${colors.card};`;
@@ -18,14 +17,7 @@ const CSS = `
 
 /** The browser's own slider, since the phone's takes no keyboard on the web. */
 export function Slider({ label, valueText, value, min, max, step, onChange }: SliderProps) {
-  // The thumb keeps to the finger, since `value` can be a few moves behind it.
-  const [moved, setMoved] = useState<number>();
-  useEffect(() => {
-    const pause = setTimeout(() => setMoved(undefined), 2 * PAUSE_MS);
-    return () => clearTimeout(pause);
-  }, [moved]);
-  const position = moved ?? value;
-  const filled = { '--filled': `${((position - min) * 100) / (max - min)}%` } as CSSProperties;
+  const filled = { '--filled': `${((value - min) * 100) / (max - min)}%` } as CSSProperties;
   return (
     <>
       <style href="lever" precedence="default">
@@ -37,12 +29,9 @@ export function Slider({ label, valueText, value, min, max, step, onChange }: Sl
         aria-label={label}
         aria-valuetext={valueText}
         style={filled}
-        value={position}
+        value={value}
         {...{ min, max, step }}
-        onChange={({ target }) => {
-          setMoved(target.valueAsNumber);
-          onChange(target.valueAsNumber);
-        }}
+        onChange={({ target }) => onChange(target.valueAsNumber)}
       />
     </>
   );

@@ -1,47 +1,76 @@
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import type { Plan } from '@mortgage-review/core';
+import { router } from 'expo-router';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
-import { EstimateLink } from '@/features/advice';
-import { useReview } from '@/shared/lib/review';
-import { Button, DetailScreen } from '@/shared/ui';
+import { linkWithPlan, type ReviewContext, useLinkedPlan, useReview } from '@/shared/lib/review';
+import { Button, Card, DetailScreen } from '@/shared/ui';
 import { Disclaimer, WithReview } from '@/shared/ui/review';
 
-import { Levers } from './Levers';
+import { Lever, type MoveLever } from './Lever';
+import { useLeverNotes } from './lever-notes';
+import { useLeverSpecs } from './lever-specs';
 import { Comparison, Curves, Summary } from './Results';
 import { useWhatIfTexts } from './texts';
-import { InTurn, TrialProvider } from './TrialProvider';
+import { outcomeOf, type Trial } from './trial';
 
-/** Runs on the device alone, and never changes what is stored. `?card=` opens it at that card's change. */
+interface Props {
+  context: ReviewContext;
+  start: Plan;
+  onReset: () => void;
+}
+
+function Trying({ context, start, onReset }: Props) {
+  const t = useWhatIfTexts();
+  const [moved, setMoved] = useState<Trial['moved']>({});
+  const move = useCallback<MoveLever>((name, figure) => setMoved((all) => ({ ...all, [name]: figure })), []);
+  const shown = useDeferredValue(moved);
+  const outcome = useMemo(() => outcomeOf(context, { start, moved: shown }), [context, start, shown]);
+  const specs = useLeverSpecs(context);
+  const notes = useLeverNotes(context, outcome);
+
+  return (
+    <DetailScreen title={t('title')} leave="close" pinned={<Summary context={context} outcome={outcome} />}>
+      <Card>
+        {specs.map((spec) => (
+          <Lever
+            key={spec.name}
+            spec={spec}
+            moved={moved[spec.name]}
+            shown={outcome.positions[spec.name]}
+            note={notes[spec.name]}
+            onMove={move}
+          />
+        ))}
+      </Card>
+      <Comparison context={context} outcome={outcome} />
+      <Curves context={context} outcome={outcome} />
+      <Button
+        label={t('carry')}
+        disabled={!outcome.changesLoans}
+        onPress={() => router.push(linkWithPlan('/check-in', outcome.plan))}
+      />
+      <Button variant="outline" label={t('reset')} onPress={onReset} />
+      <Disclaimer />
+    </DetailScreen>
+  );
+}
+
+const NO_PLAN: Plan = {};
+
+/** Runs on the device alone, and never changes what is stored. */
 export function WhatIfScreen() {
   const t = useWhatIfTexts();
-  const title = t('title');
+  const linked = useLinkedPlan();
   const [resets, setResets] = useState(0);
-  const { card } = useLocalSearchParams();
   const answer = useReview();
-  const context = answer.data;
 
-  if (!context) {
+  if (!answer.data) {
     return (
-      <DetailScreen title={title} leave="close">
+      <DetailScreen title={t('title')} leave="close">
         <WithReview answer={answer}>{() => null}</WithReview>
       </DetailScreen>
     );
   }
-
-  const { review } = context;
-  const start = (resets === 0 && review.advice.find(({ rule }) => rule === card)?.change) || {};
-  return (
-    <TrialProvider key={`${resets}${JSON.stringify(start)}`} context={context} start={start}>
-      <DetailScreen title={title} leave="close" pinned={<InTurn panel="summary" view={Summary} />}>
-        <InTurn panel="levers" view={Levers} />
-        <InTurn panel="table" view={Comparison} />
-        {review.estimated.slice(0, 1).map((category) => (
-          <EstimateLink key={category} review={review} category={category} />
-        ))}
-        <InTurn panel="curves" view={Curves} />
-        <Button variant="outline" label={t('reset')} onPress={() => setResets(resets + 1)} />
-        <Disclaimer />
-      </DetailScreen>
-    </TrialProvider>
-  );
+  const start = resets === 0 ? linked : NO_PLAN;
+  return <Trying key={resets} context={answer.data} start={start} onReset={() => setResets(resets + 1)} />;
 }

@@ -1,0 +1,26 @@
+export const en = {
+  title: 'History',
+  summary:
+    'Your score from {{from}} to {{to}}: first {{first}}, now {{last}}, lowest {{lowest}}, highest {{highest}}.',
+  chart: 'Your score over time',
+  onlyOne: 'The chart appears once your score has been worked out more than once.',
+  capped: 'These are your latest {{number}} changes.',
+  first: 'Your first score',
+  cause: {
+    edit: 'You changed your figures',
+    bank: 'New figures from your bank',
+    benchmark: 'The benchmark moved',
+    binding: 'A binding ended',
+    payments: 'Your payments lowered the debt',
+    discount: 'A discount ended',
+    rules: 'The score’s rules changed',
+  },
+  change: '{{name}}: {{before}} → {{after}}',
+  comparedWith: 'Compared with',
+  fullPointsAt: 'Rate for full points',
+  noPointsAt: 'Rate for no points',
+  target: 'Amortization target',
+  income: 'Income a month',
+  missing: 'missing',
+  empty: { title: 'No history yet', message: 'Each change to your score is listed here, with its cause.' },
+};

@@ -1,0 +1,41 @@
+import type { en } from './en';
+
+export const sv: typeof en = {
+  title: 'Binda eller rörligt?',
+  kicker: 'Binda eller rörligt?',
+  term: { floating: 'Rörlig (3 mån)', '1y': '1 år', '3y': '3 år', '5y': '5 år' },
+  outcome: {
+    fixed: 'Kalkylen pekar mot att binda på {{term}}',
+    floating: 'Kalkylen pekar mot rörligt',
+    neutral: 'Det står och väger',
+  },
+  verdict: {
+    fixed: 'Med din risknivå är tryggheten i att binda på {{term}} värd sitt pris.',
+    floating: 'Även den bästa bindningstiden, {{term}}, kostar mer än tryggheten är värd med din risknivå.',
+    neutral: 'Rörligt och bundet på {{term}} går ungefär jämnt upp med din risknivå.',
+  },
+  confidence: { low: 'Låg säkerhet', medium: 'Medelhög säkerhet', high: 'Hög säkerhet' },
+  toleranceHint: 'Ju sämre du tål en högre månadskostnad, desto mer är tryggheten värd.',
+  averages: 'Snitträntor',
+  averageOf: '{{term}}, {{month}}',
+  source: 'Nya och omförhandlade lån på hela marknaden. Källa: SCB, på uppdrag av Riksbanken.',
+  why: 'Därför',
+  drift: 'Trend sedan {{month}}',
+  cappedDrift: 'Trend sedan {{month}}, begränsad från {{trend}}',
+  premium: 'Vad tryggheten är värd för dig',
+  breakEven: 'Värt att binda under',
+  margin: 'Marginal för {{term}}',
+  marginNote: 'Tal med tecken är procentenheter. Är marginalen mindre än 0,1 står det och väger.',
+  doubtsTitle: 'Därför är säkerheten låg',
+  doubt: {
+    'close-call': 'Marginalen är för liten för att peka åt något håll.',
+    'short-history': 'Trenden bygger på mindre än tre månaders räntor.',
+    'old-rates': 'De senaste räntorna är från {{month}}, för mer än tre månader sedan.',
+    'rests-on-trend': 'Utan trenden hade resultatet blivit ett annat.',
+  },
+  rate: 'Ränta',
+  floating: 'Rörlig',
+  monthlyInterest: 'Per månad',
+  onYourDebt: 'Räntan på hela din skuld, {{debt}}, med de här snitträntorna:',
+  unavailable: 'Det finns inga marknadsräntor att jämföra ännu.',
+};
