@@ -13,7 +13,9 @@ import { addHouseholds, ratesFrom } from './support/households';
 
 const filledTables = async (db) =>
   Object.entries(await dump(db))
-    .flatMap(([name, rows]) => (rows.length > 0 && !/^(kysely|jobs|benchmarks)/.test(name) ? name : []))
+    .flatMap(([name, rows]) =>
+      rows.length > 0 && !/^(kysely|jobs|server_key|benchmarks)/.test(name) ? name : [],
+    )
     .sort();
 
 test('deletion leaves only the sign-in counters and consents to revoke, and those not for long', async (t) => {
@@ -28,7 +30,7 @@ test('deletion leaves only the sign-in counters and consents to revoke, and thos
   await user.post('/feedback', { text: 'Hej' });
   await api.guest.post('/auth/code', { email });
   const tables = Object.keys(await dump(api.db)).filter(
-    (name) => !/^(kysely|jobs|benchmarks|revocations)/.test(name),
+    (name) => !/^(kysely|jobs|server_key|benchmarks|revocations)/.test(name),
   );
   assert.deepEqual(await filledTables(api.db), tables.sort());
 

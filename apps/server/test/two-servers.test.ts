@@ -5,6 +5,7 @@ import { test } from 'node:test';
 
 import { startScriptedBank } from '@mortgage-review/demo-bank/scripted';
 
+import { MIGRATIONS } from '../src/base/database/migrate';
 import { openDatabase } from '../src/base/database/open';
 import { atEnd, onPostgres } from './support/database';
 import { startSmtp } from './support/loopback';
@@ -80,7 +81,11 @@ test('servers that open an empty database at the same moment all start', onPostg
   const { DATABASE_URL } = await scratchStorage(t);
   const opened = await Promise.all([1, 2, 3, 4].map(() => openDatabase({ url: DATABASE_URL })));
   atEnd(t, () => Promise.all(opened.map(({ db }) => db.destroy())));
-  assert.equal((await opened[0].db.selectFrom('kysely_migration').selectAll().execute()).length, 1);
+  const applied = await opened[0].db.selectFrom('kysely_migration').select('name').orderBy('name').execute();
+  assert.deepEqual(
+    applied.map(({ name }) => name),
+    Object.keys(MIGRATIONS),
+  );
 });
 
 test('a server that takes over from one killed in the middle of a sync stores it once', async (t) => {

@@ -17,6 +17,7 @@ import { overviewRoute, scoreRoutes } from '../features/score/routes';
 import type { Services } from '../base/services';
 import { VERSION } from '../base/support/version';
 import { switchRoutes } from '../features/switching/routes';
+import { limitWrites } from '../base/http/rate-limits';
 import { refusal } from '../base/http/refusals';
 import { answers, type Api } from '../base/http/routes';
 import { duplicateRoutes } from '../features/bank/duplicates/routes';
@@ -99,6 +100,7 @@ export async function apiRoutes(api: Api, services: Services): Promise<void> {
   overviewRoute(api, services);
   await api.register(async (signedIn: Api) => {
     signedIn.addHook('onRequest', requireSession(services));
+    signedIn.addHook('onRequest', limitWrites(signedIn, services.settings.writesPerMinute));
     for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(signedIn, services);
   });
 }

@@ -40,7 +40,7 @@ export async function startSmtp(t, options = { disabledCommands: ['STARTTLS'] })
   return {
     port: server.server.address().port,
     mailTo,
-    codes: (address) => mailTo(address).map(({ raw }) => /code is (\d{6})/.exec(raw)[1]),
+    codes: (address) => mailTo(address).map(({ raw }) => /code is (\d+)/.exec(raw)[1]),
   };
 }
 

@@ -5,13 +5,11 @@ import http from 'node:http';
 import https from 'node:https';
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { fileURLToPath } from 'node:url';
 
 import { clientOf } from './client';
+import { commandFile } from './command';
 import { atEnd, POSTGRES_URL, scratchFolder, scratchPostgres } from './database';
 import { SECRET_KEY } from './world';
-
-const MAIN = fileURLToPath(new URL('../../src/main.ts', import.meta.url));
 
 /** Polls until `read` gives something. */
 export async function eventually(read, what = 'The condition') {
@@ -29,7 +27,7 @@ export const scratchStorage = async (t) => ({
 });
 
 function launch(args, environment) {
-  const child = spawn(process.execPath, ['--import', 'tsx', MAIN, ...args], {
+  const child = spawn(process.execPath, [commandFile(), ...args], {
     env: { PATH: process.env.PATH, PORT: '0', ...environment },
   });
   const run = { child, output: '', closed: once(child, 'close') };
@@ -73,7 +71,7 @@ export async function startProcess(t, environment, { args = [], ca }: any = {}) 
   }
 
   const guest = clientOf(send);
-  const printedCode = (email) => run.output.match(new RegExp(`(?<=for ${email}: )\\d{6}`, 'g'));
+  const printedCode = (email) => run.output.match(new RegExp(`(?<=for ${email}: )\\d+`, 'g'));
   async function signIn(email = 'a@example.com', codes = printedCode) {
     const earlier = codes(email)?.length ?? 0;
     await guest.post('/auth/code', { email });

@@ -37,7 +37,7 @@ export async function openWorld({
     const text = catchMail
       ? mail.findLast(({ to }) => to === address)?.text
       : printed.findLast((line) => line.includes(` ${address}: `))?.split(': ')[1];
-    return text?.match(/\d{6}/)[0] ?? null;
+    return text?.match(/\d{6,}/)[0] ?? null;
   }
 
   async function signIn(email) {

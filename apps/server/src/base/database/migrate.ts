@@ -8,7 +8,7 @@ import * as bankAnswers from './migrations/0004-bank-answers';
 import type { Db } from './tables';
 
 /** The last name is the database's format version. A released migration is never edited: add another. */
-const MIGRATIONS = {
+export const MIGRATIONS = {
   '0001-first-release': firstRelease,
   '0002-keys-and-sign-in': keysAndSignIn,
   '0003-loans-over-time': loansOverTime,

@@ -5,8 +5,8 @@ import { SECOND } from '../support/time';
 import { preparedNameOf } from './prepared';
 import { DatabaseUnavailable } from './unavailable';
 
-/** The SQLSTATE classes for a lost connection, a lack of resources and a shutdown. */
-const OUTAGE = /^(08|53|57)/;
+/** The SQLSTATE classes for a lost connection, a lack of resources and a shutdown, and the code for read-only. */
+const OUTAGE = /^(08|53|57|25006)/;
 
 const isOutage = (error: unknown) => !(error instanceof pg.DatabaseError) || OUTAGE.test(error.code ?? '');
 

@@ -11,3 +11,12 @@ const SQLITE_OUTAGE = /^SQLITE_(BUSY|FULL|IOERR|READONLY|CANTOPEN)/;
 
 export const isDatabaseOutage = (error: Error & { code?: string }): boolean =>
   error instanceof DatabaseUnavailable || SQLITE_OUTAGE.test(error.code ?? '');
+
+/** Catches for a write that a read makes in passing, so that reads go on when the disk is full. */
+export function ignoreOutage(error: Error): void {
+  if (!isDatabaseOutage(error)) throw error;
+}
+
+export function ignoreUnlessOutage(error: Error): void {
+  if (isDatabaseOutage(error)) throw error;
+}

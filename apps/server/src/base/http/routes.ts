@@ -2,7 +2,6 @@ import { refusalSchema } from '@mortgage-review/core/schemas';
 import type {
   FastifyBaseLogger,
   FastifyInstance,
-  FastifyRequest,
   RawReplyDefaultExpression,
   RawRequestDefaultExpression,
   RawServerDefault,
@@ -11,6 +10,7 @@ import type { ZodTypeProvider } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 
 import { HOUR } from '../support/time';
+import { rateLimit } from './rate-limits';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -33,12 +33,7 @@ export const pageQuery = z.object({ before: z.guid().optional().describe('The la
 export const answers = <Body extends z.ZodType>(body: Body) => ({ 200: body, default: refusalSchema });
 export const answersNothing = { 204: z.undefined().describe('Done'), default: refusalSchema };
 
-/** For a route that makes the server mail, call someone or read a whole account. Each process counts for itself. */
+/** For a route that makes the server mail, call someone or read a whole account. */
 export const hourlyLimit = (max: number) => ({
-  rateLimit: {
-    max,
-    timeWindow: HOUR,
-    hook: 'preHandler' as const,
-    keyGenerator: ({ userId }: FastifyRequest) => userId,
-  },
+  rateLimit: { ...rateLimit(max, HOUR, ({ userId }) => userId), hook: 'preHandler' as const },
 });

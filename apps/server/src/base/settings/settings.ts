@@ -26,6 +26,8 @@ export interface Settings {
   appOrigins: string[];
   /** The database is a throw-away one: samples count as peers, and the demo bank answers for every bank. */
   sampleData: boolean;
+  /** For one user, over all routes. */
+  writesPerMinute: number;
 }
 
 export type Environment = Record<string, string | undefined>;
@@ -70,5 +72,6 @@ export function readSettings(environment: Environment): Settings {
     ),
     secretKey: set.SECRET_KEY ?? readOrCreateKey(dataDir),
     sampleData: false,
+    writesPerMinute: 600,
   };
 }

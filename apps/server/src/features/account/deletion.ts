@@ -1,4 +1,4 @@
-import { withdrawCode } from '../auth/sign-in';
+import { withdrawCode } from '../auth/codes';
 import { liveConsentsOf } from '../bank/connections/queries';
 import { queueRevocations, revokeAtOnce } from '../bank/connections/revocations';
 import { requestErasure } from '../../base/jobs/nightly';

@@ -5,10 +5,14 @@ import type { Services } from '../../base/services';
 import { DAY, HOUR } from '../../base/support/time';
 import { signInRefusal } from './refusals';
 
+/** A stranger's requests are counted against their own network, so that they close nothing for the address's owner. */
 const COUNTERS = {
-  codesForAddress: { most: 5, period: HOUR, refuse: 'too_many_codes' },
   codesForClient: { most: 200, period: HOUR, refuse: 'too_many_codes' },
-  wrongTries: { most: 20, period: DAY, refuse: 'too_many_wrong_codes' },
+  codesForAddressAndNetwork: { most: 5, period: HOUR, refuse: 'too_many_codes' },
+  codesForAddress: { most: Infinity, period: HOUR, refuse: 'too_many_codes' },
+  wrongForAddressAndNetwork: { most: 20, period: DAY, refuse: 'too_many_wrong_codes' },
+  // It takes 50,000 networks to get here. A million tries at a long code are worth one at a short code.
+  wrongForAddress: { most: 1_000_000, period: DAY, refuse: 'too_many_wrong_codes' },
 } as const;
 
 type Counter = keyof typeof COUNTERS;
@@ -19,7 +23,7 @@ export async function countOne(
   trx: Db,
   counter: Counter,
   subject: string,
-): Promise<void> {
+): Promise<number> {
   const { most, period, refuse } = COUNTERS[counter];
   const key = secrets.digest(counter, subject);
   const isOver = sql`sign_in_counters."expiresAt" <= ${now()} or sign_in_counters.count = 0`;
@@ -35,6 +39,7 @@ export async function countOne(
     .returning('count')
     .executeTakeFirstOrThrow();
   if (count > most) throw signInRefusal(refuse);
+  return count;
 }
 
 export async function uncountOne(
@@ -49,4 +54,19 @@ export async function uncountOne(
     .where('key', '=', secrets.digest(counter, subject))
     .where('count', '>', 0)
     .execute();
+}
+
+export async function countOf(
+  { now, secrets }: Services,
+  db: Db,
+  counter: Counter,
+  subject: string,
+): Promise<number> {
+  const row = await db
+    .selectFrom('sign_in_counters')
+    .select('count')
+    .where('key', '=', secrets.digest(counter, subject))
+    .where('expiresAt', '>', now())
+    .executeTakeFirst();
+  return row?.count ?? 0;
 }

@@ -13,8 +13,8 @@ export const signInRefusal = defineRefusals({
   ],
   too_many_wrong_codes: [
     429,
-    'Too many wrong codes have been tried. Try again in 24 hours.',
-    'För många felaktiga koder har angetts. Försök igen om ett dygn.',
+    'Too many wrong codes have been tried from this network. Use another network, or try again in 24 hours.',
+    'För många felaktiga koder har angetts från det här nätverket. Byt nätverk eller försök igen om ett dygn.',
   ],
   mail_unavailable: [
     503,

@@ -2,11 +2,17 @@ import { normalizeIP } from '@fastify/rate-limit';
 import { codeRequestSchema, sessionSchema, signInSchema, signOutSchema } from '@mortgage-review/core/schemas';
 
 import { languageOf } from '../../base/http/language';
+import { rateLimit } from '../../base/http/rate-limits';
 import { answers, answersNothing, type Api } from '../../base/http/routes';
 import type { Services } from '../../base/services';
 import { HOUR } from '../../base/support/time';
+import type { Caller } from './codes';
+import { sendCode } from './send-code';
 import { endAllSessions, endSession, requireSession, tokenHashOf } from './sessions';
-import { sendCode, signIn } from './sign-in';
+import { signIn } from './sign-in';
+
+/** One subscriber can hold a whole IPv6 /48. */
+const callerOf = (email: string, ip: string): Caller => ({ email, network: normalizeIP(ip, 48) });
 
 export function authRoutes(api: Api, services: Services): void {
   api.post(
@@ -20,7 +26,8 @@ export function authRoutes(api: Api, services: Services): void {
       },
     },
     async (request, reply) => {
-      await sendCode(services, request.body.email, normalizeIP(request.ip), languageOf(request));
+      const { body, ip } = request;
+      await sendCode(services, callerOf(body.email, ip), normalizeIP(ip), languageOf(request));
       return reply.status(204).send();
     },
   );
@@ -35,9 +42,9 @@ export function authRoutes(api: Api, services: Services): void {
         response: answers(sessionSchema),
       },
       // Each try stores a counter, whatever its address.
-      config: { rateLimit: { max: 2000, timeWindow: HOUR } },
+      config: { rateLimit: rateLimit(2000, HOUR, ({ ip }) => normalizeIP(ip)) },
     },
-    async ({ body }) => ({ token: await signIn(services, body.email, body.code) }),
+    async ({ body, ip }) => ({ token: await signIn(services, callerOf(body.email, ip), body.code) }),
   );
 
   api.post(

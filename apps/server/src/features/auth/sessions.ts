@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 
 import { preparedQuery } from '../../base/database/prepared';
 import type { Db, Tables } from '../../base/database/tables';
+import { ignoreOutage } from '../../base/database/unavailable';
 import { refusal } from '../../base/http/refusals';
 import type { Services } from '../../base/services';
 import { DAY, HOUR } from '../../base/support/time';
@@ -34,7 +35,12 @@ export async function acceptSession<Session extends { expiresAt: number }>(
   if (!session || session.expiresAt <= now()) throw refusal('signed_out');
   const expiresAt = now() + LIFETIME;
   if (expiresAt - session.expiresAt >= RENEW_AFTER)
-    await db.updateTable('sessions').set({ expiresAt }).where('tokenHash', '=', tokenHash).execute();
+    await db
+      .updateTable('sessions')
+      .set({ expiresAt })
+      .where('tokenHash', '=', tokenHash)
+      .execute()
+      .catch(ignoreOutage);
   return session;
 }
 

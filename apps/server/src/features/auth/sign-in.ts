@@ -1,96 +1,25 @@
-import { randomInt } from 'node:crypto';
-
-import type { Language } from '@mortgage-review/core';
-import { sql } from 'kysely';
-
-import { findOrCreateUser } from '../users/queries';
-import type { Db } from '../../base/database/tables';
-import { queueMail, sendAtOnce, withdrawMail } from '../../base/mail/outbox';
+import { transactionInTurn } from '../../base/database/turns';
 import type { Services } from '../../base/services';
-import { MINUTE, SECOND, waitAtMost } from '../../base/support/time';
+import { findOrCreateUser } from '../users/queries';
+import { type Caller, lockCode, pairOf, tryCode, withdrawCode } from './codes';
 import { countOne, uncountOne } from './counters';
-import { newSession } from './sessions';
 import { signInRefusal } from './refusals';
-
-const CODE_LIFETIME = 10 * MINUTE;
-const TRIES_FOR_A_CODE = 5;
-
-const CODE_MAIL = {
-  en: (code: string) => ({
-    subject: 'Your sign-in code for Mortgage Review',
-    text: `Your code is ${code}\n\nIt is valid for ten minutes. If you did not ask for it, you can ignore this email.`,
-  }),
-  sv: (code: string) => ({
-    subject: 'Din engångskod till Mortgage Review',
-    text: `Din engångskod är ${code}\n\nDen gäller i tio minuter. Om du inte har bett om den kan du bortse från det här mejlet.`,
-  }),
-};
-
-const addressDigestOf = ({ secrets }: Services, email: string) => secrets.digest('address', email);
-const codeDigestOf = ({ secrets }: Services, email: string, code: string) =>
-  secrets.digest('code', `${email} ${code}`);
-
-export async function withdrawCode(services: Services, trx: Db, email: string): Promise<void> {
-  const addressDigest = addressDigestOf(services, email);
-  await trx.deleteFrom('sign_in_codes').where('addressDigest', '=', addressDigest).execute();
-  await withdrawMail(trx, addressDigest);
-}
-
-export async function sendCode(
-  services: Services,
-  email: string,
-  client: string,
-  language: Language,
-): Promise<void> {
-  const { db, now, mailer, log, background } = services;
-  const code = String(randomInt(1_000_000)).padStart(6, '0');
-  const addressDigest = addressDigestOf(services, email);
-
-  const queued = await db.transaction().execute(async (trx) => {
-    await countOne(services, trx, 'codesForClient', client);
-    await countOne(services, trx, 'codesForAddress', email);
-    await withdrawCode(services, trx, email);
-    await trx
-      .insertInto('sign_in_codes')
-      .values({
-        addressDigest,
-        codeDigest: codeDigestOf(services, email, code),
-        tries: 0,
-        expiresAt: now() + CODE_LIFETIME,
-      })
-      .execute();
-    const mail = { to: email, ...CODE_MAIL[language](code), owner: addressDigest, lifetime: CODE_LIFETIME };
-    return mailer && queueMail(services, trx, mail);
-  });
-  if (!queued) return log.say(`Sign-in code for ${email}: ${code}`);
-
-  const outcome = await waitAtMost(
-    5 * SECOND,
-    background.run('Mailing a code', sendAtOnce(services, queued)),
-  );
-  if (outcome !== 'failed') return;
-  // An outage must not use up the address's five codes.
-  await uncountOne(services, db, 'codesForAddress', email);
-  throw signInRefusal('mail_unavailable');
-}
+import { newSession } from './sessions';
 
 /** The new session's token. The first sign-in creates the account. */
-export async function signIn(services: Services, email: string, code: string): Promise<string> {
+export async function signIn(services: Services, caller: Caller, typed: string): Promise<string> {
   const { db, now } = services;
-  const token = await db.transaction().execute(async (trx) => {
-    await countOne(services, trx, 'wrongTries', email);
-    const sent = await trx
-      .updateTable('sign_in_codes')
-      .set({ tries: sql`tries + 1` })
-      .where('addressDigest', '=', addressDigestOf(services, email))
-      .where('tries', '<', TRIES_FOR_A_CODE)
-      .where('expiresAt', '>', now())
-      .returning('codeDigest')
-      .executeTakeFirst();
-    // Returned and not thrown, so that the wrong try is committed.
-    if (sent?.codeDigest !== codeDigestOf(services, email, code)) return null;
+  const { email } = caller;
+  // A wrong try is returned and not thrown, so that it is committed.
+  const token = await transactionInTurn(db, caller.network, async (trx) => {
+    await countOne(services, trx, 'wrongForAddressAndNetwork', pairOf(caller));
+    const code = await lockCode(services, trx, email);
+    if (!code) return null;
+    await countOne(services, trx, 'wrongForAddress', email);
+    if (!(await tryCode(services, trx, code, caller, typed))) return null;
 
-    await uncountOne(services, trx, 'wrongTries', email);
+    await uncountOne(services, trx, 'wrongForAddressAndNetwork', pairOf(caller));
+    await uncountOne(services, trx, 'wrongForAddress', email);
     await withdrawCode(services, trx, email);
     const session = newSession(await findOrCreateUser(trx, email, now()), now());
     await trx.insertInto('sessions').values(session.row).execute();

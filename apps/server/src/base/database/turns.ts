@@ -1,0 +1,23 @@
+import { setImmediate as letRequestsIn } from 'node:timers/promises';
+
+import type { Db } from './tables';
+import { ignoreUnlessOutage } from './unavailable';
+
+const lastInLine = new Map<string, Promise<unknown>>();
+
+/**
+ * Runs the transactions that have the same `key` one at a time. They would wait for each other's locks anyway, and
+ * here they wait without a connection, so one caller's many requests cannot take the pool from everyone else.
+ */
+export function transactionInTurn<Result>(
+  db: Db,
+  key: string,
+  work: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  const run = () => db.transaction().execute(work);
+  // An outage fails the whole line at once, or each would wait out a timeout of its own.
+  const before = lastInLine.get(key)?.catch(ignoreUnlessOutage);
+  const result = before ? before.then(() => letRequestsIn()).then(run) : run();
+  lastInLine.set(key, result);
+  return result.finally(() => lastInLine.get(key) === result && lastInLine.delete(key));
+}
