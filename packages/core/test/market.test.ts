@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, test } from 'node:test';
 
-import { decideRate, lenderAverages, switchOffers } from '../src';
-import { readCases } from './support/cases';
+import { decideRate, lenderAverages, partsToday, switchOffers } from '../src';
+import { factsWith, readCases } from './support/cases';
 
 const row = (lender, rate, date, term = 'floating') => ({ lender, term, rate, date });
 
@@ -42,7 +42,7 @@ describe('offers', () => {
     row('Skandia', 1, '2027-02-01'),
   ];
   const offersFor = (...loans) =>
-    switchOffers(loans, lenderAverages(rates, '2027-01-06')).map((offer) => [
+    switchOffers(partsToday(factsWith(...loans)), lenderAverages(rates, '2027-01-06')).map((offer) => [
       offer.lender,
       offer.savingPerYear,
     ]);

@@ -1,111 +1,70 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import fc from 'fast-check';
+import {
+  applyPlan,
+  balanceOf,
+  figuresOf,
+  interestSaved,
+  isFixed,
+  partsToday,
+  reviewMortgage,
+  statementsAfter,
+  sumOf,
+} from '../src';
+import { holdsForAll, restated } from './support/households';
 
-import { daysAfter, kindOf, lookAhead, reduceLoans, reviewMortgage, standingOf, withChange } from '../src';
-import { reviewInputs, SEEDED } from './support/households';
-
-const editCardLoans = ({ loans }, card, fields) =>
-  loans.map((loan) => (card.loanIds.includes(loan.id) ? { ...loan, ...fields } : loan));
-
-const floatingAtAverage = ({ market }) => ({ rateType: 'floating', bindingEnd: null, rate: market.floating });
-
-function fixForAYear({ today, loans, market }, { amount }) {
-  let left = amount;
-  return loans.flatMap((loan) => {
-    const balance = kindOf(loan, today) === 'fixed' ? 0 : Math.min(left, loan.balance);
-    left -= balance;
-    const rate = loan.rate + market['1y'] - market.floating;
-    const fixed = {
-      id: `${loan.id}-fixed`,
-      balance,
-      rate,
-      rateType: 'fixed',
-      bindingEnd: daysAfter(today, 365),
-    };
-    return [
-      { ...loan, balance: loan.balance - balance },
-      { ...fixed, monthlyAmortization: 0 },
-    ];
-  });
-}
-
-const payMore = ({ loans: [first, ...rest] }, { amount }) => [
-  { ...first, monthlyAmortization: first.monthlyAmortization + amount },
-  ...rest,
-];
-
-/** What a user would store after following the card. */
-const FOLLOW = {
-  'duration.binding-ends': (input, card) => editCardLoans(input, card, floatingAtAverage(input)),
-  'rate.negotiate': (input, card) => editCardLoans(input, card, floatingAtAverage(input)),
-  'duration.fix-more': fixForAYear,
-  'amortization.below-minimum': payMore,
-  'amortization.below-target': payMore,
-  'amortization.none': payMore,
-  'amortization.faster': payMore,
-};
-
-/** Shares of a payment are seldom whole kronor, so each way of rounding them is a way to follow the card. */
-function waysToPayOff(loans, amount, debt) {
-  const ways = loans.reduce(
-    (sofar, loan) => {
-      const exact = (loan.balance * amount) / debt;
-      const shares = [...new Set([Math.floor(exact), Math.ceil(exact)])];
-      return sofar.flatMap((way) =>
-        shares.map((share) => [...way, { ...loan, balance: loan.balance - share }]),
+test('saving what a card or the steps together fill in gives exactly the points and the saving that they showed', () => {
+  const followed = new Set();
+  holdsForAll((facts) => {
+    const review = reviewMortgage(facts);
+    const promises = [...review.advice, { rule: 'together', ...review.together }].filter(({ plan }) => plan);
+    for (const { rule, plan, points, savingPerYear } of promises) {
+      const planned = applyPlan(review.parts, plan, facts);
+      // No form takes a payment above the whole debt.
+      if (sumOf(planned, ({ payment }) => payment) > balanceOf(planned)) continue;
+      const statements = statementsAfter(review.parts, plan, facts).parts.map(({ statement }, at) => ({
+        ...statement,
+        amortizationIncomplete: planned[at].paymentUnknown,
+      }));
+      assert.ok(
+        statements.every(({ balance, monthlyAmortization }) => balance >= Math.max(1, monthlyAmortization)),
       );
-    },
-    [[]],
-  );
-  return ways.filter((way) => way.reduce((sum, { balance }) => sum + balance, 0) === debt - amount);
-}
-
-const totalWith = (input, loans) =>
-  reviewMortgage({
-    ...input,
-    loans: loans.filter((loan) => loan.balance > 0 || loan.monthlyAmortization !== 0),
-  }).score.total;
-
-test("making a card's change to the loans gives the total that it showed, and so does trying it", () => {
-  const rulesSeen = new Set();
-  fc.assert(
-    fc.property(reviewInputs, (input) => {
-      const review = reviewMortgage(input);
-      for (const card of review.advice.filter(({ points }) => points !== null)) {
-        const promised = review.score.total + card.points;
-        assert.equal(standingOf(withChange(reduceLoans(input), card.change)).score.total, promised);
-
-        if (card.rule !== 'debt.next-step')
-          assert.equal(totalWith(input, FOLLOW[card.rule](input, card)), promised);
-        else if (review.totalDebt - card.amount >= 10_000) {
-          const totals = waysToPayOff(input.loans, card.amount, review.totalDebt).map((way) =>
-            totalWith(input, way),
-          );
-          assert.ok(totals.includes(promised), `${totals} lacks ${promised}`);
-        }
-        rulesSeen.add(card.rule);
-      }
-    }),
-    SEEDED,
-  );
-  assert.deepEqual([...rulesSeen].sort(), [...Object.keys(FOLLOW), 'debt.next-step'].sort());
+      const saved = reviewMortgage(restated(facts, statements));
+      assert.equal(saved.score.total, review.score.total + points, rule);
+      assert.equal(interestSaved(review.parts, saved.parts), savingPerYear ?? 0, rule);
+      followed.add(rule);
+    }
+  }, 2000);
+  assert.deepEqual([...followed].sort(), [
+    'amortization.below-minimum',
+    'amortization.below-target',
+    'amortization.faster',
+    'amortization.none',
+    'debt.next-step',
+    'duration.fix-more',
+    'rate.negotiate',
+    'together',
+  ]);
 });
 
-test('the look ahead gives what the loans score once those bindings float', () => {
-  fc.assert(
-    fc.property(reviewInputs, (input) => {
-      for (const { day, after } of lookAhead(reduceLoans(input))) {
-        const loans = input.loans.map((loan) =>
-          kindOf(loan, input.today) === 'fixed' && loan.bindingEnd <= day
-            ? { ...loan, ...floatingAtAverage(input) }
-            : loan,
-        );
-        const stored = reviewMortgage({ ...input, loans });
-        assert.deepEqual([after.score, after.monthlyCost], [stored.score, stored.monthlyCost]);
-      }
-    }),
-    SEEDED,
-  );
-});
+test('a step made twice does no more than it says', () =>
+  holdsForAll((facts) => {
+    const parts = partsToday(facts);
+    const after = (...plans) =>
+      figuresOf(
+        plans.reduce((sofar, plan) => applyPlan(sofar, plan, facts), parts),
+        facts,
+      );
+    const twice = (plan) => after(plan, plan);
+    const [debt, fixed] = [balanceOf(parts), balanceOf(parts.filter(isFixed))];
+    const amount = Math.ceil(debt * 0.3);
+
+    assert.deepEqual(twice({ match: true }), after({ match: true }));
+    for (const step of ['fix', 'float', 'pay', 'amortize'])
+      assert.deepEqual(twice({ [step]: amount }), after({ [step]: 2 * amount }), step);
+    assert.equal(twice({ fix: amount }).fixedDebt, Math.min(debt, fixed + 2 * amount));
+    assert.equal(twice({ float: amount }).fixedDebt, Math.max(0, fixed - 2 * amount));
+    assert.equal(twice({ pay: amount }).totalDebt, Math.max(0, debt - 2 * amount));
+    assert.deepEqual(parts, partsToday(facts), 'a step leaves its input as it was');
+  }, 400));

@@ -3,8 +3,15 @@ import { test } from 'node:test';
 
 import fc from 'fast-check';
 
-import { CATEGORIES, daysBetween, pointsOf, reviewMortgage } from '../src';
-import { reviewInputs, SEEDED } from './support/households';
+import { CATEGORIES, daysBetween, partsToday, reviewMortgage, statementOf, subScoreOf } from '../src';
+import { mortgages, restated, SEEDED } from './support/households';
+
+const statedToday = mortgages.map((facts) =>
+  restated(
+    facts,
+    partsToday(facts).map((part) => statementOf(part, facts.today)),
+  ),
+);
 
 const totalOf = (input) => reviewMortgage(input).score.total;
 const editLoan = (input, pick, edit) => ({
@@ -16,9 +23,9 @@ const editLoan = (input, pick, edit) => ({
 
 test('each sub-score is a whole number from 0 to 25, and they add up', () => {
   fc.assert(
-    fc.property(reviewInputs, (input) => {
+    fc.property(statedToday, (input) => {
       const { score } = reviewMortgage(input);
-      const points = CATEGORIES.map((category) => pointsOf(score, category));
+      const points = CATEGORIES.map((category) => subScoreOf(score, category));
       assert.ok(points.every((value) => Number.isInteger(value) && value >= 0 && value <= 25));
       assert.equal(points[0] + points[1] + points[2] + points[3], score.total);
     }),
@@ -28,7 +35,7 @@ test('each sub-score is a whole number from 0 to 25, and they add up', () => {
 
 test('a lower rate never lowers the score', () => {
   fc.assert(
-    fc.property(reviewInputs, fc.nat(), fc.integer({ min: 1, max: 1000 }), (input, pick, cut) => {
+    fc.property(statedToday, fc.nat(), fc.integer({ min: 1, max: 1000 }), (input, pick, cut) => {
       const lower = ({ rate }) => ({ rate: Math.max(0, Math.round(rate * 1000) - cut) / 1000 });
       assert.ok(totalOf(editLoan(input, pick, lower)) >= totalOf(input));
     }),
@@ -38,9 +45,9 @@ test('a lower rate never lowers the score', () => {
 
 test('a higher payment never lowers the score', () => {
   fc.assert(
-    fc.property(reviewInputs, fc.nat(), fc.integer({ min: 1, max: 5000 }), (input, pick, extra) => {
-      const raise = ({ monthlyAmortization: paid, balance }) => ({
-        monthlyAmortization: paid === null ? null : Math.min(balance, paid + extra),
+    fc.property(statedToday, fc.nat(), fc.integer({ min: 1, max: 5000 }), (input, pick, extra) => {
+      const raise = ({ monthlyAmortization: paid }) => ({
+        monthlyAmortization: paid === null ? null : paid + extra,
       });
       assert.ok(totalOf(editLoan(input, pick, raise)) >= totalOf(input));
     }),
@@ -48,15 +55,13 @@ test('a higher payment never lowers the score', () => {
   );
 });
 
-test('the order of the loans changes no figure', () => {
+test("the order of the loans changes none of today's figures", () => {
   fc.assert(
-    fc.property(reviewInputs, (input) => {
+    fc.property(statedToday, (input) => {
       const figures = (loans) => {
-        const review = reviewMortgage({ ...input, loans });
-        return {
-          ...review,
-          advice: review.advice.map((card) => ({ ...card, loanIds: card.loanIds.toSorted() })),
-        };
+        // Steps and later payments take parts in list order, so the cards may differ.
+        const { parts: _, together: __, advice: ___, ...today } = reviewMortgage({ ...input, loans });
+        return today;
       };
       assert.deepEqual(figures(input.loans.toReversed()), figures(input.loans));
     }),
@@ -101,7 +106,7 @@ function pointsByHand({ today, household, loans, benchmark, market }) {
 
 test('the points agree with the formulas worked in exact fractions', () => {
   fc.assert(
-    fc.property(reviewInputs, (input) => {
+    fc.property(statedToday, (input) => {
       const { rateScore, durationScore, debtScore } = reviewMortgage(input).score;
       assert.deepEqual({ rateScore, durationScore, debtScore }, pointsByHand(input));
     }),
