@@ -1,57 +1,70 @@
 import type { AdviceCard } from '@mortgage-review/core';
+import type { Href } from 'expo-router';
+
+import { linkWithPlan } from '@/shared/lib/review';
 
 import type { ActionName } from './texts';
 
 export interface Action {
   name: ActionName;
-  /** Null for the message to the bank, which opens in a sheet. */
-  href: string | null;
+  /** Null for the letters, which open in a sheet. */
+  href: Href | null;
 }
 
-const otherLenders: Action = { name: 'otherLenders', href: '/switch' };
+const BUTTONS_ON_A_CARD = 2;
+
+const writeToBank: Action = { name: 'writeToBank', href: null };
+const switchLender: Action = { name: 'switchLender', href: '/switch' };
 const rateDecision: Action = { name: 'rateDecision', href: '/rate-decision' };
-const editHousehold = (name: ActionName, field: string): Action => ({
-  name,
-  href: `/household?focus=${field}`,
-});
+const overTime: Action = { name: 'overTime', href: '/over-time' };
+const checkBasis: Action = { name: 'checkBasis', href: '/basis' };
 
-/** What can be done about a card, the main action first. */
-export function actionsOf({ rule, category, loanIds }: AdviceCard): [Action, ...Action[]] {
-  const tryIt: Action = { name: 'tryIt', href: `/what-if?card=${rule}` };
-  const editLoan = (name: ActionName, field: string): Action => ({
-    name,
-    href: `/loans/${loanIds[0]}/edit?focus=${field}`,
-  });
-
+/** What can be done about a card, the most useful first. */
+function actionsFor({ rule, plan, loanIds }: AdviceCard): Action[] {
+  const tryIt: Action[] = plan ? [{ name: 'tryIt', href: linkWithPlan('/what-if', plan) }] : [];
   switch (rule) {
     case 'rate.update':
-      return [editLoan('updateRate', 'rate')];
+      return [{ name: 'checkFigures', href: '/check-in' }];
     case 'amortization.unknown':
-      return [editLoan('addAmortization', 'monthlyAmortization')];
+      return [{ name: 'addAmortization', href: `/loans/${loanIds[0]}/edit?focus=monthlyAmortization` }];
     case 'debt.check-value':
-      return [editHousehold('checkValue', 'propertyValue')];
+      return [{ name: 'checkValue', href: '/household?focus=propertyValue' }];
     case 'debt.value-missing':
-      return [editHousehold('addValue', 'propertyValue')];
+      return [{ name: 'addValue', href: '/household?focus=propertyValue' }];
     case 'amortization.income-missing':
-      return [editHousehold('addIncome', 'monthlyIncome')];
+      return [{ name: 'addIncome', href: '/household?focus=monthlyIncome' }];
     case 'rate.negotiate':
-      return [{ name: 'whatToSay', href: null }, otherLenders, tryIt];
+      return [writeToBank, ...tryIt, switchLender];
+    case 'rate.discount-ends':
+      return [writeToBank, switchLender, overTime];
     case 'duration.binding-ends':
-      return [rateDecision, tryIt];
+      return [rateDecision, writeToBank, switchLender, overTime];
     case 'duration.fix-more':
-      return [tryIt, rateDecision];
-    case 'duration.float-more':
-      return [rateDecision];
+      return [...tryIt, rateDecision];
     case 'amortization.below-minimum':
+      return [...tryIt, checkBasis];
+    case 'amortization.revalue':
+      return [checkBasis];
+    case 'debt.next-step':
     case 'amortization.below-target':
     case 'amortization.none':
     case 'amortization.faster':
-    case 'debt.next-step':
-      return [tryIt];
+      return tryIt;
+    case 'duration.float-more':
     case 'rate.locked':
     case 'rate.fine':
     case 'duration.fine':
     case 'debt.fine':
-      return [{ name: 'seeWhy', href: `/score/${category}` }];
+      return [];
   }
+}
+
+/** The card's own buttons, and those that lie with its details. */
+export function actionsOf(card: AdviceCard): { onCard: Action[]; inDetails: Action[] } {
+  const actions = actionsFor(card);
+  const fillIn: Action[] = card.plan ? [{ name: 'fillIn', href: linkWithPlan('/check-in', card.plan) }] : [];
+  return {
+    onCard: actions.slice(0, BUTTONS_ON_A_CARD),
+    inDetails: [...fillIn, ...actions.slice(BUTTONS_ON_A_CARD)],
+  };
 }

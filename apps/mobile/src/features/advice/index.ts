@@ -1,3 +1,4 @@
 export { AdviceCardView } from './AdviceCardView';
+export { CardButtons } from './CardButtons';
 export { shownCards } from './dismissals';
-export { EstimateLink } from './EstimateLink';
+export { SwitchLenderLink } from './SwitchLenderLink';

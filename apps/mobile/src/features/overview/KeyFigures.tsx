@@ -5,52 +5,49 @@ import { useLanguage } from '@/shared/lib/i18n';
 import { type ReviewContext, useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
 import { Card, space, Text } from '@/shared/ui';
 import { RepaymentChart } from '@/shared/ui/charts';
+import { EstimateMark } from '@/shared/ui/review';
 
+import { Figure } from './Figure';
 import { useOverviewTexts } from './texts';
 
-function Figure({ label, value, note }: { label: string; value: string; note?: string }) {
-  return (
-    <View accessible style={styles.figure}>
-      <Text tone="secondary">{label}</Text>
-      <Text variant="figure">{value}</Text>
-      {note !== undefined && <Text variant="caption">{note}</Text>}
-    </View>
-  );
-}
-
-export function KeyFigures({ context: { review, input } }: { context: ReviewContext }) {
+export function KeyFigures({ context: { review, facts } }: { context: ReviewContext }) {
   const t = useOverviewTexts();
   const shared = useReviewTexts();
   const language = useLanguage();
-  const debtFreeText = useDebtFreeText(input.today);
+  const debtFreeText = useDebtFreeText(facts.today);
 
   function yearsLeft() {
     const year = review.debtFreeYear;
-    if (year === null) return review.amortizationUnknown ? t('addAmortization') : undefined;
-    if (isTooDistant(year, input.today)) return undefined;
-    const years = year - yearOf(input.today);
+    if (year === null || isTooDistant(year, facts.today)) return undefined;
+    const years = year - yearOf(facts.today);
     return years > 1 ? t('inYears', { years }) : t('withinAYear');
   }
 
-  const split = t('costSplit', {
-    interest: formatKronor(review.monthlyInterest),
-    amortization: formatKronor(review.monthlyAmortization),
-  });
+  function cost() {
+    if (review.amortizationUnknown) return t('costWithoutUnknown');
+    if (review.monthlyAmortization === 0) return t('interestOnly');
+    return t('costSplit', {
+      interest: formatKronor(review.monthlyInterest),
+      amortization: formatKronor(review.monthlyAmortization),
+    });
+  }
 
   return (
     <Card testID="key-figures">
       <View style={styles.pair}>
-        <Figure label={shared('totalDebt')} value={formatKronor(review.totalDebt)} />
-        <Figure label={shared('weightedRate')} value={formatMeanRate(review.weightedRate, language)} />
+        <View style={styles.figure}>
+          <Figure label={shared('weightedRate')} value={formatMeanRate(review.weightedRate, language)} />
+          <EstimateMark parts={review.parts} />
+        </View>
+        <Figure
+          style={styles.figure}
+          label={shared('debtFree.label')}
+          value={debtFreeText(review)}
+          note={yearsLeft()}
+        />
       </View>
-      <View style={styles.pair}>
-        <Figure label={shared('monthlyCost')} value={formatKronor(review.monthlyCost)} />
-        <Figure label={shared('debtFree.label')} value={debtFreeText(review)} note={yearsLeft()} />
-      </View>
-      <Text variant="caption">
-        {review.amortizationUnknown ? `${split}. ${t('costWithoutUnknown')}` : split}
-      </Text>
-      <RepaymentChart today={input.today} standing={review} />
+      <RepaymentChart today={facts.today} standing={review} />
+      <Text variant="caption">{cost()}</Text>
     </Card>
   );
 }

@@ -1,9 +1,4 @@
-import { router } from 'expo-router';
-import ChartLine from 'lucide-react-native/icons/chart-line';
-import House from 'lucide-react-native/icons/house';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
-import { StyleSheet } from 'react-native';
 
 import { AdviceCardView, shownCards } from '@/features/advice';
 import { AlertsBell } from '@/features/alerts';
@@ -12,17 +7,16 @@ import { LoanList } from '@/features/loans';
 import { AfterFirstPaint } from '@/shared/lib/first-paint';
 import { useCommonTexts } from '@/shared/lib/i18n';
 import { type ReviewContext, useReview } from '@/shared/lib/review';
-import { Blank, Button, Card, Loaded, MenuRow, RoundButton, Rows, space, TabScreen } from '@/shared/ui';
+import { RoundButton, TabScreen } from '@/shared/ui';
+import { Disclaimer, WithReview } from '@/shared/ui/review';
 
-import { Headline } from './Headline';
 import { KeyFigures } from './KeyFigures';
-import { LookAhead } from './LookAhead';
-import { SubScores } from './SubScores';
+import { Links } from './Links';
+import { ScoreCard } from './ScoreCard';
 import { useOverviewTexts } from './texts';
 
 export function OverviewScreen() {
   const t = useOverviewTexts();
-  const answer = useReview();
   const { refresh, refreshing, disabled } = useBankRefresh();
 
   return (
@@ -44,51 +38,23 @@ export function OverviewScreen() {
       }
     >
       <BankNotices />
-      <Loaded answer={answer}>
-        {(context) => (context ? <Review context={context} /> : <NoLoans offline={answer.offline} />)}
-      </Loaded>
+      <WithReview answer={useReview()}>{(context) => <Mortgage context={context} />}</WithReview>
     </TabScreen>
   );
 }
 
-function Review({ context }: { context: ReviewContext }) {
-  const t = useOverviewTexts();
+function Mortgage({ context }: { context: ReviewContext }) {
   const [nextStep] = shownCards(context);
-  const link = (name: 'whatIf' | 'history') => ({
-    label: t(`${name}.label`),
-    description: t(`${name}.description`),
-  });
-
   return (
     <>
-      <Headline review={context.review} />
-      <SubScores context={context} />
+      <ScoreCard context={context} />
       <AfterFirstPaint>
-        <LookAhead context={context} />
-        {nextStep && (
-          <AdviceCardView key={nextStep.rule} card={nextStep} context={context} place="next-step" />
-        )}
+        {nextStep && <AdviceCardView key={nextStep.rule} card={nextStep} context={context} prominent />}
+        <Links context={context} />
         <KeyFigures context={context} />
-        <Card style={styles.links}>
-          <Rows>
-            <MenuRow icon={SlidersHorizontal} {...link('whatIf')} onPress={() => router.push('/what-if')} />
-            <MenuRow icon={ChartLine} {...link('history')} onPress={() => router.push('/history')} />
-          </Rows>
-        </Card>
-        <LoanList loans={context.overview.loans} today={context.input.today} />
+        <LoanList loans={context.overview.loans} today={context.facts.today} />
+        <Disclaimer />
       </AfterFirstPaint>
     </>
   );
 }
-
-function NoLoans({ offline }: { offline: boolean }) {
-  const t = useOverviewTexts();
-  return (
-    <Blank icon={House} title={t('empty.title')} message={t('empty.message')}>
-      <Button label={t('empty.connect')} disabled={offline} onPress={() => router.push('/connect')} />
-      <Button variant="outline" label={t('empty.add')} onPress={() => router.push('/loans/new')} />
-    </Blank>
-  );
-}
-
-const styles = StyleSheet.create({ links: { paddingVertical: space.xs } });

@@ -1,4 +1,4 @@
-import { clamp, FULL_POINTS } from '@mortgage-review/core';
+import { clamp, FULL_POINTS, type Mark } from '@mortgage-review/core';
 import { useId } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
@@ -7,39 +7,33 @@ import { colors, radius, space, Text, textStyle } from '@/shared/ui';
 
 import { usePointsText, useScoreTexts } from './texts';
 
-export interface Tick {
-  value: number;
-  label: string;
-  points: number;
-  /** Said in the place of the points. */
-  note?: string;
-}
-
 interface Props {
   /** In rising order. Each gets a column of its own, so that labels never collide. */
-  ticks: Tick[];
+  marks: (Mark & { note?: string })[];
+  format: (value: number) => string;
   you?: { value: number; label: string };
 }
 
-/** Where a value lies, from 0 to 1, following straight lines between the ticks and on past the outer ones. */
-function placeOf(value: number, ticks: Tick[]): number {
-  const reached = ticks.findIndex((tick) => value <= tick.value);
-  const upper = reached < 0 ? ticks.length - 1 : Math.max(1, reached);
-  const [from, to] = [ticks[upper - 1]?.value ?? 0, ticks[upper]?.value ?? 0];
+/** Where a value lies, from 0 to 1, following straight lines between the marks and on past the outer ones. */
+function placeOf(value: number, marks: Mark[]): number {
+  const reached = marks.findIndex((mark) => value <= mark.value);
+  const upper = reached < 0 ? marks.length - 1 : Math.max(1, reached);
+  const [from, to] = [marks[upper - 1]?.value ?? 0, marks[upper]?.value ?? 0];
   const along = from === to ? Number(value > to) * 2 : (value - from) / (to - from);
-  return clamp((upper - 0.5 + along) / ticks.length, 0.03, 0.97);
+  return clamp((upper - 0.5 + along) / marks.length, 0.03, 0.97);
 }
 
-export function Scale({ ticks, you }: Props) {
+export function Scale({ marks, format, you }: Props) {
   const t = useScoreTexts();
   const pointsText = usePointsText();
   const gradient = `scale${useId().replace(/\W/g, '')}`;
-  const noteOf = (tick: Tick) => tick.note ?? pointsText(tick.points);
-  const place = you ? placeOf(you.value, ticks) : 0;
+  const place = you ? placeOf(you.value, marks) : 0;
   const youText = t('you', { value: you?.label ?? '?' });
   const summary = t('scaleSummary', {
     you: youText,
-    ticks: ticks.map((tick) => `${tick.label}: ${noteOf(tick)}`).join('. '),
+    marks: marks
+      .map(({ value, points, note }) => `${format(value)}: ${note ?? pointsText(points)}`)
+      .join('. '),
   });
 
   return (
@@ -59,10 +53,10 @@ export function Scale({ ticks, you }: Props) {
         <Svg width="100%" height={BAR_HEIGHT}>
           <Defs>
             <LinearGradient id={gradient}>
-              {ticks.map(({ points }, at) => (
+              {marks.map(({ points }, at) => (
                 <Stop
                   key={at}
-                  offset={(at + 0.5) / ticks.length}
+                  offset={(at + 0.5) / marks.length}
                   stopColor={colors.good}
                   stopOpacity={points / FULL_POINTS}
                 />
@@ -75,11 +69,11 @@ export function Scale({ ticks, you }: Props) {
         {you && <View style={[styles.marker, { left: `${place * 100}%` }]} />}
       </View>
       <View style={styles.ticks}>
-        {ticks.map((tick, at) => (
+        {marks.map((mark, at) => (
           <View key={at} style={styles.tick}>
             <View style={styles.notch} />
-            <Text style={styles.tickLabel}>{tick.label}</Text>
-            <Text style={styles.tickNote}>{tick.note ?? t('shortPoints', { points: tick.points })}</Text>
+            <Text style={styles.tickLabel}>{format(mark.value)}</Text>
+            <Text style={styles.tickNote}>{mark.note ?? t('shortPoints', { points: mark.points })}</Text>
           </View>
         ))}
       </View>

@@ -1,92 +1,116 @@
 import {
-  amortizationDemand,
-  amortizationPoints,
+  type AmortizationExplanation,
+  explainAmortization,
+  formatDecimal,
   formatKronor,
   formatPercent,
-  formatWhole,
-  paymentPoints,
+  SCORE_RULES,
+  UNKNOWN_POINTS,
 } from '@mortgage-review/core';
 
 import { useLanguage } from '@/shared/lib/i18n';
 import type { ReviewContext } from '@/shared/lib/review';
-import { ValueRow } from '@/shared/ui';
+import { Rows, ValueRow } from '@/shared/ui';
 
 import { Explanation } from '../Explanation';
+import { ButtonsOf, Cards } from '../page-advice';
 import { Scale } from '../Scale';
 import { useScoreTexts } from '../texts';
+import { BankBasis } from './BankBasis';
+
+const ASKED_BY = {
+  monthlyAmortization: 'amortization.unknown',
+  propertyValue: 'debt.value-missing',
+  monthlyIncome: 'amortization.income-missing',
+} as const;
+
+const { amortizationTiers, incomePoint } = SCORE_RULES;
+
+function verdictOf({ branch, target, missing: [missing] }: AmortizationExplanation) {
+  if (missing) return `missing.${missing}` as const;
+  if (branch !== 'reached') return 'under';
+  if (!target) return 'anyValue';
+  return target.amount === 0 ? 'noTarget' : 'reached';
+}
 
 export function AmortizationPage({ context }: { context: ReviewContext }) {
   const t = useScoreTexts();
   const language = useLanguage();
-  const { review, mortgage, input } = context;
-  const payment = review.monthlyAmortization;
-  const demand = amortizationDemand(review.totalDebt, input.household);
-  const { lowest, highest, highestTarget } = amortizationPoints(mortgage.totals, input.household);
-  const isUncertain = lowest !== highest;
-  // Without the home's value the payment is measured against the most that could be asked.
-  const target = demand?.target ?? highestTarget;
-  const minimum = demand?.minimum ?? 0;
+  const { review, facts } = context;
+  const explanation = explainAmortization(review, facts);
+  const { branch, sum, lowest, highest, marks, target, highestTarget, missing, basis } = explanation;
 
-  function verdict() {
-    if (isUncertain) return 'uncertain';
-    if (payment < target) return 'under';
-    if (!demand) return 'anyTarget';
-    return target === 0 ? 'noTarget' : 'reached';
-  }
-
-  function sum() {
-    if (isUncertain) return t('amortization.heldBetween', { lowest, highest });
-    const [paid, wanted] = [payment, target].map(formatWhole);
-    return payment >= target ? `${paid} ≥ ${wanted}` : `25 × ${paid} / ${wanted}`;
-  }
-
-  const ticks = [...new Set([0, minimum, target])].map((value) => ({
-    value,
-    label: formatKronor(value),
-    points: paymentPoints(value, target),
-    note: value > 0 && value < target ? t('amortization.minimumTick') : undefined,
-  }));
-  const yearly = (key: 'minimum' | 'target', percent: number, amount: number) => (
-    <ValueRow
-      key={key}
-      label={t(`amortization.${key}`, { percent: formatPercent(percent, language) })}
-      value={formatKronor(amount)}
-    />
-  );
+  const percent = (value: number) => formatPercent(value, language);
+  const [high, low] = amortizationTiers;
+  const rules = {
+    highLtv: percent(high.aboveLtv),
+    high: percent(high.percent),
+    lowLtv: percent(low.aboveLtv),
+    low: percent(low.percent),
+    times: formatDecimal(incomePoint.aboveYearlyIncomes, language, 1),
+    extra: percent(incomePoint.percent),
+  };
+  const payment = formatKronor(review.monthlyAmortization);
+  const paymentLabel = t(review.amortizationUnknown ? 'amortization.knownPayment' : 'amortization.payment');
+  const highestLabel = t('amortization.highestTarget');
+  const hasScale = marks.length > 0;
+  const targetIsOpen = !target || missing.includes('monthlyIncome');
 
   return (
-    <Explanation
-      category="amortization"
-      context={context}
-      verdict={t(`amortization.verdict.${verdict()}`)}
-      scale={
-        demand && target > 0 && <Scale ticks={ticks} you={{ value: payment, label: formatKronor(payment) }} />
-      }
-      figures={[
-        <ValueRow
-          key="payment"
-          label={t(review.amortizationUnknown ? 'amortization.youPayAtLeast' : 'amortization.youPay')}
-          value={formatKronor(payment)}
-          tone="navy"
-        />,
-        demand && yearly('minimum', demand.tierPercent, minimum),
-        demand ? (
-          yearly('target', demand.tierPercent + demand.incomePercent, target)
-        ) : (
-          <ValueRow key="highest" label={t('amortization.highestTarget')} value={formatKronor(target)} />
-        ),
-      ]}
-      sum={sum()}
-      notes={[
-        isUncertain && t('amortization.heldNote', { lowest, highest }),
-        demand !== null && target > minimum && t('amortization.changeIn2026'),
-        demand !== null && t('amortization.source'),
-      ]}
-      toFull={
-        demand && !review.amortizationUnknown
-          ? t('amortization.toFull', { target: formatKronor(target), gap: formatKronor(target - payment) })
-          : undefined
-      }
-    />
+    <>
+      <Explanation
+        category="amortization"
+        context={context}
+        verdict={t(`amortization.verdict.${verdictOf(explanation)}`)}
+        working={{
+          about: t('amortization.about', rules),
+          figures: [
+            [paymentLabel, payment],
+            target !== null && [
+              t('amortization.target', { percent: percent(target.tierPercent + target.incomePercent) }),
+              formatKronor(target.amount),
+            ],
+            targetIsOpen && [highestLabel, formatKronor(highestTarget)],
+          ],
+          sum,
+          toFull: target && sum ? t('amortization.toFull', { gap: formatKronor(target.gap) }) : undefined,
+          notes: [
+            branch === 'held' && t('amortization.held', { lowest, highest, points: UNKNOWN_POINTS }),
+            branch !== 'held' && !target && t('amortization.highestTier', rules),
+            facts.household.monthlyIncome === null && t('amortization.noIncome', rules),
+            Boolean(target?.incomePercent) && t('amortization.incomeRule', rules),
+          ],
+        }}
+      >
+        {hasScale && (
+          <Scale
+            marks={marks.map((mark) =>
+              mark.value > 0 ? { ...mark, note: t('amortization.targetMark') } : mark,
+            )}
+            format={formatKronor}
+            you={
+              review.amortizationUnknown ? undefined : { value: review.monthlyAmortization, label: payment }
+            }
+          />
+        )}
+        {(!hasScale || targetIsOpen) && (
+          <Rows>
+            {!hasScale && <ValueRow label={paymentLabel} value={payment} />}
+            {targetIsOpen && <ValueRow label={highestLabel} value={formatKronor(highestTarget)} />}
+          </Rows>
+        )}
+        <ButtonsOf rules={missing.slice(0, 1).map((fact) => ASKED_BY[fact])} context={context} />
+      </Explanation>
+      <BankBasis basis={basis} />
+      <Cards
+        rules={[
+          'amortization.below-minimum',
+          'amortization.below-target',
+          'amortization.none',
+          'amortization.faster',
+        ]}
+        context={context}
+      />
+    </>
   );
 }

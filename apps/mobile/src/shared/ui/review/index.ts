@@ -2,6 +2,7 @@ export { Disclaimer } from './Disclaimer';
 export { EffectStrip } from './EffectStrip';
 export { EstimateMark } from './EstimateMark';
 export { FirstFew } from './FirstFew';
+export { LinksCard } from './LinksCard';
 export { PointsTag } from './PointsTag';
 export { SmallLink } from './SmallLink';
 export { Spread } from './Spread';

@@ -1,0 +1,36 @@
+import type { en } from './en';
+
+export const sv: typeof en = {
+  more: 'Mer',
+  action: {
+    tryIt: 'Prova',
+    tryThem: 'Prova dem',
+    fillIn: 'När det är gjort: fyll i det',
+    writeToBank: 'Skriv till banken',
+    switchLender: 'Flytta bolån',
+    rateDecision: 'Binda eller rörligt?',
+    overTime: 'Se det över tid',
+    checkFigures: 'Stäm av',
+    addValue: 'Ange bostadens värde',
+    checkValue: 'Kontrollera värdet',
+    addIncome: 'Ange inkomst',
+    addAmortization: 'Ange amortering',
+    checkBasis: 'Kontrollera underlaget',
+    seeScore: 'Se hur poängen räknas',
+  },
+  switchLender: 'Vad andra långivares kunder betalar',
+  hidden: {
+    hide: 'Dölj',
+    show: 'Visa igen',
+    done: 'Dolt tills något ändras',
+    undo: 'Ångra',
+    list: 'Dolda tips ({{number}})',
+    collapse: 'Stäng dolda tips',
+  },
+  letter: {
+    intro: 'Skicka texten i bankens app, eller ha den som stöd när du ringer.',
+    copy: 'Kopiera texten',
+    copied: 'Kopierad',
+    notCopied: 'Texten gick inte att kopiera. Markera den och kopiera själv.',
+  },
+};

@@ -1,0 +1,40 @@
+import { formatDay } from '@mortgage-review/core';
+import { router } from 'expo-router';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
+
+import { useLanguage } from '@/shared/lib/i18n';
+import { lastChecked, type ReviewContext, useReviewTexts } from '@/shared/lib/review';
+import { MenuRow } from '@/shared/ui';
+import { LinksCard } from '@/shared/ui/review';
+
+import { useOverviewTexts } from './texts';
+
+export function Links({ context: { review, facts } }: { context: ReviewContext }) {
+  const t = useOverviewTexts();
+  const shared = useReviewTexts();
+  const language = useLanguage();
+  const checked = lastChecked(review.parts.map(({ loan }) => loan)) ?? facts.today;
+  const words = (name: 'whatIf' | 'overTime') => ({
+    label: t(`${name}.label`),
+    description: t(`${name}.description`),
+  });
+
+  return (
+    <LinksCard>
+      <MenuRow
+        icon={ClipboardCheck}
+        label={shared('checkFigures')}
+        description={
+          checked === facts.today
+            ? t('checkedToday')
+            : t('lastChecked', { day: formatDay(checked, language) })
+        }
+        onPress={() => router.push('/check-in')}
+      />
+      <MenuRow icon={ChartLine} {...words('overTime')} onPress={() => router.push('/over-time')} />
+      <MenuRow icon={SlidersHorizontal} {...words('whatIf')} onPress={() => router.push('/what-if')} />
+    </LinksCard>
+  );
+}
