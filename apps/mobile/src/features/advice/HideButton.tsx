@@ -4,6 +4,7 @@ import X from 'lucide-react-native/icons/x';
 import { ActivityIndicator, Pressable, StyleSheet } from 'react-native';
 
 import { useFailureText } from '@/shared/lib/api';
+import { useCommonTexts } from '@/shared/lib/i18n';
 import { colors, PRESSED, showToast, space, TOUCH_SIZE } from '@/shared/ui';
 
 import { useDismissAdviceMutation } from './dismissals';
@@ -11,6 +12,7 @@ import { useAdviceTexts } from './texts';
 
 export function HideButton({ rule, title, hidden }: { rule: AdviceRule; title: string; hidden: boolean }) {
   const t = useAdviceTexts();
+  const common = useCommonTexts();
   const failureText = useFailureText();
   const [dismiss, { isLoading }] = useDismissAdviceMutation();
   const Glyph = hidden ? Eye : X;
@@ -19,7 +21,7 @@ export function HideButton({ rule, title, hidden }: { rule: AdviceRule; title: s
     const { error } = await dismiss({ rule, dismissed });
     if (error) showToast(failureText(error), 'error');
     else if (dismissed)
-      showToast(t('hidden.done'), 'done', { label: t('hidden.undo'), onPress: () => setHidden(false) });
+      showToast(t('hidden.done'), 'done', { label: common('undo'), onPress: () => setHidden(false) });
   }
 
   return (

@@ -19,31 +19,31 @@ interface Props {
 /** One letter for each lender that the card is about. */
 export function LetterSheet({ card, context, onClose }: Props) {
   const t = useAdviceTexts();
-  const lenders = context.facts.loans
-    .filter(({ id }) => card.loanIds.includes(id))
-    .map(({ lender }) => lender);
-  const letters = lettersToLenders(context, useLanguage()).filter(({ lender }) => lenders.includes(lender));
-  const [copy, setCopy] = useState<{ lender: string; worked: boolean }>();
+  const letters = lettersToLenders(context, useLanguage()).filter(({ loanIds }) =>
+    loanIds.some((id) => card.loanIds.includes(id)),
+  );
+  const [copy, setCopy] = useState<{ at: number; worked: boolean }>();
 
-  async function copyLetter(lender: string, text: string) {
-    setCopy({ lender, worked: await setStringAsync(text).catch(() => false) });
+  async function copyLetter(at: number, text: string) {
+    setCopy({ at, worked: await setStringAsync(text).catch(() => false) });
   }
 
   return (
     <Sheet visible title={t('action.writeToBank')} onClose={onClose}>
       <Text tone="secondary">{t('letter.intro')}</Text>
-      {letters.map(({ lender, text }) => {
-        const worked = copy?.lender === lender ? copy.worked : undefined;
+      {letters.map(({ lender, text }, at) => {
+        const worked = copy?.at === at ? copy.worked : undefined;
         const label = t(worked ? 'letter.copied' : 'letter.copy');
+        const to = lender === null ? t('letter.toYourBank') : t('letter.to', { lender });
         return (
-          <Card key={lender} title={letters.length > 1 ? lender : undefined} testID="letter">
+          <Card key={at} title={to} testID="letter">
             <Text selectable>{text}</Text>
             {worked === false && <Notice mood="error" text={t('letter.notCopied')} />}
             <Button
               icon={worked ? Check : Copy}
               label={label}
-              spokenLabel={`${label}: ${lender}`}
-              onPress={() => copyLetter(lender, text)}
+              spokenLabel={`${label}: ${to}`}
+              onPress={() => copyLetter(at, text)}
             />
           </Card>
         );

@@ -4,6 +4,7 @@ import { AdviceCardView, shownCards } from '@/features/advice';
 import { AlertsBell } from '@/features/alerts';
 import { BankNotices, useBankRefresh } from '@/features/connect';
 import { LoanList } from '@/features/loans';
+import { useOverview } from '@/shared/lib/api';
 import { AfterFirstPaint } from '@/shared/lib/first-paint';
 import { useCommonTexts } from '@/shared/lib/i18n';
 import { type ReviewContext, useReview } from '@/shared/lib/review';
@@ -17,6 +18,8 @@ import { useOverviewTexts } from './texts';
 
 export function OverviewScreen() {
   const t = useOverviewTexts();
+  const answer = useReview();
+  const isPaidOff = Boolean(useOverview().data?.loans.length) && answer.data === null;
   const { refresh, refreshing, disabled } = useBankRefresh();
 
   return (
@@ -38,7 +41,8 @@ export function OverviewScreen() {
       }
     >
       <BankNotices />
-      <WithReview answer={useReview()}>{(context) => <Mortgage context={context} />}</WithReview>
+      <WithReview answer={answer}>{(context) => <Mortgage context={context} />}</WithReview>
+      {isPaidOff && <LoanList />}
     </TabScreen>
   );
 }
@@ -52,7 +56,7 @@ function Mortgage({ context }: { context: ReviewContext }) {
         {nextStep && <AdviceCardView key={nextStep.rule} card={nextStep} context={context} prominent />}
         <Links context={context} />
         <KeyFigures context={context} />
-        <LoanList loans={context.overview.loans} today={context.facts.today} />
+        <LoanList />
         <Disclaimer />
       </AfterFirstPaint>
     </>

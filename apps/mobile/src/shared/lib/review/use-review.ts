@@ -1,6 +1,7 @@
 import {
   type AdviceContext,
   type Day,
+  decideOnTrend,
   type MortgageFacts,
   type Overview,
   pickBenchmark,
@@ -42,8 +43,12 @@ export function useReview(): Answer<ReviewContext | null> {
   const known = answer.data;
   const data = useMemo(() => {
     if (!known) return undefined;
-    const { marketDates, decision } = known.overview;
-    const review = reviewMortgage(known.facts);
+    const { facts, overview } = known;
+    const { marketDates } = overview;
+    const { riskTolerance } = facts.household;
+    const decision =
+      overview.decision && decideOnTrend(overview.decision, { ...facts, riskTolerance, marketDates });
+    const review = reviewMortgage(facts);
     return review && { ...known, review, marketDates, decision };
   }, [known]);
   return { ...answer, data };

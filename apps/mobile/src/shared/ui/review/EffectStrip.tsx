@@ -8,11 +8,7 @@ import { Spread } from './Spread';
 const MOOD_OF_TONE = { gain: MOODS.good, cost: MOODS.warning, neutral: MOODS.neutral };
 
 /** The one line of a card that has its kronor. */
-export function EffectStrip({
-  label,
-  value,
-  tone,
-}: Omit<Effect, 'tone'> & { tone: keyof typeof MOOD_OF_TONE }) {
+export function EffectStrip({ label, value, tone }: Effect) {
   const mood = MOOD_OF_TONE[tone];
   return (
     <View accessible style={[styles.strip, { backgroundColor: mood.ground }]}>
