@@ -81,14 +81,25 @@ export const newLoanSchema = withRelatedRules(
 
 export const loanChangeSchema = loanFieldsSchema.partial();
 
-export const checkInSchema = z.object({
-  loans: z
-    .array(loanChangeSchema.extend({ id: z.guid() }))
-    .max(LIMITS.openLoans)
-    .describe('Each is laid over the stored loan, or created if its id is new'),
-  remove: z.array(z.guid()).max(LIMITS.openLoans).optional(),
-  household: householdSchema.partial().optional(),
-});
+export const checkInSchema = z
+  .object({
+    loans: z
+      .array(loanChangeSchema.extend({ id: z.guid() }))
+      .max(LIMITS.openLoans)
+      .describe('Each is laid over the stored loan, or created if its id is new'),
+    remove: z.array(z.guid()).max(LIMITS.openLoans).optional(),
+    household: householdSchema.partial().optional(),
+  })
+  .superRefine(({ loans, remove = [] }, context) =>
+    loans.forEach(({ id }, index) => {
+      if (remove.includes(id) || loans.findIndex((loan) => loan.id === id) < index)
+        context.addIssue({
+          code: 'custom',
+          message: problem('loans.repeated'),
+          path: ['loans', index, 'id'],
+        });
+    }),
+  );
 
 export const loanSchema = loanFieldsSchema.extend({
   id: z.guid(),

@@ -5,6 +5,8 @@ import type { Services } from '../../base/services';
 import { isoTime } from '../../base/support/time';
 import { profileChangeSchema, userSchema } from '@mortgage-review/core/schemas';
 import { answers, type Api } from '../../base/http/routes';
+import { invalidInput } from '../../base/http/refusals';
+import { changedHousehold } from '../editing/household';
 import { householdOf, readUser, updateUser } from '../users/queries';
 
 const presentUser = (user: UserRow): User => ({
@@ -15,16 +17,20 @@ const presentUser = (user: UserRow): User => ({
   pushToken: user.pushToken,
   notifyRateChange: Boolean(user.notifyRateChange),
   notifyFixedAdvice: Boolean(user.notifyFixedAdvice),
+  notifyByMail: Boolean(user.notifyByMail),
 });
 
 const changeProfile = (services: Services, userId: string, change: ProfileChange): Promise<User> =>
   changeMortgage(services, userId, 'edit', async (trx, { user }) => {
-    const changed = { ...presentUser(user), ...change };
+    const { data: household, error } = changedHousehold(user, change);
+    if (error) throw invalidInput(error.issues);
+    const changed = { ...presentUser(user), ...change, ...household };
     await updateUser(trx, userId, {
-      ...householdOf(changed),
+      ...household,
       pushToken: changed.pushToken,
       notifyRateChange: flag(changed.notifyRateChange),
       notifyFixedAdvice: flag(changed.notifyFixedAdvice),
+      notifyByMail: flag(changed.notifyByMail),
     });
     return changed;
   });

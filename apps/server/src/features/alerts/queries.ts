@@ -1,8 +1,13 @@
 import { randomUUID } from 'node:crypto';
 
-import { nextPosition, olderThan, PAGE_SIZE } from '../../base/database/lists';
+import { PAGE_SIZE } from '@mortgage-review/core';
+
+import { nextPosition, olderThan } from '../../base/database/lists';
 import type { Db } from '../../base/database/tables';
-import type { Alert } from './alert';
+import { DAY } from '../../base/support/time';
+import { type Alert, dayOf } from './alert';
+
+const MAILED_IF_UNREAD_FOR = DAY;
 
 export const addAlert = (trx: Db, userId: string, alert: Alert, sentAt: number) =>
   trx
@@ -13,10 +18,11 @@ export const addAlert = (trx: Db, userId: string, alert: Alert, sentAt: number) 
       position: nextPosition('notifications', userId),
       type: alert.type,
       loanId: 'loanId' in alert ? alert.loanId : null,
-      bindingEnd: 'bindingEnd' in alert ? alert.bindingEnd : null,
+      day: dayOf(alert),
       facts: JSON.stringify(alert),
       sentAt,
       read: 0,
+      mailDueAt: sentAt + MAILED_IF_UNREAD_FOR,
     })
     .execute();
 
@@ -41,7 +47,7 @@ export async function markRead(db: Db, userId: string, ids: string[]): Promise<v
   if (ids.length > 0)
     await db
       .updateTable('notifications')
-      .set({ read: 1 })
+      .set({ read: 1, mailDueAt: null })
       .where('userId', '=', userId)
       .where('id', 'in', ids)
       .execute();

@@ -1,78 +1,35 @@
-import {
-  fromThousandths,
-  LIMITS,
-  type Loan,
-  type LoanChange,
-  type NewLoan,
-  toThousandths,
-} from '@mortgage-review/core';
-import { problem, wholeLoanSchema } from '@mortgage-review/core/schemas';
+import type { CheckIn, Loan, LoanChange, NewLoan } from '@mortgage-review/core';
 
 import type { Db, LoanRow } from '../../base/database/tables';
-import { found, invalidInput } from '../../base/http/refusals';
-import { changeMortgage } from '../score/change-mortgage';
+import { found } from '../../base/http/refusals';
 import type { Services } from '../../base/services';
-import { isTyped, loanKey, presentLoan, TYPED_LOAN } from '../loans/loan';
-import { insertLoan, recordRate, removeLoan, updateLoan } from '../loans/queries';
-import { loanRefusal } from './refusals';
-
-/** Checks the fields against each other, and gives them as they are stored. */
-function checked(fields: LoanChange) {
-  const { data: loan, error } = wholeLoanSchema.safeParse(fields);
-  if (error) throw invalidInput(error.issues);
-  return {
-    ...loan,
-    rate: fromThousandths(toThousandths(loan.rate)),
-    bindingEnd: loan.rateType === 'fixed' ? (loan.bindingEnd ?? null) : null,
-    startDate: loan.startDate ?? null,
-  };
-}
-
-function refuseRepeatedNumber(key: string, loans: LoanRow[]): void {
-  if (loans.some((other) => loanKey(other) === key)) throw loanRefusal('repeated_loan_number', 'loanNumber');
-}
+import { presentLoans } from '../loans/loan';
+import { openLoans } from '../loans/queries';
+import { changeMortgage, type LockedHousehold } from '../score/change-mortgage';
+import { updateUser } from '../users/queries';
+import { editLoans } from './edit-loans';
+import { changedHousehold } from './household';
 
 export const editLoan = <Result>(
   services: Services,
   userId: string,
   id: string,
-  edit: (trx: Db, loan: LoanRow, loans: LoanRow[]) => Promise<Result>,
+  edit: (trx: Db, loan: LoanRow, household: LockedHousehold) => Promise<Result>,
 ) =>
-  changeMortgage(services, userId, 'edit', (trx, { loans }) =>
-    edit(trx, found(loans.find((loan) => loan.id === id)), loans),
+  changeMortgage(services, userId, 'edit', (trx, household) =>
+    edit(trx, found(household.loans.find((loan) => loan.id === id)), household),
   );
 
-export const addLoan = (services: Services, userId: string, { id, ...fields }: NewLoan): Promise<Loan> =>
-  changeMortgage(services, userId, 'edit', async (trx, { loans }) => {
-    const repeated = loans.find((loan) => loan.id === id);
-    if (repeated) return presentLoan(repeated);
-    if (loans.length >= LIMITS.openLoans) throw loanRefusal('loan_limit');
-    const loan = { ...TYPED_LOAN, ...checked(fields), id, userId, updatedAt: services.now() };
-    refuseRepeatedNumber(loanKey(loan), loans);
-    return presentLoan(found(await insertLoan(trx, loan)));
+async function readLoan(services: Services, trx: Db, { user, marketDay }: LockedHousehold, id: string) {
+  const loans = presentLoans(await openLoans(services, trx, user.id), marketDay);
+  return found(loans.find((loan) => loan.id === id));
+}
+
+export const addLoan = (services: Services, userId: string, loan: NewLoan): Promise<Loan> =>
+  changeMortgage(services, userId, 'edit', async (trx, household) => {
+    if (!household.loans.some(({ id }) => id === loan.id)) await editLoans(trx, household, { loans: [loan] });
+    return readLoan(services, trx, household, loan.id);
   });
-
-async function changeTypedLoan(trx: Db, loan: LoanRow, loans: LoanRow[], change: LoanChange, now: number) {
-  // A loan that came from a bank may have none, but a known amount cannot be made unknown.
-  if (change.monthlyAmortization === null && loan.monthlyAmortization !== null)
-    throw invalidInput([{ path: ['monthlyAmortization'], message: problem('amortization.required') }]);
-  const fields = checked({ ...loan, ...change });
-  const key = loanKey({ ...loan, ...fields });
-  if (key !== loanKey(loan)) refuseRepeatedNumber(key, loans);
-  if (fields.rate !== loan.rate) await recordRate(trx, loan.id, fields.rate, now);
-  return updateLoan(trx, loan, fields, now);
-}
-
-function overrideAmortization(trx: Db, loan: LoanRow, change: LoanChange, now: number) {
-  const { monthlyAmortization, ...others } = change;
-  const touched = Object.entries(others).filter(
-    ([field, value]) => loan[field as keyof typeof others] !== value,
-  );
-  if (touched.length > 0) throw loanRefusal('set_by_bank', ...touched.map(([field]) => field));
-  if (monthlyAmortization === undefined) return loan;
-  checked({ ...loan, monthlyAmortization });
-  return updateLoan(trx, loan, { amortizationOverride: monthlyAmortization }, now);
-}
 
 export const changeLoan = (
   services: Services,
@@ -80,16 +37,23 @@ export const changeLoan = (
   id: string,
   change: LoanChange,
 ): Promise<Loan> =>
-  editLoan(services, userId, id, async (trx, loan, loans) =>
-    presentLoan(
-      isTyped(loan)
-        ? await changeTypedLoan(trx, loan, loans, change, services.now())
-        : await overrideAmortization(trx, loan, change, services.now()),
-    ),
+  editLoan(services, userId, id, async (trx, _loan, household) => {
+    await editLoans(trx, household, { loans: [{ ...change, id }] });
+    return readLoan(services, trx, household, id);
+  });
+
+export const deleteLoan = (services: Services, userId: string, id: string): Promise<void> =>
+  editLoan(services, userId, id, (trx, _loan, household) =>
+    editLoans(trx, household, { loans: [], remove: [id] }),
   );
 
-export const deleteLoan = (services: Services, userId: string, id: string): Promise<unknown> =>
-  editLoan<unknown>(services, userId, id, (trx, loan) =>
-    // A bank's loan is remembered, or the next sync would bring it back.
-    isTyped(loan) ? removeLoan(trx, id) : updateLoan(trx, loan, { state: 'deleted' }, services.now()),
-  );
+export const checkIn = (services: Services, userId: string, body: CheckIn): Promise<void> =>
+  changeMortgage(services, userId, 'edit', async (trx, household) => {
+    const { data: changed, error } = changedHousehold(household.user, body.household ?? {});
+    const issues = error?.issues.map(({ path, message }) => ({
+      path: [`household.${path.join('.')}`],
+      message,
+    }));
+    await editLoans(trx, household, body, (index, field) => `loans.${index}.${field}`, issues);
+    if (changed) await updateUser(trx, userId, changed);
+  });

@@ -1,20 +1,29 @@
-import { loanChangeSchema, loanDetailSchema, loanSchema, newLoanSchema } from '@mortgage-review/core/schemas';
+import {
+  checkInSchema,
+  loanChangeSchema,
+  loanDetailSchema,
+  loanSchema,
+  newLoanSchema,
+} from '@mortgage-review/core/schemas';
 
 import { found } from '../../base/http/refusals';
 import { answers, answersNothing, type Api, idParams } from '../../base/http/routes';
 import type { Services } from '../../base/services';
 import { isoTime } from '../../base/support/time';
-import { addLoan, changeLoan, deleteLoan } from './edit';
-import { presentLoan } from '../loans/loan';
+import { presentLoans } from '../loans/loan';
 import { openLoans, rateHistory } from '../loans/queries';
+import { noteLanguage } from '../users/language';
+import { addLoan, changeLoan, checkIn, deleteLoan } from './edit';
 
 export function loanRoutes(api: Api, services: Services): void {
-  const { db } = services;
+  const { db, rates, now } = services;
+  const listLoans = async (userId: string) =>
+    presentLoans(await openLoans(services, db, userId), rates.at(now()));
 
   api.get(
     '/loans',
     { schema: { summary: 'The open loans', response: answers(loanSchema.array()) } },
-    async ({ userId }) => (await openLoans(services, db, userId)).map(presentLoan),
+    ({ userId }) => listLoans(userId),
   );
 
   api.post(
@@ -26,7 +35,27 @@ export function loanRoutes(api: Api, services: Services): void {
         response: answers(loanSchema),
       },
     },
-    ({ userId, body }) => addLoan(services, userId, body),
+    async (request) => {
+      const loan = await addLoan(services, request.userId, request.body);
+      await noteLanguage(db, request.userId, request);
+      return loan;
+    },
+  );
+
+  api.post(
+    '/check-in',
+    {
+      schema: {
+        summary: 'Change, add and remove loans and change the household: all of it or nothing',
+        body: checkInSchema,
+        response: answersNothing,
+      },
+    },
+    async (request, reply) => {
+      await checkIn(services, request.userId, request.body);
+      await noteLanguage(db, request.userId, request);
+      return reply.status(204).send();
+    },
   );
 
   api.get(
@@ -39,10 +68,10 @@ export function loanRoutes(api: Api, services: Services): void {
       },
     },
     async ({ userId, params }) => {
-      const loan = found((await openLoans(services, db, userId)).find(({ id }) => id === params.id));
+      const loan = found((await listLoans(userId)).find(({ id }) => id === params.id));
       const history = await rateHistory(db, loan.id);
       return {
-        ...presentLoan(loan),
+        ...loan,
         rateHistory: history.map(({ rate, observedAt }) => ({ rate, observedAt: isoTime(observedAt) })),
       };
     },
@@ -52,7 +81,7 @@ export function loanRoutes(api: Api, services: Services): void {
     '/loans/:id',
     {
       schema: {
-        summary: "Change the given fields; on a bank's loan, only amortization",
+        summary: 'Change the given fields; a balance or rate is stated today',
         params: idParams,
         body: loanChangeSchema,
         response: answers(loanSchema),

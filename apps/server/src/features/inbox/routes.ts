@@ -4,6 +4,7 @@ import { languageOf } from '../../base/http/language';
 import { answers, answersNothing, type Api, pageQuery } from '../../base/http/routes';
 import type { Services } from '../../base/services';
 import { isoTime } from '../../base/support/time';
+import type { Alert } from '../alerts/alert';
 import { listAlerts, markRead } from '../alerts/queries';
 import { describeAlert } from './wording';
 
@@ -20,14 +21,18 @@ export function alertRoutes(api: Api, { db }: Services): void {
     async (request) => {
       const language = languageOf(request);
       const rows = await listAlerts(db, request.userId, request.query.before);
-      return rows.map(({ id, type, loanId, facts, sentAt, read }) => ({
-        id,
-        type,
-        loanId,
-        body: describeAlert(JSON.parse(facts), language),
-        sentAt: isoTime(sentAt),
-        read: read === 1,
-      }));
+      return rows.map(({ id, type, loanId, facts, sentAt, read }) => {
+        const alert: Alert = JSON.parse(facts);
+        return {
+          id,
+          type,
+          estimated: 'rateDate' in alert,
+          loanId,
+          body: describeAlert(alert, language),
+          sentAt: isoTime(sentAt),
+          read: read === 1,
+        };
+      });
     },
   );
 

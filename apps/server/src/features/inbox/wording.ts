@@ -1,37 +1,75 @@
-import { formatDay, formatRate, isUnnamedLender, type Language } from '@mortgage-review/core';
+import { formatDay, formatKronor, formatRate, isUnnamedLender, type Language } from '@mortgage-review/core';
 
+import type { AboutLoan, Alert } from '../alerts/alert';
 import { bankNameOf } from '../bank/connections/banks';
 import { describeTrouble } from '../bank/connections/trouble';
-import type { Alert } from '../alerts/alert';
 
 const en = {
   syncFailed: 'Your loans could not be updated.',
-  loan: (lender: string | null) => (lender ? `your loan at ${lender}` : 'your loan'),
+  yourLoan: 'your loan',
+  named: (name: string) => `“${name}”`,
+  numbered: (number: string) => `loan ${number}`,
+  part: (place: number) => `part ${place}`,
+  at: (loan: string, lender: string) => `${loan} at ${lender}`,
   rateChange: (loan: string, rose: boolean, from: string, to: string) =>
     `The rate on ${loan} has gone ${rose ? 'up' : 'down'} from ${from} to ${to}.`,
+  likelyRateChange: (loan: string, rose: boolean, from: string, to: string) =>
+    `The rate on ${loan} has probably gone ${rose ? 'up' : 'down'} from ${from} to about ${to}. Check your figures.`,
   bindingEnds: (loan: string, day: string) =>
     `The binding on ${loan} ends on ${day}. Time to compare fixed and floating.`,
+  discountEnds: (loan: string, day: string) =>
+    `The discount on ${loan} ends on ${day}. Ask the bank to renew it, or the rate goes up.`,
+  closed: (lender: string, loan: string, balance: string) =>
+    `${lender} no longer lists ${loan} (${balance}), so it is closed and no longer counted.`,
 };
 
 const sv: typeof en = {
   syncFailed: 'Dina lån kunde inte uppdateras.',
-  loan: (lender) => (lender ? `ditt lån hos ${lender}` : 'ditt lån'),
+  yourLoan: 'ditt lån',
+  named: (name) => `”${name}”`,
+  numbered: (number) => `lån ${number}`,
+  part: (place) => `del ${place}`,
+  at: (loan, lender) => `${loan} hos ${lender}`,
   rateChange: (loan, rose, from, to) =>
     `Räntan på ${loan} har ${rose ? 'höjts' : 'sänkts'} från ${from} till ${to}.`,
+  likelyRateChange: (loan, rose, from, to) =>
+    `Räntan på ${loan} har troligen ${rose ? 'höjts' : 'sänkts'} från ${from} till ungefär ${to}. Stäm av dina siffror.`,
   bindingEnds: (loan, day) =>
     `Bindningstiden för ${loan} går ut den ${day}. Dags att jämföra bunden och rörlig ränta.`,
+  discountEnds: (loan, day) =>
+    `Ränterabatten på ${loan} går ut den ${day}. Be banken förnya den, annars höjs räntan.`,
+  closed: (lender, loan, balance) =>
+    `${lender} visar inte längre ${loan} (${balance}), så det är avslutat och räknas inte med.`,
 };
+
+function nameOf({ name, loanNumber, place }: AboutLoan, say: typeof en): string {
+  if (name) return say.named(name);
+  if (loanNumber) return say.numbered(loanNumber);
+  return place ? say.part(place) : say.yourLoan;
+}
 
 export function describeAlert(alert: Alert, language: Language): string {
   const say = { en, sv }[language];
   if (alert.type === 'sync_failed')
     return `${say.syncFailed} ${describeTrouble(alert.failure, bankNameOf(alert.bankCode), language)}`;
-  const loan = say.loan(isUnnamedLender(alert.lender) ? null : alert.lender);
-  if (alert.type === 'consider_fixed') return say.bindingEnds(loan, formatDay(alert.bindingEnd, language));
-  return say.rateChange(
-    loan,
-    alert.to > alert.from,
-    formatRate(alert.from, language),
-    formatRate(alert.to, language),
-  );
+
+  const name = nameOf(alert, say);
+  const loan = isUnnamedLender(alert.lender) ? name : say.at(name, alert.lender);
+  switch (alert.type) {
+    case 'loan_closed':
+      return say.closed(alert.lender, name, formatKronor(alert.balance));
+    case 'consider_fixed':
+      return say.bindingEnds(loan, formatDay(alert.bindingEnd, language));
+    case 'discount_ends':
+      return say.discountEnds(loan, formatDay(alert.discountEnd, language));
+    case 'rate_change': {
+      const word = 'rateDate' in alert ? say.likelyRateChange : say.rateChange;
+      return word(
+        loan,
+        alert.to > alert.from,
+        formatRate(alert.from, language),
+        formatRate(alert.to, language),
+      );
+    }
+  }
 }

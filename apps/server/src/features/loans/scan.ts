@@ -1,18 +1,30 @@
 import { setImmediate as letRequestsIn } from 'node:timers/promises';
 
-import type { Household, LoanTerms } from '@mortgage-review/core';
+import { HOUSEHOLD_FIELD_NAMES } from '@mortgage-review/core';
 import type { Expression, SqlBool } from 'kysely';
 
-import type { UserRow } from '../../base/database/tables';
+import type { LoanRow, UserRow } from '../../base/database/tables';
 import type { Services } from '../../base/services';
-import { TERM_COLUMNS, termsOf } from './loan';
+import { STATED_COLUMNS } from './loan';
 
 /** Small enough that a request which arrives during one hardly notices. */
 const BATCH = 50;
 
-interface ScannedHousehold {
-  user: Household & Pick<UserRow, 'id' | 'recordedPoints' | 'notifyFixedAdvice'>;
-  loans: LoanTerms[];
+const USER_COLUMNS = [
+  'id',
+  'email',
+  'createdAt',
+  ...HOUSEHOLD_FIELD_NAMES,
+  'baseline',
+  'dismissals',
+  'notifyFixedAdvice',
+  'notifyRateChange',
+] as const;
+const LOAN_COLUMNS = ['userId', 'bankCode', ...STATED_COLUMNS] as const;
+
+export interface ScannedHousehold {
+  user: Pick<UserRow, (typeof USER_COLUMNS)[number]>;
+  loans: Pick<LoanRow, (typeof LOAN_COLUMNS)[number]>[];
 }
 
 /** Every household that has loans which `count`, a batch at a time. It ends early when the server stops. */
@@ -24,14 +36,7 @@ export async function* scanHouseholds(
   while (!background.stopping) {
     const users = await db
       .selectFrom('users')
-      .select([
-        'id',
-        'propertyValue',
-        'monthlyIncome',
-        'riskTolerance',
-        'recordedPoints',
-        'notifyFixedAdvice',
-      ])
+      .select(USER_COLUMNS)
       .where('id', '>', after)
       .orderBy('id')
       .limit(BATCH)
@@ -41,15 +46,17 @@ export async function* scanHouseholds(
 
     const loans = await db
       .selectFrom('loans')
-      .select(['userId', ...TERM_COLUMNS])
+      .select(LOAN_COLUMNS)
       .where('userId', '>', after)
       .where('userId', '<=', last.id)
       .where(count)
+      .orderBy('userId')
+      .orderBy('position')
       .execute();
     const households = new Map(
       users.map((user): [string, ScannedHousehold] => [user.id, { user, loans: [] }]),
     );
-    for (const loan of loans) households.get(loan.userId)?.loans.push(termsOf(loan));
+    for (const loan of loans) households.get(loan.userId)?.loans.push(loan);
     await letRequestsIn();
     yield [...households.values()].filter((household) => household.loans.length > 0);
 

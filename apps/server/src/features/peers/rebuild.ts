@@ -4,31 +4,38 @@ import { setImmediate as letRequestsIn } from 'node:timers/promises';
 import { bandOf, FEWEST_PEERS, type PeerGroup, peerFigures, PeerSample } from '@mortgage-review/core';
 import { sql } from 'kysely';
 
+import { partsOf } from '../loans/loan';
 import { scanHouseholds } from '../loans/scan';
 import type { Services } from '../../base/services';
+import { admission, hasMailboxIn, mailboxOf } from './admission';
 import { bandName, EVERYONE } from './benchmarks';
 
 interface Gathered {
   sample: PeerSample;
   /** The first few, which is all of them when it matters. */
-  userIds: string[];
+  mailboxes: string[];
 }
 
+const groupsOf = (propertyValue: number | null) =>
+  propertyValue === null ? [EVERYONE] : [EVERYONE, bandName(bandOf(propertyValue))];
+
 async function gather(services: Services): Promise<Map<string, Gathered>> {
-  const counts = services.settings.sampleData
+  const { settings, rates, now } = services;
+  const counts = settings.sampleData
     ? sql<boolean>`state = 'open'`
     : sql<boolean>`state = 'open' and sample = 0`;
+  const marketDay = rates.at(now());
+  const admits = admission(settings, marketDay.today);
   const groups = new Map<string, Gathered>();
   for await (const households of scanHouseholds(services, counts)) {
     for (const { user, loans } of households) {
-      const figures = peerFigures(loans, user.propertyValue);
-      for (const name of user.propertyValue === null
-        ? [EVERYONE]
-        : [EVERYONE, bandName(bandOf(user.propertyValue))]) {
-        const group = groups.get(name) ?? { sample: new PeerSample(), userIds: [] };
+      const figures = peerFigures(partsOf(loans, marketDay), user.propertyValue, marketDay.today);
+      if (!figures || !admits(user)) continue;
+      for (const name of groupsOf(user.propertyValue)) {
+        const group = groups.get(name) ?? { sample: new PeerSample(), mailboxes: [] };
         groups.set(name, group);
         group.sample.add(figures);
-        if (group.userIds.length <= FEWEST_PEERS) group.userIds.push(user.id);
+        if (group.mailboxes.length <= FEWEST_PEERS) group.mailboxes.push(mailboxOf(settings, user.email));
       }
     }
   }
@@ -36,7 +43,9 @@ async function gather(services: Services): Promise<Map<string, Gathered>> {
 }
 
 export async function rebuildBenchmarks(services: Services): Promise<void> {
-  const gathered = [...(await gather(services))].filter(([, { userIds }]) => userIds.length >= FEWEST_PEERS);
+  const gathered = [...(await gather(services))].filter(
+    ([, group]) => group.mailboxes.length >= FEWEST_PEERS,
+  );
   // The scan was cut short, so its figures are not the whole group's.
   if (services.background.stopping) return;
 
@@ -54,15 +63,16 @@ export async function rebuildBenchmarks(services: Services): Promise<void> {
       .onConflict((conflict) => conflict.column('id').doUpdateSet(row))
       .execute();
     await trx.deleteFrom('benchmark_members').execute();
-    for (const [name, { userIds }] of gathered.filter(([, group]) => group.userIds.length === FEWEST_PEERS)) {
-      const stillHere = trx
+    for (const [name, { mailboxes }] of gathered) {
+      if (mailboxes.length > FEWEST_PEERS) continue;
+      const members = trx
         .selectFrom('users')
         .select(['id', sql.val(name).as('peerGroup')])
-        .where('id', 'in', userIds);
+        .where(hasMailboxIn(services.settings, mailboxes));
       await trx
         .insertInto('benchmark_members')
         .columns(['userId', 'peerGroup'])
-        .expression(stillHere)
+        .expression(members)
         .execute();
     }
   });

@@ -4,9 +4,10 @@ import { daysAfter, LENDERS, round } from '@mortgage-review/core';
 
 import { newUser } from '../users/queries';
 import type { LoanRow, UserRow } from '../../base/database/tables';
-import { termsOf, TYPED_LOAN } from '../loans/loan';
+import { NEW_LOAN } from '../loans/loan';
 import type { MarketDay } from '../rates/rate-table';
-import { assess, pointsOf } from '../score/assess';
+import { baselineFor } from '../score/baseline';
+import { reviewHousehold } from '../score/review';
 import type { Services } from '../../base/services';
 
 const BATCH = 250;
@@ -29,7 +30,7 @@ function sampleHousehold(
   const loans = Array.from({ length: parts }, (_, part): LoanRow => {
     const isFixed = spread(index + part, 17) < 0.3;
     return {
-      ...TYPED_LOAN,
+      ...NEW_LOAN,
       id: randomUUID(),
       userId: user.id,
       position: part + 1,
@@ -40,13 +41,14 @@ function sampleHousehold(
       rateType: isFixed ? 'fixed' : 'floating',
       bindingEnd: isFixed ? daysAfter(marketDay.today, round(1095 * spread(index + part, 19))) : null,
       monthlyAmortization: part === 0 ? round((debt * 0.025 * spread(index, 23)) / 12) : 0,
-      startDate: null,
+      balanceDate: marketDay.today,
+      rateDate: marketDay.today,
       sample: 1,
       updatedAt: now,
     };
   });
   return {
-    user: { ...user, recordedPoints: pointsOf(assess(user, loans.map(termsOf), marketDay, null)) },
+    user: { ...user, baseline: baselineFor(reviewHousehold({ user, loans }, marketDay, null)) },
     loans,
   };
 }

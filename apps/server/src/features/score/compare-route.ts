@@ -18,12 +18,8 @@ export function compareRoutes(api: Api, services: Services): void {
       },
     },
     async (request): Promise<Comparison> => {
-      const {
-        userId,
-        benchmarks,
-        assessment: { input, review },
-      } = await readCurrent(request);
-      const { propertyValue } = input.household;
+      const { userId, benchmarks, facts, review } = await readCurrent(request);
+      const { propertyValue } = facts.household;
       const group = propertyValue !== null && benchmarks.groupFor(userId, bandName(bandOf(propertyValue)));
       if (!group || !review) return { enough: false };
       return {

@@ -1,13 +1,16 @@
+import { HOUSEHOLD_FIELD_NAMES } from '@mortgage-review/core';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
 import { acceptSession, tokenHashOf } from '../auth/sessions';
 import { preparedQuery } from '../../base/database/prepared';
-import { presentLoan, SHOWN_COLUMNS, type ShownColumns } from '../loans/loan';
+import { SHOWN_COLUMNS, type ShownColumns } from '../loans/loan';
 import { countsInScore } from '../loans/queries';
 import type { Services } from '../../base/services';
-import { assess, pointsOf } from './assess';
+import { noteLanguage } from '../users/language';
+import { isBehind } from './baseline';
 import { catchUp } from './change-mortgage';
+import { reviewHousehold } from './review';
 
 /**
  * Makes the reader of a request's mortgage as it stands now. One query brings the session, the household, the
@@ -25,11 +28,10 @@ export function currentMortgageReader(services: Services) {
       .select([
         'sessions.userId',
         'expiresAt',
-        'propertyValue',
-        'monthlyIncome',
-        'riskTolerance',
+        ...HOUSEHOLD_FIELD_NAMES,
+        'language',
         'dismissals',
-        'recordedPoints',
+        'baseline',
       ])
       .select(sql<string | null>`(select build from benchmarks)`.as('build'))
       .select(SHOWN_COLUMNS.map((column) => `loans.${column}` as const))
@@ -41,14 +43,15 @@ export function currentMortgageReader(services: Services) {
     const tokenHash = tokenHashOf(request);
     const rows = await readRows(tokenHash);
     const user = await acceptSession(services, tokenHash, rows[0]);
-    const loans = user.id === null ? [] : (rows as ShownColumns[]).map(presentLoan);
+    const loans = user.id === null ? [] : (rows as ShownColumns[]);
 
     const now = services.now();
     const marketDay = rates.at(now);
     const benchmarks = await services.benchmarks.ofBuild(db, user.build);
     const peerRates = benchmarks.ratesFor(user.userId);
-    const assessment = assess(user, loans, marketDay, peerRates);
-    if (pointsOf(assessment) !== user.recordedPoints) await catchUp(services, user.userId);
+    const reviewed = reviewHousehold({ user, loans }, marketDay, peerRates);
+    if (isBehind(user, reviewed)) await catchUp(services, user.userId);
+    await noteLanguage(db, user.userId, request, user.language);
     return {
       userId: user.userId,
       dismissals: user.dismissals,
@@ -57,7 +60,7 @@ export function currentMortgageReader(services: Services) {
       marketDay,
       benchmarks,
       peerRates,
-      assessment,
+      ...reviewed,
     };
   };
 }

@@ -7,19 +7,20 @@ import {
 } from '@mortgage-review/core';
 
 import { isoTime } from '../../base/support/time';
+import { presentLoans } from '../loans/loan';
 import type { CurrentMortgage } from './current';
 import { readDismissals } from './dismissals';
 
 function presentAdvice(
-  { assessment: { input, review }, marketDay, dismissals }: CurrentMortgage,
+  { facts, review, marketDay, dismissals }: CurrentMortgage,
   language: Language,
 ): Overview['advice'] {
   if (!review) return [];
   const context = {
-    input,
+    facts,
     review,
     marketDates: marketDay.marketDates,
-    decision: marketDay.decisions[input.household.riskTolerance],
+    decision: marketDay.decisions[facts.household.riskTolerance],
   };
   const dismissedIn = readDismissals(dismissals);
   return review.advice.map((card) => ({
@@ -38,23 +39,24 @@ function presentAdvice(
 
 export function presentOverview(current: CurrentMortgage, language: Language): Overview {
   const { today, market, marketDates, decisions } = current.marketDay;
-  const { input, review } = current.assessment;
+  const { facts, review } = current;
   return {
     generatedAt: isoTime(current.now),
     today,
-    household: input.household,
-    loans: current.loans,
+    household: facts.household,
+    loans: presentLoans(current.loans, current.marketDay, review?.parts ?? []),
     market,
     marketDates,
     peerRates: current.peerRates,
-    decision: decisions[input.household.riskTolerance],
+    decision: decisions[facts.household.riskTolerance],
     score: review?.score ?? null,
     estimated: review?.estimated ?? [],
-    benchmark: review?.benchmark ?? input.benchmark ?? marketBenchmark(toThousandths(market.floating)),
+    benchmark: review?.benchmark ?? facts.benchmark ?? marketBenchmark(toThousandths(market.floating)),
     totalDebt: review?.totalDebt ?? 0,
     fixedDebt: review?.fixedDebt ?? 0,
     weightedRate: review?.weightedRate ?? null,
     monthlyCost: review?.monthlyCost ?? 0,
+    monthlyCostAfterTax: review?.monthlyCostAfterTax ?? 0,
     monthlyInterest: review?.monthlyInterest ?? 0,
     monthlyAmortization: review?.monthlyAmortization ?? 0,
     amortizationUnknown: review?.amortizationUnknown ?? false,
@@ -63,5 +65,8 @@ export function presentOverview(current: CurrentMortgage, language: Language): O
     ltv: review?.ltv ?? null,
     debtFreeYear: review?.debtFreeYear ?? null,
     advice: presentAdvice(current, language),
+    together: review?.together
+      ? { points: review.together.points, savingPerYear: review.together.savingPerYear }
+      : null,
   };
 }

@@ -60,8 +60,8 @@ export function scoreRoutes(api: Api, services: Services): void {
       },
     },
     async (request, reply) => {
-      const { userId, assessment } = await readCurrent(request);
-      const card = assessment.review?.advice.find(({ rule }) => rule === request.params.id);
+      const { userId, review } = await readCurrent(request);
+      const card = review?.advice.find(({ rule }) => rule === request.params.id);
       await setDismissal(
         services.db,
         userId,

@@ -3,6 +3,7 @@ import { ratesSchema } from '@mortgage-review/core/schemas';
 
 import { readUser } from '../users/queries';
 import { answers, type Api } from '../../base/http/routes';
+import { partsOf } from '../loans/loan';
 import { openLoans } from '../loans/queries';
 import type { Services } from '../../base/services';
 
@@ -17,10 +18,11 @@ export function rateRoutes(api: Api, services: Services): void {
       },
     },
     async ({ userId }) => {
-      const { market, marketDates, decisions, averages } = rates.at(now());
+      const marketDay = rates.at(now());
+      const { market, marketDates, decisions, averages } = marketDay;
       const { riskTolerance } = await readUser(db, userId);
-      const offers = switchOffers(await openLoans(services, db, userId), averages);
-      return { decision: decisions[riskTolerance], offers, market, marketDates };
+      const offers = switchOffers(partsOf(await openLoans(services, db, userId), marketDay), averages);
+      return { decision: decisions[riskTolerance], offers, averages, market, marketDates };
     },
   );
 }

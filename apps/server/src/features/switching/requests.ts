@@ -5,18 +5,22 @@ import {
   formatKronor,
   formatMonth,
   formatRate,
-  loansToMove,
   matchKey,
   type Offer,
+  PAGE_SIZE,
+  type Part,
+  isEstimated,
+  partsToMove,
   switchOffers,
   type SwitchProgress,
   type SwitchRequest,
 } from '@mortgage-review/core';
 
 import { withUserLocked } from '../users/queries';
-import { nextPosition, PAGE_SIZE } from '../../base/database/lists';
+import { nextPosition } from '../../base/database/lists';
 import { type Db, flag, type LoanRow, type SwitchRequestRow } from '../../base/database/tables';
 import { found } from '../../base/http/refusals';
+import { partOf, partsOf } from '../loans/loan';
 import { openLoans } from '../loans/queries';
 import { queueTeamMail } from '../../base/mail/outbox';
 import type { Services } from '../../base/services';
@@ -47,14 +51,17 @@ export async function listRequests({ db, now }: Services, userId: string): Promi
   return rows.map((row) => present(row, now()));
 }
 
-function mailText(offer: Offer, loans: LoanRow[]): string {
-  const moved = loansToMove(loans, offer.lender);
+function mailText(offer: Offer, parts: Part[], loans: LoanRow[]): string {
+  const moved = partsToMove(parts, offer.lender);
   return [
     `Asks for an offer from ${offer.lender}.`,
     `Published average: ${formatRate(offer.rate, 'en')} (${formatMonth(offer.date, 'en')})`,
     `Debt to move: ${formatKronor(balanceOf(moved))}`,
     `Estimated saving: ${formatKronor(offer.savingPerYear)} a year before tax relief`,
-    ...(moved.some(({ sample }) => sample) ? ['These figures include sample loans.'] : []),
+    ...(moved.some(isEstimated) ? ['The saving rests on an estimated rate.'] : []),
+    ...(loans.some((loan) => loan.sample && partOf(loan, moved))
+      ? ['These figures include sample loans.']
+      : []),
   ].join('\n');
 }
 
@@ -67,9 +74,9 @@ export const requestOffer = (services: Services, userId: string, lender: string)
       throw switchRefusal('request_open');
 
     const loans = await openLoans(services, trx, userId);
-    const offer = switchOffers(loans, services.rates.at(now).averages).find((offered) =>
-      isTarget(offered.lender),
-    );
+    const marketDay = services.rates.at(now);
+    const parts = partsOf(loans, marketDay);
+    const offer = switchOffers(parts, marketDay.averages).find((offered) => isTarget(offered.lender));
     if (!offer) throw switchRefusal('no_offer', 'targetLender');
 
     const mailed = await queueTeamMail(
@@ -77,7 +84,7 @@ export const requestOffer = (services: Services, userId: string, lender: string)
       trx,
       user,
       `Switch request: ${offer.lender}`,
-      mailText(offer, loans),
+      mailText(offer, parts, loans),
     );
     const row = await trx
       .insertInto('switch_requests')

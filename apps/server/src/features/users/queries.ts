@@ -13,17 +13,28 @@ export const newUser = (email: string, createdAt: number): UserRow => ({
   riskTolerance: 'medium',
   propertyValue: null,
   monthlyIncome: null,
+  borrowers: null,
+  basisValue: null,
+  basisDebt: null,
+  basisDate: null,
   pushToken: null,
   notifyRateChange: 1,
   notifyFixedAdvice: 1,
+  notifyByMail: 1,
+  language: null,
+  mailedAt: null,
   dismissals: '{}',
-  recordedPoints: null,
+  baseline: null,
 });
 
-export const householdOf = ({ propertyValue, monthlyIncome, riskTolerance }: Household): Household => ({
-  propertyValue,
-  monthlyIncome,
-  riskTolerance,
+export const householdOf = (user: Household): Household => ({
+  propertyValue: user.propertyValue,
+  monthlyIncome: user.monthlyIncome,
+  riskTolerance: user.riskTolerance,
+  borrowers: user.borrowers,
+  basisValue: user.basisValue,
+  basisDebt: user.basisDebt,
+  basisDate: user.basisDate,
 });
 
 export async function findOrCreateUser(trx: Db, email: string, now: number): Promise<string> {

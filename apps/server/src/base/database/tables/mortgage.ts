@@ -1,47 +1,49 @@
 import type {
   Day,
-  RateType,
-  RiskTolerance,
+  Household,
+  Language,
+  LoanFields,
   SnapshotCause,
   SwitchRequest,
   UserNotification,
 } from '@mortgage-review/core';
 import type { Flag, Instant, Keys, Json } from './columns';
 
-export interface UserRow {
+export interface UserRow extends Household {
   id: string;
   email: string;
   createdAt: Instant;
-  riskTolerance: RiskTolerance;
-  propertyValue: number | null;
-  monthlyIncome: number | null;
   pushToken: string | null;
   notifyRateChange: Flag;
   notifyFixedAdvice: Flag;
+  notifyByMail: Flag;
+  /** The one last used, for mail. Null until a request names one. */
+  language: Language | null;
+  /** When an unread alert was last mailed. */
+  mailedAt: Instant | null;
   /** The situation in which each advice rule was dismissed. */
   dismissals: Json;
-  /** The sub-scores of the latest snapshot, so that reading a score can tell that it has moved. */
-  recordedPoints: string | null;
+  /** The last recorded score and what it rested on, which tell that it has moved and why. Null with no debt. */
+  baseline: Json | null;
 }
 
-export interface LoanRow {
+export interface LoanRow extends LoanFields {
   id: string;
   userId: string;
   position: number;
-  /** A bank's loan outlives its closing or deletion, so that a later sync knows it. */
-  state: 'open' | 'closed' | 'deleted';
+  /**
+   * Only an open loan is counted and shown. A bank's loan outlives its closing or deletion, so that a later sync
+   * knows it. A typed loan is set aside while a sample stands in for it.
+   */
+  state: 'open' | 'closed' | 'deleted' | 'set-aside';
   /** Null for a typed loan. */
   bankCode: string | null;
   connectionId: string | null;
-  lender: string;
-  loanNumber: string;
-  balance: number;
-  rate: number;
-  rateType: RateType;
-  bindingEnd: Day | null;
-  monthlyAmortization: number | null;
+  balanceDate: Day;
+  rateDate: Day;
   amortizationOverride: number | null;
-  startDate: Day | null;
+  /** A paid-off part has handed on its payment, and one of the two was unknown. */
+  amortizationIncomplete: Flag;
   sample: Flag;
   missingAtBank: Flag;
   maybeDuplicate: Flag;
@@ -54,10 +56,28 @@ interface NotificationRow {
   position: number;
   type: UserNotification['type'];
   loanId: string | null;
-  bindingEnd: Day | null;
+  /** An alert with a day is sent once for its type, loan and day. */
+  day: Day | null;
   facts: Json;
   sentAt: Instant;
   read: Flag;
+  /** Null once it is read or mailed. */
+  mailDueAt: Instant | null;
+}
+
+export interface SnapshotRow {
+  id: string;
+  userId: string;
+  position: number;
+  computedAt: Instant;
+  cause: SnapshotCause;
+  rules: number;
+  score: Json;
+  figures: Json;
+  /** Sample loans counted in it. */
+  sample: Flag;
+  /** In a sample snapshot: the score and figures of the user's own loans, which stay when the samples go. */
+  ownPart: Json | null;
 }
 
 export interface SwitchRequestRow {
@@ -77,17 +97,7 @@ export interface MortgageTables {
   users: UserRow;
   loans: LoanRow;
   rate_history: { loanId: string; position: number; rate: number; observedAt: Instant };
-  score_snapshots: {
-    id: string;
-    userId: string;
-    position: number;
-    computedAt: Instant;
-    cause: SnapshotCause;
-    score: Json;
-    figures: Json;
-    /** Sample loans counted in it, so it goes when they do. */
-    sample: Flag;
-  };
+  score_snapshots: SnapshotRow;
   notifications: NotificationRow;
   switch_requests: SwitchRequestRow;
   /** One row, replaced by each rebuild. */
