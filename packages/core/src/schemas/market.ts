@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { CONFIDENCES, DOUBTS, OUTCOMES, type RateDecision } from '../market/decide-rate';
+import { SWITCH_STATUSES, SWITCH_STEPS } from '../market/switch-request';
 import { FIXED_TERMS, TERMS } from '../types';
 import { lenderField } from './fields';
 
@@ -45,6 +46,7 @@ export const comparisonSchema = z.discriminatedUnion('enough', [
   z.object({ enough: z.literal(false) }),
   quartilesSchema.extend({
     enough: z.literal(true),
+    weightedRate: z.number().describe("The user's rate, which the percentile is for"),
     percentile: z.int(),
     histogram: z.array(z.object({ from: z.number().nullable(), to: z.number().nullable(), count: z.int() })),
     medianLtv: z.number(),
@@ -54,14 +56,14 @@ export const comparisonSchema = z.discriminatedUnion('enough', [
 ]);
 
 export const newSwitchRequestSchema = z.object({ targetLender: lenderField });
-export const switchProgressSchema = z.object({ status: z.enum(['offer_received', 'accepted', 'declined']) });
+export const switchProgressSchema = z.object({ status: z.enum(SWITCH_STEPS) });
 
 export const switchRequestSchema = z.object({
   id: z.guid(),
   targetLender: z.string(),
   offeredRate: z.number(),
   rateDate: z.iso.date(),
-  status: z.enum(['sent', 'offer_received', 'accepted', 'declined', 'expired']),
+  status: z.enum(SWITCH_STATUSES),
   mailedToTeam: z.boolean().describe('False when the server has no team address: the request is only stored'),
   createdAt: z.iso.datetime(),
 });

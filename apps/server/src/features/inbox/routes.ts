@@ -6,6 +6,7 @@ import type { Services } from '../../base/services';
 import { isoTime } from '../../base/support/time';
 import type { Alert } from '../alerts/alert';
 import { listAlerts, markRead } from '../alerts/queries';
+import { withUserLocked } from '../users/queries';
 import { describeAlert } from './wording';
 
 export function alertRoutes(api: Api, { db }: Services): void {
@@ -40,7 +41,7 @@ export function alertRoutes(api: Api, { db }: Services): void {
     '/notifications/read',
     { schema: { summary: 'Mark alerts as read', body: markReadSchema, response: answersNothing } },
     async ({ userId, body }, reply) => {
-      await markRead(db, userId, body.ids);
+      await withUserLocked(db, userId, (trx) => markRead(trx, userId, body.ids));
       return reply.status(204).send();
     },
   );

@@ -33,7 +33,7 @@ const sv: typeof en = {
   rateChange: (loan, rose, from, to) =>
     `Räntan på ${loan} har ${rose ? 'höjts' : 'sänkts'} från ${from} till ${to}.`,
   likelyRateChange: (loan, rose, from, to) =>
-    `Räntan på ${loan} har troligen ${rose ? 'höjts' : 'sänkts'} från ${from} till ungefär ${to}. Stäm av dina siffror.`,
+    `Räntan på ${loan} har troligen ${rose ? 'höjts' : 'sänkts'} från ${from} till ungefär ${to}. Stäm av dina lån.`,
   bindingEnds: (loan, day) =>
     `Bindningstiden för ${loan} går ut den ${day}. Dags att jämföra bunden och rörlig ränta.`,
   discountEnds: (loan, day) =>

@@ -13,7 +13,7 @@ import type { Services } from '../../base/services';
 import { dueAlerts } from '../alerts/due-alerts';
 import { addAlert } from '../alerts/queries';
 import { updateQuestions } from '../loans/duplicate-questions';
-import { openLoans, ownLoans } from '../loans/queries';
+import { countsInScore, openLoans, ownLoans } from '../loans/queries';
 import type { MarketDay } from '../rates/rate-table';
 import { readUser, updateUser, withUserLocked } from '../users/queries';
 import { baselineFor, causeSince, isBehind } from './baseline';
@@ -83,7 +83,7 @@ export const changeMortgage = <Result>(
       await record(trx, before, peerRates, causeSince(before.user.baseline, before));
 
     const result = await change(trx, before);
-    await updateQuestions(trx, userId);
+    await updateQuestions(trx, userId, countsInScore(services.settings));
 
     const after = await read(await readUser(trx, userId));
     if (scoredFacts(after.facts) !== scoredFacts(before.facts) || isBehind(after.user, after))

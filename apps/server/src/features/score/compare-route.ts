@@ -25,6 +25,7 @@ export function compareRoutes(api: Api, services: Services): void {
       return {
         enough: true,
         ...group.quartiles,
+        weightedRate: review.weightedRate,
         percentile: percentileIn(group, review.weightedRate),
         histogram: group.histogram,
         medianLtv: group.medianLtv ?? 0,

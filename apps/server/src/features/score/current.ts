@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import { acceptSession, tokenHashOf } from '../auth/sessions';
 import { preparedQuery } from '../../base/database/prepared';
+import { ignoreOutage } from '../../base/database/unavailable';
 import { SHOWN_COLUMNS, type ShownColumns } from '../loans/loan';
 import { countsInScore } from '../loans/queries';
 import type { Services } from '../../base/services';
@@ -50,7 +51,7 @@ export function currentMortgageReader(services: Services) {
     const benchmarks = await services.benchmarks.ofBuild(db, user.build);
     const peerRates = benchmarks.ratesFor(user.userId);
     const reviewed = reviewHousehold({ user, loans }, marketDay, peerRates);
-    if (isBehind(user, reviewed)) await catchUp(services, user.userId);
+    if (isBehind(user, reviewed)) await catchUp(services, user.userId).catch(ignoreOutage);
     await noteLanguage(db, user.userId, request, user.language);
     return {
       userId: user.userId,

@@ -5,12 +5,16 @@ import {
   formatKronor,
   formatMonth,
   formatRate,
+  isEstimated,
+  isOpenStatus,
   matchKey,
+  NEXT_SWITCH_STEPS,
   type Offer,
+  OPEN_SWITCH_STATUSES,
   PAGE_SIZE,
   type Part,
-  isEstimated,
   partsToMove,
+  SWITCH_REQUEST_DAYS,
   switchOffers,
   type SwitchProgress,
   type SwitchRequest,
@@ -27,10 +31,7 @@ import type { Services } from '../../base/services';
 import { DAY, isoTime } from '../../base/support/time';
 import { switchRefusal } from './refusals';
 
-const EXPIRES_UNTOUCHED = 30 * DAY;
-const OPEN = ['sent', 'offer_received'] as const;
-
-const isOpen = (status: SwitchRequest['status']) => OPEN.some((open) => open === status);
+const EXPIRES_UNTOUCHED = SWITCH_REQUEST_DAYS * DAY;
 
 /** Expiry is worked out on reading, so it is never late. */
 const present = (row: SwitchRequestRow, now: number): SwitchRequest => ({
@@ -38,7 +39,7 @@ const present = (row: SwitchRequestRow, now: number): SwitchRequest => ({
   targetLender: row.targetLender,
   offeredRate: row.offeredRate,
   rateDate: row.rateDate,
-  status: isOpen(row.status) && now >= row.touchedAt + EXPIRES_UNTOUCHED ? 'expired' : row.status,
+  status: isOpenStatus(row.status) && now >= row.touchedAt + EXPIRES_UNTOUCHED ? 'expired' : row.status,
   mailedToTeam: row.mailedToTeam === 1,
   createdAt: isoTime(row.createdAt),
 });
@@ -69,8 +70,8 @@ export const requestOffer = (services: Services, userId: string, lender: string)
   withUserLocked(services.db, userId, async (trx, user) => {
     const now = services.now();
     const isTarget = (name: string) => matchKey(name) === matchKey(lender);
-    const unanswered = await requestsOf(trx, userId).where('status', 'in', OPEN).execute();
-    if (unanswered.some((row) => isTarget(row.targetLender) && isOpen(present(row, now).status)))
+    const unanswered = await requestsOf(trx, userId).where('status', 'in', OPEN_SWITCH_STATUSES).execute();
+    if (unanswered.some((row) => isTarget(row.targetLender) && isOpenStatus(present(row, now).status)))
       throw switchRefusal('request_open');
 
     const loans = await openLoans(services, trx, userId);
@@ -117,8 +118,8 @@ export const recordProgress = (
       now(),
     );
     if (request.status === status) return request;
-    if (!isOpen(request.status)) throw switchRefusal('request_closed');
-    if (request.status === 'sent' && status === 'accepted') throw switchRefusal('offer_not_received');
+    if (!isOpenStatus(request.status)) throw switchRefusal('request_closed');
+    if (!NEXT_SWITCH_STEPS[request.status].includes(status)) throw switchRefusal('offer_not_received');
     await trx
       .updateTable('switch_requests')
       .set({ status, touchedAt: now() })

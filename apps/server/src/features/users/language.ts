@@ -2,6 +2,7 @@ import type { Language } from '@mortgage-review/core';
 import type { FastifyRequest } from 'fastify';
 
 import type { Db } from '../../base/database/tables';
+import { ignoreOutage } from '../../base/database/unavailable';
 import { languageOf } from '../../base/http/language';
 
 /** Keeps the language for mail. A request that names none of ours says nothing about it. */
@@ -18,5 +19,6 @@ export async function noteLanguage(
     .set({ language })
     .where('id', '=', userId)
     .where('language', 'is distinct from', language)
-    .execute();
+    .execute()
+    .catch(ignoreOutage);
 }

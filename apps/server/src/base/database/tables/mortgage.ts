@@ -4,7 +4,7 @@ import type {
   Language,
   LoanFields,
   SnapshotCause,
-  SwitchRequest,
+  SwitchStatus,
   UserNotification,
 } from '@mortgage-review/core';
 import type { Flag, Instant, Keys, Json } from './columns';
@@ -87,7 +87,8 @@ export interface SwitchRequestRow {
   targetLender: string;
   offeredRate: number;
   rateDate: Day;
-  status: Exclude<SwitchRequest['status'], 'expired'>;
+  /** Expiry is worked out on reading. */
+  status: SwitchStatus;
   mailedToTeam: Flag;
   createdAt: Instant;
   touchedAt: Instant;
