@@ -106,7 +106,7 @@ test('tells the endings of a signing apart', async (t) => {
     ['unconfirmed', 'userSign', 'pending'],
     ['somethingNew', null, 'pending'],
     ['failed', 'expiredTransaction', 'expired'],
-    ['failed', 'startFailed', 'expired'],
+    ['failed', 'startFailed', 'not-started'],
     ['failed', 'userCancel', 'cancelled'],
     ['failed', 'constructor', 'failed'],
     ['failed', undefined, 'failed'],
@@ -212,9 +212,69 @@ test('gives up on a bank that never answers, or never finishes its answer', asyn
   await failsWith(connectorFor(stalling.url, { timeoutMs: 200 }).consentStatus('c'), 'timeout');
 });
 
-test('BankID is told the way back on iOS only', () => {
-  const link = (platform) => bankIdLink('a&b', platform, 'app://connect');
-  assert.equal(link('ios'), 'https://app.bankid.com/?autostarttoken=a%26b&redirect=app%3A%2F%2Fconnect');
-  for (const platform of ['android', 'web', undefined])
-    assert.equal(link(platform), 'https://app.bankid.com/?autostarttoken=a%26b&redirect=null');
+test('asks for the balances, which a bank may leave out otherwise', async (t) => {
+  const bank = await recorded(t);
+  bank.answers.push([200, { accounts: [] }]);
+  await connectorFor(bank.url).listLoans('c', { today });
+  assert.equal(bank.calls[0].line, 'GET /v2/loans?withBalance=true');
+});
+
+test('a consent may start its authorisation at once, with or without a status link', async (t) => {
+  const bank = await recorded(t);
+  function start(answer, method = 'id_sign') {
+    bank.answers.push([201, { consentId: 'c', ...answer }]);
+    return connectorFor(bank.url).startSigning({ ...REQUEST, method });
+  }
+  assert.deepEqual(await start(authorisation('/s')[1]), {
+    consentId: 'c',
+    statusLink: '/s',
+    entry: { autostartToken: 'token' },
+  });
+  assert.deepEqual(await start({ _links: { scaRedirect: { href: 'https://example.com/in' } } }, 'login'), {
+    consentId: 'c',
+    statusLink: null,
+    entry: { loginPage: 'https://example.com/in' },
+  });
+  assert.equal(bank.calls.length, 2);
+  await failsWith(start({ _links: { startAuthorisationWithPsuIdentification: { href: '/a' } } }), 'nonsense');
+});
+
+test('reads an error that comes as application/problem+json', async (t) => {
+  const bank = await recorded(t);
+  for (const [status, problem, kind, bankText] of [
+    [401, { code: 'CONSENT_EXPIRED', title: 'Expired', detail: 'Since May' }, 'reconnect', 'Since May'],
+    [403, { code: 'X', additionalErrors: [{ code: 'CONSENT_UNKNOWN', title: 'Who?' }] }, 'reconnect', 'Who?'],
+    [400, { code: 'FORMAT_ERROR', title: 'Bad' }, 'refused', 'Bad'],
+    [400, { code: 'X', status: 429 }, 'rate-limited'],
+    [500, { code: 7, status: 'down', additionalErrors: 1 }, 'unreachable'],
+  ]) {
+    const body = { type: 'about:blank', ...problem };
+    bank.answers.push([status, body, { 'content-type': 'application/problem+json' }]);
+    await failsWith(connectorFor(bank.url).listLoans('c', { today }), kind, bankText);
+  }
+});
+
+test('the BankID link suits the device, and leads back to where the user was', () => {
+  const waysBack = { app: 'app://connect', web: 'https://example.com/sign' };
+  const iphone = (browser) =>
+    `Mozilla/5.0 (iPhone; CPU iPhone OS 18_5 like Mac OS X) AppleWebKit/605.1.15 (KHTML, like Gecko) ${browser} Mobile/15E148 Safari/604.1`;
+  const web = (userAgent, more?) => ({ platform: 'web', userAgent, ...more });
+  const [PHONE, COMPUTER] = ['https://app.bankid.com/', 'bankid:///'];
+  for (const [device, start, redirect] of [
+    [{ platform: 'ios', userAgent: '' }, PHONE, 'app://connect'],
+    [{ platform: 'android', userAgent: '' }, PHONE, 'null'],
+    [{ userAgent: 'Mozilla/5.0 (X11; Linux x86_64)' }, PHONE, 'null'],
+    [web(iphone('Version/18.5')), PHONE, 'https://example.com/sign#bankid'],
+    [web(iphone('Version/18.5'), { homeScreen: true }), PHONE, 'null'],
+    [web(iphone('CriOS/137.0')), PHONE, 'googlechrome://'],
+    [web(iphone('FxiOS/139.0')), PHONE, 'firefox://'],
+    [web(iphone('Version/18.0 EdgiOS/137.0')), PHONE, 'null'],
+    [web('Mozilla/5.0 (Linux; Android 10; K) Chrome/137.0 Mobile Safari/537.36'), PHONE, 'null'],
+    [web('Mozilla/5.0 (Windows NT 10.0; Win64; x64) Chrome/137.0 Safari/537.36'), COMPUTER, 'null'],
+    [web('Mozilla/5.0 (Macintosh; Intel Mac OS X 10_15_7) Version/18.5 Safari/605.1.15'), COMPUTER, 'null'],
+  ])
+    assert.equal(
+      bankIdLink('a&b', device, waysBack),
+      `${start}?autostarttoken=a%26b&redirect=${encodeURIComponent(redirect)}`,
+    );
 });

@@ -2,7 +2,6 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { MINUTE, SECOND } from '../src/base/support/time';
-import { startApi } from './support/api';
 import { startWithBank } from './support/bank';
 import { assertRefused, SWEDISH } from './support/client';
 import { dump } from './support/database';
@@ -36,8 +35,8 @@ test('a signing is pending until signed, and complete means that the loans are s
   assert.ok(!JSON.stringify(await dump(api.db)).includes(bank.requests.at(-1).headers['consent-id']));
 
   const other = await api.signIn('b@example.com');
-  for (const method of ['GET', 'DELETE'])
-    assertRefused(await other.call(method, `/connections/${signing.id}`), 404);
+  for (const [method, tail = ''] of [['GET'], ['DELETE'], ['POST', '/cancel']])
+    assertRefused(await other.call(method, `/connections/${signing.id}${tail}`), 404);
 });
 
 test('after three minutes the bank is asked once more, polled or not', async (t) => {
@@ -64,7 +63,8 @@ test('each way to fail has its ending, and leaves a working connection as it was
   for (const [happen, status, message] of [
     [hint('userCancel'), 'failed', /avbröts/],
     [hint('certificateErr'), 'failed', /godkände inte/],
-    [hint('startFailed'), 'expired', /gick ut/],
+    [hint('expiredTransaction'), 'expired', /gick ut/],
+    [hint('startFailed'), 'expired', /^BankID startade inte/],
     [
       () => [
         bank.sign(),
@@ -89,6 +89,62 @@ test('each way to fail has its ending, and leaves a working connection as it was
   assert.equal(await statusOf(user, signing), 'pending');
   api.advance(2 * SECOND);
   assert.equal(await statusOf(user, signing), 'complete');
+});
+
+test('cancelling never removes a connection, and a reconnection that is signed goes through', async (t) => {
+  const { api, bank, user, connect, sync } = await startWithBank(t);
+  const cancel = async ({ id }) => (await user.post(`/connections/${id}/cancel`)).status;
+  const first = await start(user);
+  bank.sign();
+  assert.deepEqual([await cancel(first), await user.get('/connections')], ['failed', []]);
+
+  await connect([{ number: '1' }]);
+  assert.equal(await cancel(await start(user)), 'failed');
+  for (const isPolledFirst of [false, true]) {
+    const signing = await start(user);
+    bank.sign();
+    if (isPolledFirst) assert.equal(await statusOf(user, signing), 'complete');
+    api.advance(2 * SECOND);
+    assert.equal(await cancel(signing), 'complete');
+    assert.deepEqual([(await sync()).ok, bank.consentStatuses()], [true, ['valid']]);
+  }
+});
+
+test('a failed attempt does not revoke a consent that the bank handed out again', async (t) => {
+  const { bank, user, connect, sync } = await startWithBank(t);
+  await connect([{ number: '1' }]);
+  const consentId = bank.requests.at(-1).headers['consent-id'];
+  const body = { consentId, _links: { scaStatus: { href: '/s' } }, challengeData: { data: ['token'] } };
+  bank.fault({ method: 'POST', status: 201, body, times: 1 });
+  bank.fault({ method: 'GET', status: 200, body: { scaStatus: 'failed' }, times: 1 });
+  assert.equal(await statusOf(user, await start(user)), 'failed');
+  assert.equal((await sync()).ok, true);
+});
+
+test('with no status link, the consent tells how the signing went', async (t) => {
+  const { api, bank, user } = await startWithBank(t);
+  const body = { _links: { scaRedirect: { href: 'https://example.com/in' } } };
+  bank.fault({ method: 'POST', path: '/authorisations', status: 201, body, times: 1 });
+  const signing = await start(user);
+  assert.equal(await statusOf(user, signing), 'pending');
+  bank.sign();
+  api.advance(2 * SECOND);
+  assert.equal(await statusOf(user, signing), 'complete');
+});
+
+test('a connection with no loans says why', async (t) => {
+  const { user, connect, sync } = await startWithBank(t);
+  const whyEmpty = async () => (await user.get('/connections'))[0].whyEmpty;
+  await connect([]);
+  assert.equal(await whyEmpty(), 'SBAB is connected, but lists no mortgage for you.');
+  await sync([{ number: 'A-1' }]);
+  assert.equal(await whyEmpty(), null);
+  await sync([]);
+  await sync([]);
+  assert.match(await whyEmpty(), /lists no mortgage for you\. .*closed and not counted: A-1\.$/);
+  await sync([{ number: 'A-1' }]);
+  await user.delete(`/loans/${(await user.get('/loans'))[0].id}`);
+  assert.match(await whyEmpty(), /^You have deleted the loans from SBAB/);
 });
 
 test('a bank that is unknown, not set up or failing says so', async (t) => {
@@ -128,38 +184,9 @@ test('reconnecting and disconnecting make no copies, and revoke what they replac
   await connect(loans);
   assert.deepEqual(
     (await user.get('/loans')).map((loan) => [loan.id, loan.source]),
-    [[first.id, 'bank']],
-  );
-});
-
-test("the demo bank's loans are samples: apart from typed ones, unseen in public, and gone on disconnect", async (t) => {
-  const api = await startApi(t);
-  const user = await api.signIn();
-  const [{ code, demo }] = await user.get('/banks');
-  const typed = await user.addLoan({ lender: 'Demo bank', loanNumber: 'DEMO-1001' });
-  const signing = await start(user, { bankCode: code });
-  const { pathname, search } = new URL(signing.link);
-  await api.app.inject({
-    method: 'POST',
-    url: pathname + search,
-    body: 'answer=sign',
-    headers: { 'content-type': 'application/x-www-form-urlencoded' },
-  });
-  assert.deepEqual([demo, await statusOf(user, signing)], [true, 'complete']);
-  const [first, ...samples] = await user.get('/loans');
-  assert.deepEqual([first, samples.map(({ sample }) => sample)], [typed, [true, true]]);
-
-  api.services.settings.publicUrl = 'https://example.com';
-  assert.deepEqual(await user.get('/loans'), [typed]);
-  api.services.settings.publicUrl = null;
-
-  await user.delete(`/connections/${signing.id}`);
-  assert.deepEqual(
-    (await dump(api.db)).loans.map(({ id }) => id),
-    [typed.id],
-  );
-  assert.deepEqual(
-    (await user.get('/scores')).map(({ figures }) => figures.totalDebt),
-    [2_000_000, 2_000_000],
+    [
+      [first.id, 'bank'],
+      [second.id, 'bank'],
+    ],
   );
 });

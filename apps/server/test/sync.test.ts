@@ -4,6 +4,7 @@ import { test } from 'node:test';
 import { accountFor } from '@mortgage-review/demo-bank/scripted';
 
 import { DAY, HOUR } from '../src/base/support/time';
+import { connectorFor } from '../src/features/bank/connector';
 import { startWithBank } from './support/bank';
 import { assertRefused } from './support/client';
 
@@ -66,8 +67,11 @@ test('a loan closes when missing twice running, within the hour, and reopens whe
   await sync([ONE, TWO]);
   assert.deepEqual((await user.get('/loans'))[1], { ...second, updatedAt: '2027-01-06T10:00:00.000Z' });
 
-  for (const expected of [['1', '2'], []]) {
-    await sync([]);
+  for (const [expected, message] of [
+    [['1', '2'], /^Missing at SBAB: 1, 2\./],
+    [[], /closed and not counted: 1, 2\.$/],
+  ]) {
+    assert.match((await sync([])).message, message);
     assert.deepEqual(await numbers(), expected);
   }
 });
@@ -106,6 +110,31 @@ test('failures and unreadable loans change and close nothing, and a run of failu
     [(await user.get('/connections'))[0].status, (await alerts('sync_failed')).length],
     ['expired', 2],
   );
+});
+
+test('an ended consent alerts also after another failure, and later failures do not hide it', async (t) => {
+  const { bank, connect, sync, alerts } = await startWithBank(t);
+  await connect([ONE]);
+  const expired = { status: 401, code: 'CONSENT_EXPIRED' };
+  for (const fault of [{ status: 500 }, expired, expired]) {
+    bank.fault({ ...fault, times: 1 });
+    await sync();
+  }
+  const [newest, ...older] = await alerts('sync_failed');
+  assert.match(newest.body, /Connect the bank again/);
+  assert.equal(older.length, 1);
+  bank.fault({ status: 500 });
+  assert.match((await sync()).message, /Connect the bank again/);
+});
+
+test('a bank that never answers is given up on, and nothing changes', async (t) => {
+  const { api, bank, user, connect, sync } = await startWithBank(t);
+  await connect([ONE]);
+  const before = await user.get('/loans');
+  api.services.banks.connectorOf = () => connectorFor(bank.url, { timeoutMs: 100 });
+  bank.fault({ hang: true });
+  assert.match((await sync()).message, /SBAB did not answer in time/);
+  assert.deepEqual(await user.get('/loans'), before);
 });
 
 test('each connection is synced daily, and a binding alerts once', async (t) => {

@@ -71,7 +71,9 @@ export function apiRoutes(
     if (!terms) throw new Refusal(400, 'FORMAT_ERROR', 'A consent needs access.loans and validTo.');
     const isLogin = request.headers['client-sca-approach-preference'] === 'redirect';
     const returnUrl = isLogin ? requiredHeader(request, 'Client-Redirect-URI') : undefined;
-    const consentId = consents.add(terms.validTo, returnUrl);
+    // This bank has no customers, so only the consent that is renewed can say whose loans are meant.
+    const renewed = consents.withId(String(request.headers['consent-id']));
+    const consentId = consents.add(terms.validTo, returnUrl, renewed);
     const _links = { startAuthorisation: { href: `${CONSENTS}/${consentId}/authorisations` } };
     return reply.code(201).send({ consentStatus: 'received', consentId, _links });
   });

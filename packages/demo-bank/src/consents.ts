@@ -12,6 +12,8 @@ export interface Consent {
   /** Opens this consent's pages. It is the autostart token, and gives no access to the API. */
   token: string;
   createdAt: number;
+  /** When the first of the consents that this one renews was made. */
+  firstCreatedAt?: number;
   validTo: Day;
   signing: Signing;
   /** The rates changed on the page, by loan number. */
@@ -57,16 +59,17 @@ export class Consents {
   withId = (consentId: string): Consent | undefined => this.byKey.get(keyOf(consentId));
   withToken = (token: unknown): Consent | undefined => this.all().find((consent) => consent.token === token);
 
-  /** Returns the new consent's id. */
-  add(validTo: Day, returnUrl?: string): string {
+  /** Returns the new consent's id. One that renews another has the same loans. */
+  add(validTo: Day, returnUrl?: string, renewed?: Consent): string {
     if (this.byKey.size >= MOST_CONSENTS) this.dropOne();
     const consentId = randomUUID();
     this.byKey.set(keyOf(consentId), {
       token: randomUUID(),
       createdAt: this.now(),
+      firstCreatedAt: renewed?.firstCreatedAt ?? renewed?.createdAt,
       validTo,
       signing: WAITING,
-      rates: {},
+      rates: { ...renewed?.rates },
       unattendedReads: { day: this.today(), count: 0 },
       returnUrl,
     });

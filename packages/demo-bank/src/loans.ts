@@ -29,7 +29,7 @@ function periodOf({ isFixed }: SampleLoan, signedIn: number, today: Day): [Day, 
 }
 
 export function sampleAccounts(consent: Consent, today: Day): object[] {
-  const signedIn = yearOf(stockholmDay(consent.createdAt));
+  const signedIn = yearOf(stockholmDay(consent.firstCreatedAt ?? consent.createdAt));
   return sampleLoans(consent).map((loan, index) => {
     const [from, to] = periodOf(loan, signedIn, today);
     return {

@@ -15,6 +15,7 @@ export const bankSchema = z.object({
 export const connectRequestSchema = z.object({
   bankCode,
   platform: z.enum(['ios', 'android', 'web']).optional(),
+  homeScreen: z.boolean().optional().describe("The web app runs from an iPhone's home screen"),
 });
 
 export const signingSchema = z.object({
@@ -25,6 +26,7 @@ export const signingSchema = z.object({
 export const signingStatusSchema = z.object({
   status: z.enum(['pending', 'complete', 'failed', 'expired']),
   message: z.string().optional(),
+  notStarted: z.boolean().optional().describe('It expired because BankID was never opened'),
 });
 
 export const bankConnectionSchema = z.object({
@@ -32,10 +34,11 @@ export const bankConnectionSchema = z.object({
   bankCode,
   bankName: z.string(),
   method: z.enum(SIGN_METHODS),
-  status: z.enum(['pending', 'active', 'failed', 'expired', 'revoked']),
+  status: z.enum(['active', 'expired']),
   sample: z.boolean(),
-  lastSyncAt: z.iso.datetime().nullable(),
+  lastSyncAt: z.iso.datetime(),
   error: z.string().nullable().describe("The last sync's failure or its unreadable loans, fit to show"),
+  whyEmpty: z.string().nullish().describe('Why none of its loans is listed, fit to show'),
 });
 
 export const syncResultSchema = z.object({

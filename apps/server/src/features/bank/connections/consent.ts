@@ -10,3 +10,6 @@ export function openConsent({ secrets }: Services, link: { consent: string }): C
   if (!consent) throw new BankError('reconnect');
   return consent;
 }
+
+export const consentIdOf = ({ secrets }: Services, link: { consent: string }): string | undefined =>
+  secrets.unseal<Consent>(link.consent)?.consentId;

@@ -5,7 +5,6 @@ import { updateLoan } from '../../loans/queries';
 import { changeMortgage } from '../../score/change-mortgage';
 import { removeSampleSnapshots } from '../../score/snapshots';
 import type { Services } from '../../../base/services';
-import { signingsOf, takePendingSigning } from './queries';
 import { queueRevocations, revokeAtOnce } from './revocations';
 
 /** Samples go. Open loans stay as typed ones, and the closed and deleted are remembered for a reconnection. */
@@ -26,23 +25,19 @@ async function releaseLoans(
     await updateLoan(trx, loan, { ...TYPED_LOAN, monthlyAmortization: amortizationOf(loan) }, now);
 }
 
-/** `id` is a connection's, or that of an attempt to give up. */
 export async function disconnect(services: Services, userId: string, id: string): Promise<void> {
   const revocations = await changeMortgage(services, userId, 'edit', async (trx, { loans }) => {
-    const connections = await trx
-      .deleteFrom('connections')
-      .where('userId', '=', userId)
-      .where('id', '=', id)
-      .returningAll()
-      .execute();
-    if (connections.length > 0) {
-      await releaseLoans(trx, userId, id, loans, services.now());
-      if (connections.some(({ sample }) => sample)) await removeSampleSnapshots(trx, userId);
-      return queueRevocations(services, trx, connections);
-    }
-    found(await signingsOf(trx, userId).where('id', '=', id).executeTakeFirst());
-    const pending = await takePendingSigning(trx, id);
-    return queueRevocations(services, trx, pending ? [pending] : []);
+    const connection = found(
+      await trx
+        .deleteFrom('connections')
+        .where('userId', '=', userId)
+        .where('id', '=', id)
+        .returningAll()
+        .executeTakeFirst(),
+    );
+    await releaseLoans(trx, userId, id, loans, services.now());
+    if (connection.sample) await removeSampleSnapshots(trx, userId);
+    return queueRevocations(services, trx, [connection]);
   });
   await revokeAtOnce(services, revocations);
 }

@@ -5,12 +5,12 @@ import type { FastifyInstance } from 'fastify';
 import { languageOf } from '../../../base/http/language';
 import type { Banks } from './banks';
 
-const SIGNING_SCREEN = 'connect/signing';
+export const SIGNING_PATH = '/connect/signing';
 
-export const APP_LINK = `mortgagereview://${SIGNING_SCREEN}`;
+export const APP_LINK = `mortgagereview:/${SIGNING_PATH}`;
 export const DEMO_BANK_PATH = '/demo-bank';
 
-const WAYS_BACK = { '/bank-return/app': APP_LINK, '/bank-return/web': `/${SIGNING_SCREEN}` };
+const WAYS_BACK = { '/bank-return/app': APP_LINK, '/bank-return/web': SIGNING_PATH };
 
 /** Where a bank's login page sends the user afterwards. */
 export const returnPath = (platform: ConnectRequest['platform']): keyof typeof WAYS_BACK =>

@@ -1,7 +1,10 @@
 import type { Db } from '../../../base/database/tables';
 
 export const connectionsOf = (db: Db, userId: string) =>
-  db.selectFrom('connections').selectAll().where('userId', '=', userId);
+  db.selectFrom('connections').selectAll().where('userId', '=', userId).orderBy('bankCode');
+
+export const connectionTo = (db: Db, userId: string, bankCode: string) =>
+  connectionsOf(db, userId).where('bankCode', '=', bankCode).executeTakeFirst();
 
 export const signingsOf = (db: Db, userId: string) =>
   db.selectFrom('signings').selectAll().where('userId', '=', userId);

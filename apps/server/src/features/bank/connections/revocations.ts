@@ -4,7 +4,8 @@ import type { Db, RevocationRow } from '../../../base/database/tables';
 import { claim, postpone, workThroughDue } from '../../../base/jobs/claim';
 import type { Services } from '../../../base/services';
 import { SECOND, waitAtMost } from '../../../base/support/time';
-import { openConsent } from './consent';
+import { consentIdOf, openConsent } from './consent';
+import { connectionTo } from './queries';
 import { failureOf } from './trouble';
 
 type Revocable = Pick<RevocationRow, 'bankCode' | 'sample' | 'consent'>;
@@ -25,6 +26,17 @@ export async function queueRevocations(
   }));
   if (rows.length > 0) await trx.insertInto('revocations').values(rows).execute();
   return rows;
+}
+
+/** A bank may hand out the same consent again, and the one that the connection uses must live. */
+export async function queueUnlessInUse(
+  services: Services,
+  trx: Db,
+  link: Revocable & { userId: string },
+): Promise<RevocationRow[]> {
+  const connection = await connectionTo(trx, link.userId, link.bankCode);
+  const isInUse = connection && consentIdOf(services, connection) === consentIdOf(services, link);
+  return isInUse ? [] : queueRevocations(services, trx, [link]);
 }
 
 async function revoke(services: Services, row: RevocationRow): Promise<void> {

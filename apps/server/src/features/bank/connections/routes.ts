@@ -1,4 +1,3 @@
-import type { BankConnection, Language } from '@mortgage-review/core';
 import {
   bankConnectionSchema,
   bankSchema,
@@ -7,38 +6,30 @@ import {
   signingStatusSchema,
   syncResultSchema,
 } from '@mortgage-review/core/schemas';
+import type { FastifyRequest } from 'fastify';
 
-import type { ConnectionRow } from '../../../base/database/tables';
 import { languageOf } from '../../../base/http/language';
-import { found } from '../../../base/http/refusals';
 import { answers, answersNothing, type Api, hourlyLimit, idParams } from '../../../base/http/routes';
 import type { Services } from '../../../base/services';
-import { isoTime } from '../../../base/support/time';
 import { syncConnection } from '../sync/sync';
-import { bankNameOf } from './banks';
 import { disconnect } from './disconnect';
-import { followSigning } from './follow-signing';
+import { cancelSigning, followSigning } from './follow-signing';
+import { presentConnections, presentSigning, presentSync } from './present';
 import { connectionsOf, signingsOf } from './queries';
 import { startSigning } from './start-signing';
-import { describeTrouble } from './trouble';
 
-const messageOf = ({ bankCode, trouble }: Pick<ConnectionRow, 'bankCode' | 'trouble'>, language: Language) =>
-  trouble === null ? undefined : describeTrouble(JSON.parse(trouble), bankNameOf(bankCode), language);
-
-const presentConnection = (row: ConnectionRow, language: Language): BankConnection => ({
-  id: row.id,
-  bankCode: row.bankCode,
-  bankName: bankNameOf(row.bankCode),
-  method: row.method,
-  status: row.status,
-  sample: row.sample === 1,
-  lastSyncAt: isoTime(row.lastSyncAt),
-  error: messageOf(row, language) ?? null,
-});
+type RequestWithId = FastifyRequest<{ Params: { id: string } }>;
 
 export function connectionRoutes(api: Api, services: Services): void {
   const { db, banks, settings } = services;
-  const listConnections = (userId: string) => connectionsOf(db, userId).orderBy('bankCode').execute();
+  const signingIn = ({ userId, params }: RequestWithId) =>
+    signingsOf(db, userId).where('id', '=', params.id).executeTakeFirst();
+
+  const statusAfter = (step: typeof cancelSigning) => async (request: RequestWithId) => {
+    const signing = await signingIn(request);
+    if (signing?.status === 'pending') await step(services, signing, request.ip);
+    return presentSigning(db, request.userId, request.params.id, languageOf(request));
+  };
 
   api.get(
     '/banks',
@@ -49,8 +40,7 @@ export function connectionRoutes(api: Api, services: Services): void {
   api.get(
     '/connections',
     { schema: { summary: 'The connected banks', response: answers(bankConnectionSchema.array()) } },
-    async (request) =>
-      (await listConnections(request.userId)).map((row) => presentConnection(row, languageOf(request))),
+    (request) => presentConnections(db, request.userId, languageOf(request)),
   );
 
   api.post(
@@ -65,9 +55,10 @@ export function connectionRoutes(api: Api, services: Services): void {
     },
     (request) => {
       const origin = settings.publicUrl ?? `${request.protocol}://${request.host}`;
+      const userAgent = request.headers['user-agent'] ?? '';
       return startSigning(
         services,
-        { userId: request.userId, userIp: request.ip, origin, language: languageOf(request) },
+        { userId: request.userId, userIp: request.ip, origin, language: languageOf(request), userAgent },
         request.body,
       );
     },
@@ -76,20 +67,19 @@ export function connectionRoutes(api: Api, services: Services): void {
   api.get(
     '/connections/:id',
     { schema: { summary: "A signing's status", params: idParams, response: answers(signingStatusSchema) } },
-    async (request) => {
-      const { userId, params, ip } = request;
-      const readSigning = () => signingsOf(db, userId).where('id', '=', params.id).executeTakeFirst();
-      const known = await readSigning();
-      if (known?.status === 'pending') await followSigning(services, known, ip);
+    statusAfter(followSigning),
+  );
 
-      const signing = await readSigning();
-      const row =
-        signing ?? found(await connectionsOf(db, userId).where('id', '=', params.id).executeTakeFirst());
-      return {
-        status: signing?.status ?? ('complete' as const),
-        message: messageOf(row, languageOf(request)),
-      };
+  api.post(
+    '/connections/:id/cancel',
+    {
+      schema: {
+        summary: 'Give up a signing, unless it has completed',
+        params: idParams,
+        response: answers(signingStatusSchema),
+      },
     },
+    statusAfter(cancelSigning),
   );
 
   api.delete(
@@ -101,8 +91,10 @@ export function connectionRoutes(api: Api, services: Services): void {
         response: answersNothing,
       },
     },
-    async ({ userId, params }, reply) => {
-      await disconnect(services, userId, params.id);
+    async (request, reply) => {
+      const signing = await signingIn(request);
+      if (!signing) await disconnect(services, request.userId, request.params.id);
+      else if (signing.status === 'pending') await cancelSigning(services, signing, request.ip);
       return reply.status(204).send();
     },
   );
@@ -115,14 +107,12 @@ export function connectionRoutes(api: Api, services: Services): void {
     },
     async (request) => {
       const { userId, ip } = request;
-      await Promise.all((await listConnections(userId)).map((row) => syncConnection(services, row, ip)));
-      const connections = (await listConnections(userId)).map((row) => ({
-        id: row.id,
-        bankCode: row.bankCode,
-        ok: !row.failing,
-        message: messageOf(row, languageOf(request)),
-      }));
-      return { connections };
+      const syncs = (await connectionsOf(db, userId).execute()).map(
+        async (row) => [row.id, await syncConnection(services, row, ip)] as const,
+      );
+      const stored = new Map(await Promise.all(syncs));
+      const synced = await connectionsOf(db, userId).execute();
+      return { connections: synced.map((row) => presentSync(row, stored.get(row.id), languageOf(request))) };
     },
   );
 }

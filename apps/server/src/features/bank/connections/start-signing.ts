@@ -9,8 +9,9 @@ import { flag } from '../../../base/database/tables';
 import { Refused } from '../../../base/http/refusals';
 import type { Services } from '../../../base/services';
 import { MINUTE } from '../../../base/support/time';
-import type { Consent } from './consent';
-import { APP_LINK, DEMO_BANK_PATH, returnPath } from './pages';
+import { type Consent, consentIdOf } from './consent';
+import { APP_LINK, DEMO_BANK_PATH, returnPath, SIGNING_PATH } from './pages';
+import { connectionTo } from './queries';
 import { describeTrouble, failureOf } from './trouble';
 import { bankRefusal } from '../refusals';
 
@@ -22,12 +23,13 @@ interface Caller {
   /** This server's address, as the user reaches it. */
   origin: string;
   language: Language;
+  userAgent: string;
 }
 
 export async function startSigning(
   services: Services,
-  { userId, userIp, origin, language }: Caller,
-  { bankCode, platform }: ConnectRequest,
+  { userId, userIp, origin, language, userAgent }: Caller,
+  { bankCode, platform, homeScreen }: ConnectRequest,
 ): Promise<Signing> {
   const { db, banks, secrets, now } = services;
   const bank = banks.list.find(({ code }) => code === bankCode);
@@ -35,6 +37,7 @@ export async function startSigning(
   if (!bank.available) throw bankRefusal('bank_not_available');
 
   const link = { id: randomUUID(), userId, bankCode, method: bank.method, sample: flag(bank.demo) };
+  const renewed = bank.demo ? await connectionTo(db, userId, bankCode) : undefined;
   const { entry, ...consent } = await banks
     .connectorOf(link)
     .startSigning({
@@ -42,6 +45,7 @@ export async function startSigning(
       today: stockholmDay(now()),
       userIp,
       returnUrl: origin + returnPath(platform),
+      renews: renewed?.sample ? consentIdOf(services, renewed) : undefined,
     })
     .catch((error) => {
       const failure = failureOf(error);
@@ -66,5 +70,10 @@ export async function startSigning(
 
   if ('loginPage' in entry) return { id: link.id, link: entry.loginPage };
   const demoPage = `${origin}${DEMO_BANK_PATH}/${signingPage(entry.autostartToken)}&lang=${language}`;
-  return { id: link.id, link: bank.demo ? demoPage : bankIdLink(entry.autostartToken, platform, APP_LINK) };
+  if (bank.demo) return { id: link.id, link: demoPage };
+  const waysBack = { app: APP_LINK, web: origin + SIGNING_PATH };
+  return {
+    id: link.id,
+    link: bankIdLink(entry.autostartToken, { platform, homeScreen, userAgent }, waysBack),
+  };
 }

@@ -1,6 +1,7 @@
 import { type Language, LIMITS } from '@mortgage-review/core';
 
 import { BankError, type BankFailure, type UnreadableLoan } from '../connector';
+import { shortList } from './short-list';
 
 export interface SkippedLoan {
   loanNumber: string | null;
@@ -9,15 +10,15 @@ export interface SkippedLoan {
 
 /** What went wrong with a bank. It is stored as these facts, and worded on reading. */
 export type Trouble =
-  BankFailure | { kind: 'cancelled' | 'not-signed' | 'too-late' } | { kind: 'skipped'; loans: SkippedLoan[] };
+  | BankFailure
+  | { kind: 'cancelled' | 'not-signed' | 'too-late' | 'not-started' }
+  | { kind: 'skipped'; loans: SkippedLoan[] };
 
 /** Any other error is ours, and is thrown on. */
 export function failureOf(error: unknown): BankFailure {
   if (error instanceof BankError) return error.failure;
   throw error;
 }
-
-const MOST_NAMED = 10;
 
 const en = {
   kinds: {
@@ -30,6 +31,8 @@ const en = {
     cancelled: 'The signing was cancelled.',
     'not-signed': '{bank} did not approve the signing.',
     'too-late': 'The time to sign ran out.',
+    'not-started':
+      'BankID did not start. Check that it is installed on this device (see install.bankid.com) and try again.',
     skipped: 'Some loans at {bank} could not be fetched or updated:',
   },
   causes: {
@@ -43,7 +46,6 @@ const en = {
     'over-limit': `over the limit of ${LIMITS.openLoans} loans`,
   },
   aLoan: 'a loan',
-  andMore: (count: number) => `and ${count} more`,
   bankSays: (text: string) => `The bank says: “${text}”`,
 };
 
@@ -58,6 +60,8 @@ const sv: typeof en = {
     cancelled: 'Signeringen avbröts.',
     'not-signed': '{bank} godkände inte signeringen.',
     'too-late': 'Tiden för signeringen gick ut.',
+    'not-started':
+      'BankID startade inte. Kontrollera att det finns på den här enheten (se install.bankid.com) och försök igen.',
     skipped: 'Vissa lån hos {bank} gick inte att hämta eller uppdatera:',
   },
   causes: {
@@ -71,7 +75,6 @@ const sv: typeof en = {
     'over-limit': `över gränsen på ${LIMITS.openLoans} lån`,
   },
   aLoan: 'ett lån',
-  andMore: (count) => `och ${count} till`,
   bankSays: (text) => `Banken meddelar: ”${text}”`,
 };
 
@@ -81,9 +84,8 @@ export function describeTrouble(trouble: Trouble, bankName: string, language: La
   if ('bankText' in trouble && trouble.bankText) return `${lead} ${say.bankSays(trouble.bankText)}`;
   if (trouble.kind !== 'skipped') return lead;
 
-  const named = trouble.loans
-    .slice(0, MOST_NAMED)
-    .map(({ loanNumber, cause }) => `${loanNumber ?? say.aLoan} (${say.causes[cause]})`);
-  const unnamed = trouble.loans.length - named.length;
-  return `${lead} ${named.join(', ')}${unnamed > 0 ? ` ${say.andMore(unnamed)}` : ''}.`;
+  const named = trouble.loans.map(
+    ({ loanNumber, cause }) => `${loanNumber ?? say.aLoan} (${say.causes[cause]})`,
+  );
+  return `${lead} ${shortList(named, language)}.`;
 }

@@ -2,24 +2,30 @@ import { daysAfter } from '@mortgage-review/core';
 import * as z from 'zod';
 
 import { type BankConnector, BankError, type SigningProgress, type StartedSigning } from './connector';
-import { type Call, type CallLimits, errorIn, sameOrigin, send } from './http';
+import { type Call, sameOrigin, send } from './http';
+import { errorIn } from './read-error';
 import { readLoans } from './read-loans';
 
 const CONSENTS = 'v2/consents/account-access';
+const LOANS = 'v2/loans?withBalance=true';
 const CONSENT_DAYS = 180;
 const DEFAULT_TIMEOUT_MS = 10_000;
 
 const link = z.object({ href: z.string().min(1).max(4096) });
 
-const consentSchema = z.object({
-  // It travels in a header and in a path.
-  consentId: z.string().regex(/^(?!\.+$)[ -~]{1,512}$/),
-  _links: z.object({ startAuthorisation: link }),
+const authorisationSchema = z.object({
+  _links: z.object({
+    startAuthorisation: link.nullish(),
+    scaStatus: link.nullish(),
+    scaRedirect: link.nullish(),
+  }),
+  challengeData: z.object({ data: z.array(z.string().max(512)).nullish() }).nullish(),
 });
 
-const authorisationSchema = z.object({
-  _links: z.object({ scaStatus: link, scaRedirect: link.nullish() }),
-  challengeData: z.object({ data: z.array(z.string().max(512)).nullish() }).nullish(),
+/** A bank may start the authorisation with the consent, and then answers for both at once. */
+const consentSchema = authorisationSchema.extend({
+  // It travels in a header and in a path.
+  consentId: z.string().regex(/^(?!\.+$)[ -~]{1,512}$/),
 });
 
 const scaStatusSchema = z.object({ scaStatus: z.string(), bankIdHintCode: z.string().catch('') });
@@ -28,7 +34,7 @@ const accountsSchema = z.object({ accounts: z.array(z.unknown()) });
 
 const FAILURE_HINTS = new Map<string, SigningProgress>([
   ['expiredTransaction', 'expired'],
-  ['startFailed', 'expired'],
+  ['startFailed', 'not-started'],
   ['userCancel', 'cancelled'],
 ]);
 
@@ -41,10 +47,9 @@ function loginPageAt(href: string, from: URL): string {
 }
 
 /** A client for Berlin Group openFinance v2. `bankUrl` is what comes before `/v2`. */
-export function connectorFor(bankUrl: string, limits: Partial<CallLimits> = {}): BankConnector {
+export function connectorFor(bankUrl: string, { timeoutMs = DEFAULT_TIMEOUT_MS } = {}): BankConnector {
   const base = new URL(bankUrl);
   base.pathname = base.pathname.replace(/\/*$/, '/');
-  const callLimits = { signal: limits.signal, timeoutMs: limits.timeoutMs ?? DEFAULT_TIMEOUT_MS };
 
   const at = (path: string) => new URL(path, base);
   const consentAt = (consentId: string, tail = '') =>
@@ -55,7 +60,7 @@ export function connectorFor(bankUrl: string, limits: Partial<CallLimits> = {}):
     /^\/?v2\/consents\//.test(href) ? at(href.replace(/^\//, '')) : sameOrigin(href, from);
 
   async function ask<Body>(call: Call, schema: z.ZodType<Body>): Promise<{ body: Body; from: URL }> {
-    const answer = await send(call, callLimits);
+    const answer = await send(call, timeoutMs);
     const error = errorIn(answer);
     if (error) throw error;
     const { success, data } = schema.safeParse(answer.body);
@@ -64,7 +69,7 @@ export function connectorFor(bankUrl: string, limits: Partial<CallLimits> = {}):
   }
 
   return {
-    async startSigning({ method, today, userIp, returnUrl }): Promise<StartedSigning> {
+    async startSigning({ method, today, userIp, returnUrl, renews }): Promise<StartedSigning> {
       const headers = {
         'PSU-IP-Address': plainAddress(userIp),
         'Client-SCA-Approach-Preference': method === 'login' ? 'redirect' : 'decoupled',
@@ -77,13 +82,24 @@ export function connectorFor(bankUrl: string, limits: Partial<CallLimits> = {}):
         validTo: daysAfter(today, CONSENT_DAYS),
         frequencyPerDay: 4,
       };
-      const consent = await ask({ method: 'POST', url: at(CONSENTS), headers, body: terms }, consentSchema);
-      const url = linked(consent.body._links.startAuthorisation.href, consent.from);
-      const { body, from } = await ask({ method: 'POST', url, headers }, authorisationSchema);
+      const consent = await ask(
+        {
+          method: 'POST',
+          url: at(CONSENTS),
+          headers: { ...headers, ...(renews && { 'Consent-ID': renews }) },
+          body: terms,
+        },
+        consentSchema,
+      );
+      const start = consent.body._links.startAuthorisation;
+      const { body, from } = start
+        ? await ask({ method: 'POST', url: linked(start.href, consent.from), headers }, authorisationSchema)
+        : consent;
 
+      const status = body._links.scaStatus && linked(body._links.scaStatus.href, from);
       // Kept without its origin, so that it still works if the bank's address changes.
-      const { pathname, search } = linked(body._links.scaStatus.href, from);
-      const started = { consentId: consent.body.consentId, statusLink: pathname + search };
+      const statusLink = status ? status.pathname + status.search : null;
+      const started = { consentId: consent.body.consentId, statusLink };
       const autostartToken = body.challengeData?.data?.[0];
       const page = body._links.scaRedirect?.href;
       // The method is only our preference: the bank decides.
@@ -109,12 +125,12 @@ export function connectorFor(bankUrl: string, limits: Partial<CallLimits> = {}):
 
     async listLoans(consentId, { today, userIp }) {
       const headers = { 'Consent-ID': consentId, ...(userIp && { 'PSU-IP-Address': plainAddress(userIp) }) };
-      const { body } = await ask({ method: 'GET', url: at('v2/loans'), headers }, accountsSchema);
+      const { body } = await ask({ method: 'GET', url: at(LOANS), headers }, accountsSchema);
       return readLoans(body.accounts, today);
     },
 
     async revoke(consentId) {
-      const answer = await send({ method: 'DELETE', url: consentAt(consentId) }, callLimits);
+      const answer = await send({ method: 'DELETE', url: consentAt(consentId) }, timeoutMs);
       const error = errorIn(answer);
       const isGone = answer.status === 404 || answer.status === 410 || error?.failure.kind === 'reconnect';
       if (error && !isGone) throw error;

@@ -22,16 +22,18 @@ export interface SigningRequest {
   userIp: string;
   /** Where a bank's login page sends the user afterwards. */
   returnUrl: string;
+  /** The consent that this one renews. Only the demo bank is told, since it has no other way to know a customer. */
+  renews?: string;
 }
 
 export interface StartedSigning {
   consentId: string;
-  /** As secret as the consent's id, which it usually holds. */
-  statusLink: string;
+  /** As secret as the consent's id, which it usually holds. Without one, only the consent's status tells. */
+  statusLink: string | null;
   entry: { autostartToken: string } | { loginPage: string };
 }
 
-export type SigningProgress = 'pending' | 'signed' | 'cancelled' | 'failed' | 'expired';
+export type SigningProgress = 'pending' | 'signed' | 'cancelled' | 'failed' | 'expired' | 'not-started';
 
 export interface BankLoan {
   loanNumber: string;

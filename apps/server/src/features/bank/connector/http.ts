@@ -1,15 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import * as z from 'zod';
-
-import { printable } from './bank-text';
-import { BankError, type BankFailure } from './connector';
-
-export interface CallLimits {
-  /** For one whole call: its redirects and its body too. */
-  timeoutMs: number;
-  signal?: AbortSignal;
-}
+import { BankError } from './connector';
 
 export interface Call {
   method: 'GET' | 'POST' | 'DELETE';
@@ -28,7 +19,6 @@ export interface Answer {
 
 const LARGEST_ANSWER = 1024 * 1024;
 const MOST_REDIRECTS = 5;
-const LONGEST_MESSAGE = 500;
 const REDIRECTS = [301, 302, 303, 307, 308];
 
 /** A link may lead anywhere, and the consent's id must reach no one but the bank. */
@@ -58,7 +48,7 @@ async function follow(call: Call, signal: AbortSignal, redirectsLeft: number): P
   const response = await fetch(call.url, {
     method: call.method,
     headers: {
-      Accept: 'application/json',
+      Accept: 'application/json, application/problem+json',
       'X-Request-ID': randomUUID(),
       ...(call.body && { 'Content-Type': 'application/json' }),
       ...call.headers,
@@ -78,45 +68,13 @@ async function follow(call: Call, signal: AbortSignal, redirectsLeft: number): P
   return follow(next, signal, redirectsLeft - 1);
 }
 
-export async function send(call: Call, { timeoutMs, signal }: CallLimits): Promise<Answer> {
-  const deadline = new AbortController();
-  const giveUp = () => deadline.abort();
-  const timer = setTimeout(giveUp, timeoutMs);
-  // AbortSignal.any would leave a trace of every call on the long-lived signal.
-  signal?.addEventListener('abort', giveUp);
+/** `timeoutMs` is for the whole call: its redirects and its body too. */
+export async function send(call: Call, timeoutMs: number): Promise<Answer> {
+  const deadline = AbortSignal.timeout(timeoutMs);
   try {
-    signal?.throwIfAborted();
-    return await follow(call, deadline.signal, MOST_REDIRECTS);
+    return await follow(call, deadline, MOST_REDIRECTS);
   } catch (error) {
     if (error instanceof BankError) throw error;
-    throw new BankError(deadline.signal.aborted ? 'timeout' : 'unreachable');
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', giveUp);
+    throw new BankError(deadline.aborted ? 'timeout' : 'unreachable');
   }
-}
-
-const messagesSchema = z
-  .object({
-    apiClientMessages: z.array(
-      z.object({ category: z.string().catch(''), code: z.string().catch(''), text: z.string().catch('') }),
-    ),
-  })
-  .catch({ apiClientMessages: [] });
-
-function kindOf(status: number, codes: string[]): BankFailure['kind'] {
-  if (codes.some((code) => /^CONSENT_(EXPIRED|INVALID|UNKNOWN)$/.test(code))) return 'reconnect';
-  if (status === 429 || codes.includes('ACCESS_EXCEEDED')) return 'rate-limited';
-  if (status === 408 || status === 504) return 'timeout';
-  if (status >= 500) return 'unreachable';
-  return status >= 400 ? 'refused' : 'nonsense';
-}
-
-/** Null for a success. */
-export function errorIn({ status, body }: Answer): BankError | null {
-  if (status < 300) return null;
-  const messages = messagesSchema.parse(body).apiClientMessages;
-  const codes = messages.map(({ code }) => code);
-  const main = messages.find(({ category, text }) => text && category !== 'WARNING');
-  return new BankError(kindOf(status, codes), printable(main?.text ?? '', LONGEST_MESSAGE));
 }

@@ -16,8 +16,9 @@ const SMALLEST_RATE_CHANGE = 10;
 
 export interface StoredLoans {
   skipped: SkippedLoan[];
-  /** A loan is missing for the first time. */
-  awaitsConfirmation: boolean;
+  /** For the first time. */
+  missing: LoanRow[];
+  closed: LoanRow[];
 }
 
 type Link = Pick<ConnectionRow, 'id' | 'bankCode' | 'sample'>;
@@ -156,5 +157,9 @@ export async function storeLoans(
   if (hasNewLoans && !link.sample) await askAboutDuplicates(sync, typed.values());
   const isMarkedNow = (loan: LoanRow) =>
     loan.state === 'open' && loan.missingAtBank && !stored.includes(loan);
-  return { skipped, awaitsConfirmation: noted.some(isMarkedNow) };
+  return {
+    skipped,
+    missing: noted.filter(isMarkedNow),
+    closed: noted.filter(({ state }) => state === 'closed'),
+  };
 }

@@ -34,7 +34,7 @@ export async function fetchLoans(
 }
 
 /** A connection's state once a sync is stored. */
-export const syncedState = ({ skipped, awaitsConfirmation }: StoredLoans, syncsBefore: number, now: number) =>
+export const syncedState = ({ skipped, missing }: StoredLoans, syncsBefore: number, now: number) =>
   ({
     status: 'active',
     syncs: syncsBefore + 1,
@@ -42,7 +42,7 @@ export const syncedState = ({ skipped, awaitsConfirmation }: StoredLoans, syncsB
     trouble:
       skipped.length > 0 ? JSON.stringify({ kind: 'skipped', loans: skipped } satisfies Trouble) : null,
     lastSyncAt: now,
-    dueAt: now + (awaitsConfirmation ? CONFIRM_MISSING_AFTER : DAY),
+    dueAt: now + (missing.length > 0 ? CONFIRM_MISSING_AFTER : DAY),
   }) as const;
 
 async function noteFailure(
@@ -53,18 +53,25 @@ async function noteFailure(
   now: number,
 ) {
   const { userId, bankCode, failing, status, dueAt } = connection;
-  if (!failing) await addAlert(trx, userId, { type: 'sync_failed', bankCode, failure }, now);
+  // An ended consent needs the user, so it is told also in the middle of a run of failures.
+  const hasJustEnded = failure.kind === 'reconnect' && status === 'active';
+  if (!failing || hasJustEnded) await addAlert(trx, userId, { type: 'sync_failed', bankCode, failure }, now);
+  // Whatever else fails, an ended consent still has to be renewed.
+  if (status === 'expired') return { failing: 1 } as const;
   const state = { failing: 1, trouble: JSON.stringify(failure) } as const;
   if (failure.kind === 'reconnect') return { ...state, status: 'expired', dueAt: null } as const;
-  return { ...state, status, dueAt: userAsked ? dueAt : now + RETRY_AFTER };
+  return { ...state, dueAt: userAsked ? dueAt : now + RETRY_AFTER };
 }
 
-/** Leaves its outcome in the connection's row. No lock is held while the bank is asked, so a crash blocks nothing. */
+/**
+ * Leaves its outcome in the connection's row, and gives null if it stored no loans. No lock is held while the bank
+ * is asked, so a crash blocks nothing.
+ */
 export async function syncConnection(
   services: Services,
   { id, userId, ...seen }: ConnectionRow,
   userIp?: string,
-): Promise<void> {
+): Promise<StoredLoans | null> {
   const reading = await fetchLoans(services, seen, userIp);
   const store = () =>
     changeMortgage(services, userId, 'bank', async (trx, mortgage) => {
@@ -74,22 +81,25 @@ export async function syncConnection(
         .where('id', '=', id)
         .executeTakeFirst();
       // It was disconnected meanwhile, or an overlapping sync was stored first and stands for both.
-      if (connection?.syncs !== seen.syncs) return;
+      if (connection?.syncs !== seen.syncs) return null;
 
       const now = services.now();
-      const state =
-        'kind' in reading
-          ? await noteFailure(trx, connection, reading, userIp !== undefined, now)
-          : syncedState(await storeLoans(trx, mortgage, connection, reading, now), connection.syncs, now);
-      await trx.updateTable('connections').set(state).where('id', '=', id).execute();
+      const update = trx.updateTable('connections').where('id', '=', id);
+      if ('kind' in reading) {
+        await update.set(await noteFailure(trx, connection, reading, userIp !== undefined, now)).execute();
+        return null;
+      }
+      const stored = await storeLoans(trx, mortgage, connection, reading, now);
+      await update.set(syncedState(stored, connection.syncs, now)).execute();
+      return stored;
     });
-  await (userIp ? store() : services.background.inTurn(store));
+  return userIp ? store() : services.background.inTurn(store);
 }
 
 export const syncDue = (services: Services): Promise<void> =>
   workThroughDue(
     services,
     'connections',
-    (row) => syncConnection(services, row).catch(unlessAccountGone),
+    async (row) => void (await syncConnection(services, row).catch(unlessAccountGone)),
     SYNCS_AT_ONCE,
   );

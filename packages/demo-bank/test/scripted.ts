@@ -1,9 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import { errorBody } from './api';
-import { serveBank } from './bank';
-import { CANCELLED, Consents, SIGNED, type Signing } from './consents';
-import { sampleAccounts } from './loans';
+import { errorBody } from '../src/api';
+import { serveBank } from '../src/bank';
+import { CANCELLED, Consents, SIGNED, type Signing } from '../src/consents';
+import { sampleAccounts } from '../src/loans';
 
 export interface Fault {
   method?: string;
@@ -66,7 +66,7 @@ export async function startScriptedBank({ now }: { now: () => number }) {
     (consent) => accounts ?? sampleAccounts(consent, consents.today()),
     (app) =>
       app.addHook('onRequest', async ({ method, url, headers, socket }, reply) => {
-        requests.push({ method, path: url, headers });
+        requests.push({ method, path: url.replace(/\?.*/, ''), headers });
         const { delayMs, status, code, text, body, hang, drop } = takeFault(method, url) ?? {};
         if (delayMs) await sleep(delayMs, undefined, { ref: false });
         if (drop) socket.destroy();
