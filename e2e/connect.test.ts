@@ -70,7 +70,7 @@ test('past a blocked pop-up and a reload the button opens the bank, and cancelli
   const { page, api } = await product.openSignedIn(t, { path: '/connect' });
   await page.evaluate('void (window.open = () => null)');
   await button(page, /^Demo bank/).click();
-  await page.waitForFunction(() => localStorage.getItem('persist:cache')?.includes('startedAt'));
+  await page.waitForFunction(() => localStorage.getItem('persist:cache')?.includes('sign?token'));
   await page.waitForURL('**/connect/signing');
   await page.reload();
 
@@ -86,10 +86,9 @@ test('past a blocked pop-up and a reload the button opens the bank, and cancelli
 test('a bank with no link leads to the editor with its name filled in', async (t) => {
   const { page } = await product.openSignedIn(t, { path: '/connect' });
   await page.getByLabel('Search for your bank').fill('olands');
-  await button(page, /^Ölands Bank/).click();
-  await button(page, 'Try the demo bank').waitFor();
+  await page.getByText('Choose your bank, and enter your loans yourself.').waitFor();
   await assertAccessible(page);
-  await button(page, 'Enter manually: Ölands Bank').click();
+  await button(page, /^Ölands Bank/).click();
   await page.getByLabel('Balance').waitFor();
   assert.equal(await page.getByLabel('Lender', { exact: true }).inputValue(), 'Ölands Bank');
 });

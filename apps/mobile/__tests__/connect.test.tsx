@@ -67,12 +67,34 @@ test('acceptance 6: after three minutes the signing has expired, and "Try again"
   expect(screen.getByText('1234-567890')).toBeOnTheScreen();
 });
 
-test('with no answer from the server it still ends after three minutes', async () => {
+test('a signing that outlasts the network gets the server’s answer once online', async () => {
   await startSigning();
   setOnline(false);
+  await bank('sign');
   await setClock(Date.now() + 181_000);
-  await screen.findByText('Time ran out');
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+  await returnToApp();
+  await screen.findByText(/We cannot tell how the signing at SBAB went/);
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  setOnline(true);
+  await untilAt('/');
+  expect(screen.getByText('1234-567890')).toBeOnTheScreen();
+});
+
+test('a BankID that never started is not called a timeout', async () => {
+  await startSigning();
+  await bank('setSigning', { scaStatus: 'failed', bankIdHintCode: 'startFailed' });
+  await screen.findByText(/^BankID did not start/);
+  expect(screen.queryByText('Time ran out')).toBeNull();
+});
+
+test('Cancel after signing a reconnection leaves the bank connected', async () => {
+  await connectBank(user, [LOAN]);
+  await startSigning();
+  await bank('sign');
+  await press('Cancel');
+  await untilAt('/');
+  expect(await user.call('GET', '/connections')).toMatchObject([{ status: 'active' }]);
+  expect(await bank('consentStatuses')).toEqual(['valid']);
 });
 
 test('a signature given while the app was killed counts, even when it opens after the three minutes', async () => {
@@ -114,15 +136,20 @@ test('a bank that is down says so and starts nothing', async () => {
   expect(openURL).not.toHaveBeenCalled();
 });
 
-test('search ignores case and accents, and a bank with no link offers manual entry', async () => {
+test('search ignores case and accents, and a bank with no link leads straight to typing', async () => {
   await openApp('/connect');
   await screen.findByRole('button', { name: /^Avanza/ });
   await type('Search for your bank', ' LANSFORS');
   expect(screen.queryByText('Avanza')).toBeNull();
+  expect(screen.getByText('Cannot be connected yet')).toBeOnTheScreen();
   await press(/^Länsförsäkringar/);
-  await screen.findByRole('button', { name: 'Try the demo bank' });
-  await press('Enter manually: Länsförsäkringar');
   await screen.findByLabelText('Lender: Länsförsäkringar');
+});
+
+test('a bank with no loans says so', async () => {
+  await connectBank(user, []);
+  await openApp();
+  expect(await screen.findByText('SBAB is connected, but lists no mortgage for you.')).toBeOnTheScreen();
 });
 
 test('offline, no bank can be chosen', async () => {

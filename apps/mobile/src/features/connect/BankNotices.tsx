@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 
-import { useOverview } from '@/shared/lib/api';
+import { useOffline, useOverview } from '@/shared/lib/api';
 import { useCommonTexts } from '@/shared/lib/i18n';
 import { signingForgotten, useStoreDispatch } from '@/shared/lib/store';
 import { Button, ButtonRow, Notice } from '@/shared/ui';
@@ -15,12 +15,14 @@ function SigningNotice() {
   const common = useCommonTexts();
   const dispatch = useStoreDispatch();
   const signing = useSigning();
+  const offline = useOffline();
   if (!signing || signing.status === 'complete') return null;
   const isPending = signing.status === 'pending';
+  const waiting = offline ? 'signing.unknown' : 'signing.inProgress';
   return (
     <Notice
       mood={isPending ? 'neutral' : 'warning'}
-      text={t(isPending ? 'signing.inProgress' : 'signing.unfinished', { bank: signing.bank.name })}
+      text={t(isPending ? waiting : 'signing.unfinished', { bank: signing.bank.name })}
     >
       <ButtonRow>
         <Button
@@ -61,6 +63,7 @@ export function BankNotices() {
           <ReconnectButton connection={connection} />
         </Notice>
       ))}
+      {connections.map(({ id, whyEmpty }) => whyEmpty && <Notice key={id} text={whyEmpty} />)}
       {loans.some(({ sample }) => sample) && (
         <Notice text={t('samples.text')}>
           {samples.length > 0 && (

@@ -12,7 +12,7 @@ interface Props {
   onPress: () => void;
 }
 
-export function BankRow({ bank: { name, method, available, demo }, busy, disabled, onPress }: Props) {
+export function BankRow({ bank: { name, method, demo }, busy, disabled, onPress }: Props) {
   const t = useConnectTexts();
   return (
     <Pressable
@@ -25,7 +25,6 @@ export function BankRow({ bank: { name, method, available, demo }, busy, disable
       <View style={styles.words}>
         <Text variant="strong">{name}</Text>
         {demo && <Text variant="caption">{t('demo.hint')}</Text>}
-        {!available && <Text variant="caption">{t('unavailable.hint')}</Text>}
       </View>
       <View>
         {busy ? <ActivityIndicator aria-hidden color={colors.navy} /> : <Tag label={t(`method.${method}`)} />}

@@ -1,10 +1,10 @@
-import { type Bank, foldText } from '@mortgage-review/core';
+import { type Bank, foldText, knownLenderName } from '@mortgage-review/core';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOverview } from '@/shared/lib/api';
-import { Button, Card, DetailScreen, Loaded, Rows, Sheet, space, Text, TextField } from '@/shared/ui';
+import { Button, Card, DetailScreen, Loaded, Rows, space, Text, TextField } from '@/shared/ui';
 
 import { useBanks } from './api';
 import { BankRow } from './BankRow';
@@ -14,14 +14,16 @@ import { useStartSigning } from './use-start-signing';
 
 const searchKey = (text: string) => foldText(text).replace(/\s+/g, '');
 
+const matches = (name: string, search: string) =>
+  searchKey(name).includes(searchKey(search)) || name === knownLenderName(search);
+
 export function ConnectScreen() {
   const t = useConnectTexts();
   const banks = useBanks();
   const isOnboarding = !useOverview().data?.loans.length;
   const { start, startingCode, disabled } = useStartSigning();
   const [search, setSearch] = useState('');
-  const [unavailable, setUnavailable] = useState<Bank>();
-  const demoBank = banks.data?.find(({ demo }) => demo);
+  const canFetch = banks.data?.some(({ available, demo }) => available && !demo);
 
   const bankRow = (bank: Bank) => (
     <BankRow
@@ -29,14 +31,17 @@ export function ConnectScreen() {
       bank={bank}
       busy={startingCode === bank.code}
       disabled={disabled}
-      onPress={() => (bank.available ? void start(bank) : setUnavailable(bank))}
+      onPress={() => (bank.available ? void start(bank) : enterManually(bank.name))}
     />
   );
 
-  const closingSheet = (action: () => void) => () => {
-    setUnavailable(undefined);
-    action();
-  };
+  const group = (name: 'available' | 'unavailable', members: Bank[]) =>
+    members.length > 0 && (
+      <Card title={t(`${name}.title`)} style={styles.list}>
+        <Text variant="caption">{t(`${name}.message`)}</Text>
+        <Rows>{members.map(bankRow)}</Rows>
+      </Card>
+    );
 
   return (
     <DetailScreen
@@ -55,7 +60,7 @@ export function ConnectScreen() {
             />
           </View>
         )}
-        <Text tone="secondary">{t('intro')}</Text>
+        <Text tone="secondary">{t(canFetch ? 'intro.fetch' : 'intro.type')}</Text>
       </View>
       <TextField
         label={t('search')}
@@ -67,38 +72,22 @@ export function ConnectScreen() {
       />
       <Loaded answer={banks}>
         {(all) => {
-          const found = all
-            .filter(({ name }) => searchKey(name).includes(searchKey(search)))
-            .sort((a, b) => Number(b.available) - Number(a.available));
+          const found = all.filter(({ name }) => matches(name, search));
           if (found.length === 0) return <Text role="status">{t('noMatch', { search: search.trim() })}</Text>;
           return (
-            <Card style={styles.list}>
-              <Rows>{found.map(bankRow)}</Rows>
-            </Card>
+            <>
+              {group(
+                'available',
+                found.filter(({ available }) => available),
+              )}
+              {group(
+                'unavailable',
+                found.filter(({ available }) => !available),
+              )}
+            </>
           );
         }}
       </Loaded>
-      {unavailable && (
-        <Sheet
-          visible
-          title={t('unavailable.title', { bank: unavailable.name })}
-          onClose={() => setUnavailable(undefined)}
-        >
-          <Text tone="secondary">{t('unavailable.message', { bank: unavailable.name })}</Text>
-          <Button
-            label={t('manual')}
-            spokenLabel={`${t('manual')}: ${unavailable.name}`}
-            onPress={closingSheet(() => enterManually(unavailable.name))}
-          />
-          {demoBank && (
-            <Button
-              variant="outline"
-              label={t('demo.try')}
-              onPress={closingSheet(() => void start(demoBank))}
-            />
-          )}
-        </Sheet>
-      )}
     </DetailScreen>
   );
 }
@@ -106,5 +95,5 @@ export function ConnectScreen() {
 const styles = StyleSheet.create({
   step: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   skip: { paddingHorizontal: 0 },
-  list: { paddingVertical: space.xs },
+  list: { gap: space.xs, paddingBottom: space.xs },
 });

@@ -19,16 +19,13 @@ const demoBankPage = () => apiUrl().replace(/api$/, `demo-bank/?lang=${currentLa
 function ConnectedBank({ connection }: { connection: BankConnection }) {
   const t = useConnectTexts();
   const language = useLanguage();
-  const { bankName, status, lastSyncAt, error } = connection;
-  const synced = lastSyncAt && t('banks.synced', { moment: formatMoment(lastSyncAt, language) });
+  const { bankName, status, lastSyncAt, error, whyEmpty } = connection;
+  const synced = t('banks.synced', { moment: formatMoment(lastSyncAt, language) });
   return (
     <View style={styles.bank}>
-      <MenuRow
-        icon={Landmark}
-        label={bankName}
-        description={[t(`banks.status.${status}`), synced].filter(Boolean).join('. ')}
-      />
+      <MenuRow icon={Landmark} label={bankName} description={`${t(`banks.status.${status}`)}. ${synced}`} />
       {error !== null && <Notice mood="warning" text={error} />}
+      {typeof whyEmpty === 'string' && <Notice text={whyEmpty} />}
       <ButtonRow>
         <ReconnectButton connection={connection} />
         <DisconnectButton variant="outline" label={t('banks.disconnect')} connections={[connection]} />

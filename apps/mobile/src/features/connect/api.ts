@@ -19,7 +19,8 @@ export const connectApi = api.injectEndpoints({
     getBanks: build.query<Bank[], void>({ query: () => '/banks', providesTags: ['Banks'] }),
     getConnections: build.query<BankConnection[], void>({
       query: () => '/connections',
-      providesTags: ['Connections'],
+      // A connection says why it has no loans, so it follows them.
+      providesTags: ['Connections', 'Loan'],
     }),
     startSigning: build.mutation<Signing, ConnectRequest>({
       query: (body) => ({ url: '/connections', method: 'POST', body, timeout }),
@@ -27,6 +28,9 @@ export const connectApi = api.injectEndpoints({
     // A mutation, so that no answer is cached: asking is what moves a signing on.
     askSigningStatus: build.mutation<SigningStatus, string>({
       query: (id) => ({ url: `/connections/${id}`, timeout }),
+    }),
+    cancelSigning: build.mutation<SigningStatus, string>({
+      query: (id) => ({ url: `/connections/${id}/cancel`, method: 'POST', timeout }),
     }),
     disconnect: build.mutation<void, string>({
       query: (id) => ({ url: `/connections/${id}`, method: 'DELETE', timeout }),

@@ -1,7 +1,7 @@
 import { router, useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 
-import { useOverview } from '@/shared/lib/api';
+import { useOffline, useOverview } from '@/shared/lib/api';
 import { type BankSigning, signingForgotten, useStoreDispatch, useStoreSelector } from '@/shared/lib/store';
 import { showToast } from '@/shared/ui';
 
@@ -14,13 +14,14 @@ export function useSigning(): BankSigning | null {
   const dispatch = useStoreDispatch();
   const signing = useStoreSelector((state) => state.signing);
   const hasQuestions = useOverview().data?.loans.some(({ maybeDuplicate }) => maybeDuplicate);
-  const { id, status, startedAt = 0, bank } = signing ?? {};
+  const offline = useOffline();
+  const { id, status, bank } = signing ?? {};
   const connectedBank = status === 'complete' ? bank?.name : undefined;
 
   useFocusEffect(
     useCallback(
-      () => (id && status === 'pending' ? watchSigning(dispatch, id, startedAt) : undefined),
-      [dispatch, id, status, startedAt],
+      () => (id && status === 'pending' && !offline ? watchSigning(dispatch, id) : undefined),
+      [dispatch, id, status, offline],
     ),
   );
 

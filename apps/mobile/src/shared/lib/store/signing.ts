@@ -3,7 +3,6 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 export interface BankSigning extends Signing, SigningStatus {
   bank: Bank;
-  startedAt: number;
 }
 
 /** Kept on the device, since the system may end the app while the user is away in BankID. */
@@ -12,10 +11,10 @@ export const signingSlice = createSlice({
   initialState: null as BankSigning | null,
   reducers: {
     signingStarted: (_, { payload }: PayloadAction<BankSigning>) => payload,
-    signingAnswered: (
-      signing,
-      { payload: { id, status, message } }: PayloadAction<SigningStatus & { id: string }>,
-    ) => (signing?.id === id ? { ...signing, status, message } : signing),
+    signingAnswered: (signing, { payload }: PayloadAction<SigningStatus & { id: string }>) =>
+      signing?.id === payload.id && signing.status === 'pending'
+        ? { ...signing, message: undefined, ...payload }
+        : signing,
     signingForgotten: () => null,
   },
 });

@@ -1,7 +1,10 @@
 export const en = {
   title: 'Connect bank',
   step: 'Step 2 of 3',
-  intro: 'Choose your bank and sign, and we fetch your mortgage. We never see your login details.',
+  intro: {
+    fetch: 'Choose your bank. We fetch your mortgage from those that can be connected.',
+    type: 'Choose your bank, and enter your loans yourself. You get the same score.',
+  },
   search: 'Search for your bank',
   noMatch: 'No bank matches “{{search}}”. You can enter the loan yourself.',
   method: { id_sign: 'ID sign', login: 'Login' },
@@ -9,19 +12,24 @@ export const en = {
   skip: 'Skip for now',
   demo: {
     hint: 'Gives sample loans',
-    try: 'Try the demo bank',
     changeRate: 'Change a rate at the demo bank',
   },
+  available: { title: 'Can be connected', message: 'You sign at the bank. We never see your login details.' },
   unavailable: {
-    hint: 'Manual entry only',
-    title: '{{bank}} cannot be connected yet',
-    message: 'This service has no link to {{bank}}. Enter the loan yourself, and you get the same score.',
+    title: 'Cannot be connected yet',
+    message: 'Choose yours to enter the loans yourself. The tag only shows how the bank signs you in.',
   },
   signing: {
     title: 'Sign',
     id_sign: {
       title: 'Sign with Mobile BankID',
       message: 'Approve in BankID that we may read your loans at {{bank}}, then come back here.',
+      open: 'Open BankID',
+    },
+    computer: {
+      title: 'Sign with BankID',
+      message:
+        'Approve in the BankID program on this computer that we may read your loans at {{bank}}. With only Mobile BankID, connect from your phone instead.',
       open: 'Open BankID',
     },
     login: {
@@ -36,18 +44,13 @@ export const en = {
     },
     waiting: 'Waiting for your signature. You have three minutes.',
     cannotOpen: 'It could not be opened. Check that the app is installed on this device.',
-    failed: {
-      title: 'The bank was not connected',
-      message: 'The signing did not go through. Nothing has changed.',
-    },
-    expired: {
-      title: 'Time ran out',
-      message: 'No signature came within three minutes. Nothing has changed.',
-    },
+    failed: 'The signing did not go through',
+    timedOut: 'Time ran out',
+    unknown: 'We cannot tell how the signing at {{bank}} went until you are online again.',
     complete: '{{bank}} is connected',
     otherBank: 'Choose another bank',
     inProgress: 'Waiting for your signature at {{bank}}.',
-    unfinished: '{{bank}} was not connected.',
+    unfinished: 'The signing at {{bank}} did not go through.',
     resume: 'Continue',
   },
   duplicate: {
@@ -75,11 +78,8 @@ export const en = {
     add: 'Connect a bank',
     synced: 'Last fetched {{moment}}',
     status: {
-      pending: 'Waiting for signature',
       active: 'Connected',
-      failed: 'Not connected',
       expired: 'Expired',
-      revoked: 'Disconnected',
     },
     reconnect: 'Reconnect',
     disconnect: 'Disconnect',

@@ -3,7 +3,10 @@ import type { en } from './en';
 export const sv: typeof en = {
   title: 'Anslut bank',
   step: 'Steg 2 av 3',
-  intro: 'Välj din bank och signera, så hämtar vi ditt bolån. Vi ser aldrig din inloggning.',
+  intro: {
+    fetch: 'Välj din bank. Vi hämtar ditt bolån från de banker som går att ansluta.',
+    type: 'Välj din bank och fyll i dina lån själv. Du får samma poäng.',
+  },
   search: 'Sök efter din bank',
   noMatch: 'Ingen bank matchar ”{{search}}”. Du kan fylla i lånet själv.',
   method: { id_sign: 'BankID', login: 'Inloggning' },
@@ -11,19 +14,24 @@ export const sv: typeof en = {
   skip: 'Hoppa över',
   demo: {
     hint: 'Ger exempellån',
-    try: 'Prova demobanken',
     changeRate: 'Ändra en ränta hos demobanken',
   },
+  available: { title: 'Går att ansluta', message: 'Du signerar hos banken. Vi ser aldrig din inloggning.' },
   unavailable: {
-    hint: 'Fylls i för hand',
-    title: '{{bank}} går inte att ansluta än',
-    message: 'Tjänsten har ingen koppling till {{bank}}. Fyll i lånet själv, så får du samma poäng.',
+    title: 'Går inte att ansluta än',
+    message: 'Välj din bank för att fylla i lånen själv. Etiketten visar bara hur du loggar in hos banken.',
   },
   signing: {
     title: 'Signera',
     id_sign: {
       title: 'Signera med Mobilt BankID',
       message: 'Godkänn i BankID att vi får läsa dina lån hos {{bank}} och kom sedan tillbaka hit.',
+      open: 'Öppna BankID',
+    },
+    computer: {
+      title: 'Signera med BankID',
+      message:
+        'Godkänn i BankID-programmet på den här datorn att vi får läsa dina lån hos {{bank}}. Har du bara Mobilt BankID ansluter du från telefonen i stället.',
       open: 'Öppna BankID',
     },
     login: {
@@ -38,12 +46,13 @@ export const sv: typeof en = {
     },
     waiting: 'Väntar på din signering. Du har tre minuter på dig.',
     cannotOpen: 'Det gick inte att öppna. Kontrollera att appen finns på den här enheten.',
-    failed: { title: 'Banken anslöts inte', message: 'Signeringen gick inte igenom. Inget har ändrats.' },
-    expired: { title: 'Tiden gick ut', message: 'Ingen signering kom inom tre minuter. Inget har ändrats.' },
+    failed: 'Signeringen gick inte igenom',
+    timedOut: 'Tiden gick ut',
+    unknown: 'Vi vet inte hur signeringen hos {{bank}} gick förrän du är uppkopplad igen.',
     complete: '{{bank}} är ansluten',
     otherBank: 'Välj en annan bank',
     inProgress: 'Väntar på din signering hos {{bank}}.',
-    unfinished: '{{bank}} anslöts inte.',
+    unfinished: 'Signeringen hos {{bank}} gick inte igenom.',
     resume: 'Fortsätt',
   },
   duplicate: {
@@ -71,11 +80,8 @@ export const sv: typeof en = {
     add: 'Anslut en bank',
     synced: 'Senast hämtat {{moment}}',
     status: {
-      pending: 'Väntar på signering',
       active: 'Ansluten',
-      failed: 'Inte ansluten',
       expired: 'Har gått ut',
-      revoked: 'Frånkopplad',
     },
     reconnect: 'Anslut igen',
     disconnect: 'Koppla från',
