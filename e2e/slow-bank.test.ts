@@ -6,12 +6,12 @@ import { after, test } from 'node:test';
 
 import { startScriptedBank } from '@mortgage-review/demo-bank/scripted';
 
-import { assertAccessible, startProduct } from './support';
+import { assertAccessible, START, startProduct } from './support';
 
 /** Longer than the app waits for the server's own answers, and shorter than the server waits for a bank. */
 const SLOW_MS = 7000;
 
-const bank = await startScriptedBank({ now: Date.now });
+const bank = await startScriptedBank({ now: () => Date.parse(START) });
 const folder = mkdtempSync(join(tmpdir(), 'banks-'));
 after(() => bank.stop().then(() => rmSync(folder, { recursive: true })));
 const BANKS_FILE = join(folder, 'banks.json');

@@ -20,11 +20,13 @@ const openURL = jest.spyOn(Linking, 'openURL');
 
 const untilAt = (path: string) => waitFor(() => expect(currentPath()).toBe(path));
 
-async function startSigning() {
+async function startSigning(os = 'ios') {
   await bank('setLoans', [LOAN]);
   await openApp('/connect');
   await type('Search for your bank', 'sbab');
+  const platform = jest.replaceProperty(Platform, 'OS', os);
   await press(/^SBAB/);
+  platform.restore();
   await screen.findByRole('button', { name: 'Open BankID' });
 }
 
@@ -34,23 +36,26 @@ beforeEach(async () => {
   user = await signIn();
 });
 
-test('signing switches to BankID, and only the bank’s answer leads to the score', async () => {
-  await startSigning();
-  const [[link]] = openURL.mock.calls;
-  expect(link).toMatch(/^https:\/\/app\.bankid\.com\/\?autostarttoken=/);
-  expect(new URL(link).searchParams.get('redirect')).toBe(
-    Platform.OS === 'ios' ? 'mortgagereview://connect/signing' : 'null',
-  );
+test.each(['ios', 'android'])(
+  'on %s signing switches to BankID, and only the bank’s answer leads to the score',
+  async (os) => {
+    await startSigning(os);
+    const [[link]] = openURL.mock.calls;
+    expect(link).toMatch(/^https:\/\/app\.bankid\.com\/\?autostarttoken=/);
+    expect(new URL(link).searchParams.get('redirect')).toBe(
+      os === 'ios' ? 'mortgagereview://connect/signing' : 'null',
+    );
 
-  await returnToApp();
-  await press('Open BankID');
-  expect(openURL).toHaveBeenLastCalledWith(link);
-  expect(currentPath()).toBe('/connect/signing');
+    await returnToApp();
+    await press('Open BankID');
+    expect(openURL).toHaveBeenLastCalledWith(link);
+    expect(currentPath()).toBe('/connect/signing');
 
-  await bank('sign');
-  await untilAt('/');
-  expect(screen.getByText('1234-567890')).toBeOnTheScreen();
-});
+    await bank('sign');
+    await untilAt('/');
+    expect(screen.getByText('1234-567890')).toBeOnTheScreen();
+  },
+);
 
 test('acceptance 6: after three minutes the signing has expired, and "Try again" starts a new one', async () => {
   await startSigning();
