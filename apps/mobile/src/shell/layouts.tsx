@@ -11,7 +11,7 @@ import { AlertDelivery } from '@/features/alerts';
 import { AfterFirstPaint } from '@/shared/lib/first-paint';
 import { newcomerGuided } from '@/shared/lib/session';
 import { useSignedIn, useStoreDispatch, useStoreSelector } from '@/shared/lib/store';
-import { colors, KeyboardRoot, Toasts } from '@/shared/ui';
+import { colors, KeyboardRoot, SingleTaps, ToastRoot } from '@/shared/ui';
 
 import { TabBar } from './TabBar';
 import { useLaunch } from './use-launch';
@@ -39,12 +39,15 @@ export function Root() {
     <Provider store={store}>
       <StatusBar style="dark" />
       <KeyboardRoot>
-        <SessionGate />
+        <SingleTaps>
+          <ToastRoot>
+            <SessionGate />
+          </ToastRoot>
+        </SingleTaps>
       </KeyboardRoot>
       <AfterFirstPaint>
         <AlertDelivery />
       </AfterFirstPaint>
-      <Toasts />
     </Provider>
   );
 }

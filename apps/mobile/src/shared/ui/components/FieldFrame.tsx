@@ -1,8 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { reveal } from '../screens/keyboard';
 import { colors, radius, space } from '../theme';
 import { Text } from './Text';
+import { useAnnounced } from './use-announced';
 
 export interface FieldWords {
   label: string;
@@ -17,30 +19,25 @@ interface Props extends FieldWords {
   /** The id of the hint or error, for the control's `aria-describedby`. */
   noteId: string;
   focused: boolean;
-  readOnly?: boolean;
   children: ReactNode;
 }
 
-/** What every field shares: the label above, the box, and the hint or error below. */
-export function FieldFrame({ label, hideLabel, hint, error, noteId, focused, readOnly, children }: Props) {
-  const accent = error === undefined ? colors.petrol : colors.error;
+/** What every field shares: the label above, and the hint or error below. */
+export function Labelled({ label, hideLabel, hint, error, noteId, focused, children }: Props) {
+  const field = useRef<View>(null);
+  useAnnounced(error && `${label}: ${error}`);
+  useEffect(() => {
+    if (focused && error) reveal(field.current);
+  }, [focused, error]);
+
   return (
-    <View style={styles.field}>
+    <View ref={field} style={styles.field}>
       {!hideLabel && (
         <Text aria-hidden variant="label">
           {label}
         </Text>
       )}
-      <View
-        style={[
-          styles.box,
-          focused && { borderColor: accent, boxShadow: `0 0 0 1.5px ${accent}` },
-          error !== undefined && styles.wrong,
-          readOnly && styles.readOnly,
-        ]}
-      >
-        {children}
-      </View>
+      {children}
       {error === undefined ? (
         hint !== undefined && (
           <Text id={noteId} variant="caption">
@@ -53,6 +50,25 @@ export function FieldFrame({ label, hideLabel, hint, error, noteId, focused, rea
         </Text>
       )}
     </View>
+  );
+}
+
+/** A labelled box for a control. */
+export function FieldFrame({ readOnly, children, ...field }: Props & { readOnly?: boolean }) {
+  const accent = field.error === undefined ? colors.petrol : colors.error;
+  return (
+    <Labelled {...field}>
+      <View
+        style={[
+          styles.box,
+          field.focused && { borderColor: accent, boxShadow: `0 0 0 1.5px ${accent}` },
+          field.error !== undefined && styles.wrong,
+          readOnly && styles.readOnly,
+        ]}
+      >
+        {children}
+      </View>
+    </Labelled>
   );
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type Mood, MOODS, radius, space } from '../theme';
 import { Text } from './Text';
+import { useAnnounced } from './use-announced';
 
 interface Props {
   text: string;
@@ -15,6 +16,7 @@ interface Props {
 
 export function Notice({ text, title, mood = 'neutral', children }: Props) {
   const { tone, ground, accent } = MOODS[mood];
+  useAnnounced(mood === 'error' ? text : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: ground, borderLeftColor: accent }]}>
       {title !== undefined && (

@@ -1,7 +1,8 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { colors, PRESSED } from '../theme';
+import { pressOnSpace } from './press-on-space';
 import { MenuRow } from './rows';
 
 interface Props {
@@ -15,20 +16,15 @@ interface Props {
 
 /** The whole row is the switch: the platform's own is smaller than a thumb. */
 export function SwitchRow({ value, onChange, disabled, ...row }: Props) {
-  // react-native-web presses only a button on Space.
-  const onKeyDown = (event: KeyboardEvent) => {
-    if (event.key !== ' ' || disabled) return;
-    event.preventDefault();
-    onChange(!value);
-  };
+  const toggle = () => !disabled && onChange(!value);
   return (
     <Pressable
       role="switch"
       aria-checked={value}
       disabled={disabled}
-      onPress={() => onChange(!value)}
+      onPress={toggle}
       style={({ pressed }) => (pressed || disabled) && PRESSED}
-      {...(Platform.OS === 'web' && { onKeyDown })}
+      {...pressOnSpace(toggle)}
     >
       <MenuRow
         {...row}

@@ -10,6 +10,7 @@ import { useCommonTexts } from '@/shared/lib/i18n';
 import { colors, space } from '../theme';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useAnnounced } from './use-announced';
 
 interface BlankProps {
   icon: LucideIcon;
@@ -52,12 +53,10 @@ export function LoadFailed({ error, onRetry }: { error: unknown; onRetry: () => 
   const t = useCommonTexts();
   const failureText = useFailureText();
   const offline = isUnreachable(error);
+  const message = offline ? t('offline.nothingSaved') : failureText(error);
+  useAnnounced(message);
   return (
-    <Blank
-      icon={offline ? CloudOff : CircleAlert}
-      title={t('failure.title')}
-      message={offline ? t('offline.nothingSaved') : failureText(error)}
-    >
+    <Blank icon={offline ? CloudOff : CircleAlert} title={t('failure.title')} message={message}>
       <Button variant="outline" label={t('tryAgain')} onPress={onRetry} />
     </Blank>
   );

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useCommonTexts } from '@/shared/lib/i18n';
 
@@ -7,7 +7,7 @@ import { Button, ButtonRow } from '../components/Button';
 import { Card } from '../components/Card';
 import { Notice } from '../components/Notice';
 import { type DetailProps, DetailScreen } from '../screens/shells';
-import { space } from '../theme';
+import { scalable, space } from '../theme';
 import type { Submission } from './use-submit';
 
 interface Props extends Omit<DetailProps, 'footer'> {
@@ -39,4 +39,21 @@ export function FieldCard({ title, children }: { title?: string; children: React
   );
 }
 
-const styles = StyleSheet.create({ fields: { gap: space.lg } });
+/** Fields side by side, or stacked where an amount would not fit. */
+export function FieldRow({ children }: { children: ReactNode }) {
+  return (
+    <View style={styles.row}>
+      {Children.toArray(children).map((field, at) => (
+        <View key={isValidElement(field) ? field.key : at} style={styles.cell}>
+          {field}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: { gap: space.lg },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.md },
+  cell: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(144) },
+});

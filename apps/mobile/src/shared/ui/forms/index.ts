@@ -1,7 +1,7 @@
 // Only for screens that load after the first one.
-export { changedFields } from './changed-fields';
-export { AmountField, DayField, FormField, useErrorText } from './FormField';
-export { FieldCard, FormScreen } from './FormScreen';
+export { changedFields, typedIn } from './changed-fields';
+export { AmountField, DayField, FormField, RateField, useErrorText } from './FormField';
+export { FieldCard, FieldRow, FormScreen } from './FormScreen';
 export { RiskSelect } from './RiskSelect';
 export { Select } from './Select';
 export { KEEP_TYPING, useLeaveGuard } from './use-leave-guard';

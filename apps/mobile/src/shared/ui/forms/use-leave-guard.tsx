@@ -8,7 +8,16 @@ import { useBrowserGuard } from '@/shared/lib/navigation';
 import { ConfirmDialog } from '../components/ConfirmDialog';
 
 /** For a form with live `values`: fresh data fills only the fields that have not been typed in. */
-export const KEEP_TYPING = { keepDirtyValues: true, keepErrors: true, keepIsSubmitted: true };
+export const KEEP_TYPING = {
+  keepDirtyValues: true,
+  keepTouched: true,
+  keepErrors: true,
+  keepIsSubmitted: true,
+};
+
+/** A list of parts keeps its nested objects when nothing in them is marked. */
+const hasMark = (marks: unknown): boolean =>
+  marks instanceof Object ? Object.values(marks).some(hasMark) : marks === true;
 
 interface LeaveGuard {
   /** The question, to be rendered in the screen. */
@@ -23,7 +32,7 @@ export function useLeaveGuard({ formState }: { formState: { dirtyFields: object 
   const navigation = useNavigation();
   const [held, setHeld] = useState<() => void>();
   const [exit, setExit] = useState<() => void>();
-  const guarding = Object.values(formState.dirtyFields).some(Boolean) && !exit;
+  const guarding = hasMark(formState.dirtyFields) && !exit;
 
   const ask = useCallback((proceed: () => void) => setHeld(() => proceed), []);
   usePreventRemove(guarding, ({ data }) => ask(() => navigation.dispatch(data.action)));

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { type FieldErrors, type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
 
 import { refusalOf, useFailureText } from '@/shared/lib/api';
 
@@ -12,32 +12,45 @@ export interface Submission {
   failure: string | undefined;
 }
 
+interface Options<Values extends FieldValues> {
+  /** The form's name for a dotted path in the request, where the two differ. */
+  fieldFor?: (path: string) => string;
+  /** Called when the form's own check fails, so that a closed section can open. */
+  onInvalid?: (errors: FieldErrors<Values>) => void;
+}
+
 /** Checks the form and sends it, one attempt at a time. A failure leaves what was typed as it is. */
 export function useSubmit<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   send: (values: Parsed) => Promise<void>,
+  { fieldFor = (path) => path, onInvalid }: Options<Values> = {},
 ): Submission {
   const failureText = useFailureText();
-  const [error, setError] = useState<unknown>();
+  const [failure, setFailure] = useState<string>();
   const underWay = useRef(false);
 
-  function show(failed: unknown) {
-    const refused = Object.entries(refusalOf(failed)?.fields ?? {}).filter(
-      ([name]) => name in form.getValues(),
-    );
-    for (const [name, message] of refused) {
-      form.setError(name as Path<Values>, { type: SERVER_ERROR, message }, { shouldFocus: true });
-    }
-    if (refused.length === 0) setError(failed);
+  const isOnScreen = (name: string) => get(form.control._fields, `${name}._f.mount`) === true;
+
+  function show(error: unknown) {
+    const refused = Object.entries(refusalOf(error)?.fields ?? {}).map(([path, message]) => ({
+      name: fieldFor(path) as Path<Values>,
+      message,
+    }));
+    const inForm = refused.filter(({ name }) => form.getValues(name) !== undefined);
+    for (const { name, message } of inForm.reverse())
+      form.setError(name, { type: SERVER_ERROR, message }, { shouldFocus: true });
+
+    const unseen = refused.find(({ name }) => !isOnScreen(name));
+    setFailure(refused.length === 0 ? failureText(error) : unseen?.message);
   }
 
   async function submit() {
     if (underWay.current) return;
     underWay.current = true;
-    setError(undefined);
-    await form.handleSubmit((values) => send(values).catch(show))();
+    setFailure(undefined);
+    await form.handleSubmit((values) => send(values).catch(show), onInvalid)();
     underWay.current = false;
   }
 
-  return { submit, busy: form.formState.isSubmitting, failure: error ? failureText(error) : undefined };
+  return { submit, busy: form.formState.isSubmitting, failure };
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePageTitle } from '@/shared/lib/navigation';
 
+import { ToastDock } from '../components/toast';
 import { colors, COLUMN_WIDTH, space } from '../theme';
 import { AboveKeyboard } from './keyboard';
 
@@ -23,6 +24,7 @@ export function Footer({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <AboveKeyboard>
+      <ToastDock />
       <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
         <View style={[pageStyles.column, styles.footerContent]}>{children}</View>
       </View>

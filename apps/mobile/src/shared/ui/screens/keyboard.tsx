@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import type { ScrollViewProps, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,6 +12,9 @@ const CLEARANCE = 130;
 export function FieldScroller(props: ScrollViewProps) {
   return <KeyboardAwareScrollView bottomOffset={CLEARANCE} {...props} />;
 }
+
+/** Brings a focused field's error into view, which on a phone the scroller's clearance has done already. */
+export function reveal(_field: View | null): void {}
 
 export function AboveKeyboard({ children }: { children: ReactNode }) {
   // The keyboard covers the home bar, so the padding for that slides in behind it.

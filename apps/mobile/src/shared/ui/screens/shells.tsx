@@ -10,6 +10,10 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useCommonTexts } from '@/shared/lib/i18n';
+
+import { Button } from '../components/Button';
+import { ToastDock } from '../components/toast';
 import { colors, space } from '../theme';
 import { DetailHeader, type DetailHeaderProps, TabHeader, type TabHeaderProps } from './headers';
 import { FieldScroller } from './keyboard';
@@ -43,6 +47,7 @@ export function TabScreen(props: TabHeaderProps & BodyProps) {
         <StatusStrips />
         {props.children}
       </ScrollView>
+      <ToastDock />
     </Page>
   );
 }
@@ -63,7 +68,7 @@ function DetailFrame({ body, ...props }: DetailProps & { body: (bottomInset: num
       {props.header ?? <DetailHeader {...props} />}
       {props.pinned && <View style={[pageStyles.column, styles.pinned]}>{props.pinned}</View>}
       {body(props.footer ? 0 : bottom)}
-      {props.footer && <Footer>{props.footer}</Footer>}
+      {props.footer ? <Footer>{props.footer}</Footer> : <ToastDock bottomInset={bottom} />}
     </Page>
   );
 }
@@ -82,33 +87,53 @@ export function DetailScreen(props: DetailProps) {
   );
 }
 
-type ListProps<Item> = Pick<
+interface ListProps<Item> extends Pick<
   FlatListProps<Item>,
   'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent'
->;
+> {
+  /** Given while there are more items to fetch. They load as the end comes near, or by a button. */
+  more?: { load: () => void; busy: boolean; label?: string; disabled?: boolean };
+}
 
-/** A detail screen for a list that can grow long. Its children come before the items. */
+/** A detail screen for a list that can grow long, of which only what is near is drawn. Its children come first. */
 export function ListScreen<Item>({
   data,
   renderItem,
   keyExtractor,
   ListEmptyComponent,
+  more,
   ...props
 }: DetailProps & ListProps<Item>) {
+  const t = useCommonTexts();
   return (
     <DetailFrame
       {...props}
       body={(bottomInset) => (
         <FlatList
           automaticallyAdjustKeyboardInsets
+          initialNumToRender={8}
+          maxToRenderPerBatch={6}
+          windowSize={5}
           {...scrolling(props, bottomInset)}
           {...{ data, renderItem, keyExtractor, ListEmptyComponent }}
+          onEndReached={() => more && !more.busy && !more.disabled && more.load()}
           ListHeaderComponentStyle={styles.listHead}
           ListHeaderComponent={
             <>
               <StatusStrips />
               {props.children}
             </>
+          }
+          ListFooterComponent={
+            more && (
+              <Button
+                variant="outline"
+                label={more.label ?? t('showMore')}
+                busy={more.busy}
+                disabled={more.disabled}
+                onPress={more.load}
+              />
+            )
           }
         />
       )}
