@@ -20,11 +20,13 @@ const openURL = jest.spyOn(Linking, 'openURL');
 
 const untilAt = (path: string) => waitFor(() => expect(currentPath()).toBe(path));
 
-async function startSigning() {
+async function startSigning(os = 'ios') {
   await bank('setLoans', [LOAN]);
   await openApp('/connect');
   await type('Search for your bank', 'sbab');
+  const platform = jest.replaceProperty(Platform, 'OS', os);
   await press(/^SBAB/);
+  platform.restore();
   await screen.findByRole('button', { name: 'Open BankID' });
 }
 
@@ -34,23 +36,26 @@ beforeEach(async () => {
   user = await signIn();
 });
 
-test('signing switches to BankID, and only the bank’s answer leads to the score', async () => {
-  await startSigning();
-  const [[link]] = openURL.mock.calls;
-  expect(link).toMatch(/^https:\/\/app\.bankid\.com\/\?autostarttoken=/);
-  expect(new URL(link).searchParams.get('redirect')).toBe(
-    Platform.OS === 'ios' ? 'mortgagereview://connect/signing' : 'null',
-  );
+test.each(['ios', 'android'])(
+  'on %s signing switches to BankID, and only the bank’s answer leads to the score',
+  async (os) => {
+    await startSigning(os);
+    const [[link]] = openURL.mock.calls;
+    expect(link).toMatch(/^https:\/\/app\.bankid\.com\/\?autostarttoken=/);
+    expect(new URL(link).searchParams.get('redirect')).toBe(
+      os === 'ios' ? 'mortgagereview://connect/signing' : 'null',
+    );
 
-  await returnToApp();
-  await press('Open BankID');
-  expect(openURL).toHaveBeenLastCalledWith(link);
-  expect(currentPath()).toBe('/connect/signing');
+    await returnToApp();
+    await press('Open BankID');
+    expect(openURL).toHaveBeenLastCalledWith(link);
+    expect(currentPath()).toBe('/connect/signing');
 
-  await bank('sign');
-  await untilAt('/');
-  expect(screen.getByText('1234-567890')).toBeOnTheScreen();
-});
+    await bank('sign');
+    await untilAt('/');
+    expect(screen.getByText('1234-567890')).toBeOnTheScreen();
+  },
+);
 
 test('acceptance 6: after three minutes the signing has expired, and "Try again" starts a new one', async () => {
   await startSigning();
@@ -67,12 +72,34 @@ test('acceptance 6: after three minutes the signing has expired, and "Try again"
   expect(screen.getByText('1234-567890')).toBeOnTheScreen();
 });
 
-test('with no answer from the server it still ends after three minutes', async () => {
+test('a signing that outlasts the network gets the server’s answer once online', async () => {
   await startSigning();
   setOnline(false);
+  await bank('sign');
   await setClock(Date.now() + 181_000);
-  await screen.findByText('Time ran out');
-  expect(screen.getByRole('button', { name: 'Try again' })).toBeDisabled();
+  await returnToApp();
+  await screen.findByText(/We cannot tell how the signing at SBAB went/);
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeDisabled();
+  setOnline(true);
+  await untilAt('/');
+  expect(screen.getByText('1234-567890')).toBeOnTheScreen();
+});
+
+test('a BankID that never started is not called a timeout', async () => {
+  await startSigning();
+  await bank('setSigning', { scaStatus: 'failed', bankIdHintCode: 'startFailed' });
+  await screen.findByText(/^BankID did not start/);
+  expect(screen.queryByText('Time ran out')).toBeNull();
+});
+
+test('Cancel after signing a reconnection leaves the bank connected', async () => {
+  await connectBank(user, [LOAN]);
+  await startSigning();
+  await bank('sign');
+  await press('Cancel');
+  await untilAt('/');
+  expect(await user.call('GET', '/connections')).toMatchObject([{ status: 'active' }]);
+  expect(await bank('consentStatuses')).toEqual(['valid']);
 });
 
 test('a signature given while the app was killed counts, even when it opens after the three minutes', async () => {
@@ -114,15 +141,20 @@ test('a bank that is down says so and starts nothing', async () => {
   expect(openURL).not.toHaveBeenCalled();
 });
 
-test('search ignores case and accents, and a bank with no link offers manual entry', async () => {
+test('search ignores case and accents, and a bank with no link leads straight to typing', async () => {
   await openApp('/connect');
   await screen.findByRole('button', { name: /^Avanza/ });
   await type('Search for your bank', ' LANSFORS');
   expect(screen.queryByText('Avanza')).toBeNull();
+  expect(screen.getByText('Cannot be connected yet')).toBeOnTheScreen();
   await press(/^Länsförsäkringar/);
-  await screen.findByRole('button', { name: 'Try the demo bank' });
-  await press('Enter manually: Länsförsäkringar');
   await screen.findByLabelText('Lender: Länsförsäkringar');
+});
+
+test('a bank with no loans says so', async () => {
+  await connectBank(user, []);
+  await openApp();
+  expect(await screen.findByText('SBAB is connected, but lists no mortgage for you.')).toBeOnTheScreen();
 });
 
 test('offline, no bank can be chosen', async () => {
