@@ -1,4 +1,3 @@
-import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
 import { isExists } from 'date-fns/isExists';
 import { millisecondsInDay } from 'date-fns/constants';
@@ -43,7 +42,11 @@ export function monthStartAfter(day: Day, months: number): Day {
   return spell(Math.floor(month / 12), (month % 12) + 1, 1);
 }
 
-export const daysAfter = (day: Day, days: number): Day => fromDate(addDays(atNoon(day), days));
+export function daysAfter(day: Day, days: number): Day {
+  const date = new Date((dayNumber(day) + days) * millisecondsInDay);
+  return spell(date.getUTCFullYear(), date.getUTCMonth() + 1, date.getUTCDate());
+}
+
 export const monthsAfter = (day: Day, months: number): Day => fromDate(addMonths(atNoon(day), months));
 
 let stockholmCalendar: Intl.DateTimeFormat | undefined;

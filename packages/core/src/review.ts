@@ -1,8 +1,8 @@
 import { advise, combine, type Together } from './advice/advise';
 import type { AdviceCard } from './advice/card';
-import { daysBetween } from './day';
+import { daysAfter } from './day';
 import type { MortgageFacts } from './facts';
-import { endingDays, endingsOn } from './forecast/endings';
+import { firstEndingsBefore } from './forecast/endings';
 import { timelineOf } from './loans/on-day';
 import type { Part } from './loans/part';
 import { type Figures, figuresOf } from './score/figures';
@@ -23,10 +23,8 @@ export function reviewMortgage(facts: MortgageFacts): Review | null {
   if (parts.length === 0) return null;
 
   const figures = figuresOf(parts, facts);
-  const soon = endingDays(parts, today).filter(
-    (day) => daysBetween(today, day) <= SCORE_RULES.bindingEndsWithinDays,
-  );
-  const examined = { facts, parts, figures, endings: endingsOn(soon, timeline, facts) };
+  const tooFar = daysAfter(today, SCORE_RULES.bindingEndsWithinDays + 1);
+  const examined = { facts, parts, figures, endings: firstEndingsBefore(tooFar, parts, timeline, facts) };
   const advice = advise(examined);
   return Object.assign(figures, { parts, advice, together: combine(advice, examined) });
 }

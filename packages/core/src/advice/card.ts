@@ -56,7 +56,7 @@ export interface Examined {
   facts: MortgageFacts;
   parts: readonly Part[];
   figures: Figures;
-  /** Those that are soon enough for a card. */
+  /** The first of each kind, if it is soon enough for a card. */
   endings: readonly Ending[];
 }
 

@@ -1,7 +1,7 @@
 import { daysAfter } from '../day';
 import type { Setting } from '../facts';
 import type { Timeline } from '../loans/on-day';
-import { balanceOf, discountUntil, interestSaved, type Part } from '../loans/part';
+import { balanceOf, discountUntil, interestSaved, isFixed, type Part } from '../loans/part';
 import { scoreTotals } from '../score/score';
 import { monthlyCostOf, totalsOf } from '../score/totals';
 import type { Day } from '../types';
@@ -26,12 +26,12 @@ export interface Ending {
 export const lastDayOfTerms = (part: Part, day: Day): Day | null =>
   part.fixedUntil ?? discountUntil(part, day);
 
-/** The days from `today` on when something ends, in order. */
-export function endingDays(parts: readonly Part[], today: Day): Day[] {
+/** The days from `today` and before `until` on which something ends, in order. */
+function endingDays(parts: readonly Part[], today: Day, until: Day): Day[] {
   const days: Day[] = [];
   for (const part of parts) {
     const day = lastDayOfTerms(part, today);
-    if (day && !days.includes(day)) days.push(day);
+    if (day && day < until && !days.includes(day)) days.push(day);
   }
   return days.sort();
 }
@@ -39,13 +39,12 @@ export function endingDays(parts: readonly Part[], today: Day): Day[] {
 /** Null when what would have ended is paid off by then. */
 function endingOn(date: Day, timeline: Timeline, setting: Setting): Ending | null {
   const [lastDay, nextDay] = [timeline(date), timeline(daysAfter(date, 1), date)];
-  const changes = lastDay
-    .map((before, at) => ({
-      before,
-      after: nextDay[at] ?? before,
-      ends: lastDayOfTerms(before, date) === date,
-    }))
-    .filter(({ before, after, ends }) => ends || before.rate !== after.rate);
+  const changes: Ending['changes'] = [];
+  lastDay.forEach((before, at) => {
+    const after = nextDay[at] ?? before;
+    const ends = lastDayOfTerms(before, date) === date;
+    if (ends || before.rate !== after.rate) changes.push({ before, after, ends });
+  });
   if (!changes.some(({ ends }) => ends)) return null;
 
   const [totalsBefore, totalsAfter] = [totalsOf(lastDay), totalsOf(nextDay)];
@@ -62,6 +61,29 @@ function endingOn(date: Day, timeline: Timeline, setting: Setting): Ending | nul
   };
 }
 
-export function endingsOn(days: readonly Day[], timeline: Timeline, setting: Setting): Ending[] {
-  return days.flatMap((day) => endingOn(day, timeline, setting) ?? []);
+/** `parts` are today's. */
+export const endingsBefore = (
+  until: Day,
+  parts: readonly Part[],
+  timeline: Timeline,
+  setting: Setting,
+): Ending[] =>
+  endingDays(parts, setting.today, until).flatMap((day) => endingOn(day, timeline, setting) ?? []);
+
+/** The first of each kind, which is all that the cards need. */
+export function firstEndingsBefore(
+  until: Day,
+  parts: readonly Part[],
+  timeline: Timeline,
+  setting: Setting,
+): Ending[] {
+  const first: Ending[] = [];
+  const isFound = (kind: Ending['kind']) => first.some((ending) => ending.kind === kind);
+  for (const day of endingDays(parts, setting.today, until)) {
+    const couldBeFirst = (part: Part) =>
+      lastDayOfTerms(part, day) === day && !isFound(isFixed(part) ? 'binding-ends' : 'discount-ends');
+    const ending = parts.some(couldBeFirst) ? endingOn(day, timeline, setting) : null;
+    if (ending && !isFound(ending.kind)) first.push(ending);
+  }
+  return first;
 }

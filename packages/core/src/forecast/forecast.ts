@@ -7,7 +7,7 @@ import { SCORE_RULES } from '../score/rules';
 import { scoreTotals } from '../score/score';
 import { monthlyCostOf, totalsOf } from '../score/totals';
 import type { Day } from '../types';
-import { type Ending, endingDays, endingsOn } from './endings';
+import { type Ending, endingsBefore } from './endings';
 
 export const FORECAST_MONTHS = 60;
 export const RISE_AFTER_MONTHS = 12;
@@ -68,15 +68,11 @@ export function forecastMortgage(facts: MortgageFacts): Forecast | null {
     months.push({ date, totalDebt: totals.debt, monthlyCost: monthlyCostOf(totals), score });
   }
 
-  const horizon = monthStartAfter(today, FORECAST_MONTHS);
-  const days = endingDays(parts, today).filter((day) => day < horizon);
+  const endings = endingsBefore(monthStartAfter(today, FORECAST_MONTHS), parts, timeline, facts);
   const inAYear = timeline(monthStartAfter(today, RISE_AFTER_MONTHS));
   return {
     months,
-    events: [
-      ...milestonesOf(months, facts.household.propertyValue),
-      ...endingsOn(days, timeline, facts),
-    ].sort(byDate),
+    events: [...milestonesOf(months, facts.household.propertyValue), ...endings].sort(byDate),
     costIfRatesRise:
       inAYear.length > 0 ? RATE_RISES.map((rise) => monthlyCostOfParts(withRatesRisen(inAYear, rise))) : null,
     costAtStressRate: monthlyCostOfParts(withAllAt(parts, SCORE_RULES.stressRate)),

@@ -4,7 +4,15 @@ import type { MortgageFacts, StatedLoan } from '../facts';
 import { SCORE_RULES } from '../score/rules';
 import type { Day, Market } from '../types';
 import { marketRateFor } from './market-rate';
-import { drawDown, type Part, withinRateLimits, withoutCleared } from './part';
+import {
+  balanceOf,
+  drawDown,
+  floats,
+  interestUnitsOf,
+  type Part,
+  withinRateLimits,
+  withoutCleared,
+} from './part';
 
 /** A loan with its dates as numbers, read once for all the days that are asked about. */
 interface DatedLoan {
@@ -20,7 +28,7 @@ interface DatedLoan {
 const lastDayOf = (end: Day | null, { rateDate }: StatedLoan) =>
   end && end >= rateDate ? dayNumber(end) : null;
 
-const dated = (loan: StatedLoan): DatedLoan => ({
+const withDates = (loan: StatedLoan): DatedLoan => ({
   loan,
   balanceMonth: monthNumber(loan.balanceDate),
   rateDay: dayNumber(loan.rateDate),
@@ -28,18 +36,23 @@ const dated = (loan: StatedLoan): DatedLoan => ({
   discountDay: loan.rateType === 'floating' && loan.discount ? lastDayOf(loan.discountEnd, loan) : null,
 });
 
-/** The part with its stated balance. An ended binding's rate is filled in once the balances are known. */
-function pricedOn(day: number, { loan, rateDay, bindingDay, discountDay }: DatedLoan, market: Market): Part {
+/**
+ * The part after its own payments, which can take its balance below 0. An ended binding's rate is filled in once
+ * the balances are known.
+ */
+function partOn(day: number, month: number, dated: DatedLoan, market: Market): Part {
+  const { loan, balanceMonth, rateDay, bindingDay, discountDay } = dated;
+  const payment = loan.monthlyAmortization ?? 0;
   const floatingAverage = toThousandths(market.floating);
   const part: Part = {
     loan,
-    balance: loan.balance,
+    balance: loan.balance - payment * Math.max(0, month - balanceMonth),
     rate: toThousandths(loan.rate),
     estimate: null,
     fixedUntil: null,
     daysLeft: 0,
     marketRate: floatingAverage,
-    payment: loan.monthlyAmortization ?? 0,
+    payment,
     paymentUnknown: loan.monthlyAmortization === null || loan.amortizationIncomplete === true,
   };
   if (bindingDay !== null && bindingDay >= day) {
@@ -63,39 +76,42 @@ function pricedOn(day: number, { loan, rateDay, bindingDay, discountDay }: Dated
 }
 
 /**
- * Makes the payments up to and including the turn into `month`. The same parts pay in every month between two
- * statements, so each such stretch is paid at once.
+ * Pays again from the stated balances, with what exceeds a part coming off the others. The same parts pay in every
+ * month between two statements, so each such stretch is paid at once.
  */
-function payThrough(month: number, parts: Part[], loans: readonly DatedLoan[], statedIn: readonly number[]) {
-  statedIn.forEach((from, at) => {
-    const months = Math.min(month, statedIn[at + 1] ?? month) - from;
-    if (months <= 0) return;
-    const isPaying = (_: Part, index: number) => (loans[index]?.balanceMonth ?? month) <= from;
-    const paying = at === statedIn.length - 1 ? parts : parts.filter(isPaying);
+function payWithExcess(month: number, parts: readonly Part[]): void {
+  const statedIn = (part: Part) => monthNumber(part.loan.balanceDate);
+  const starts = [...new Set(parts.map(statedIn))].filter((start) => start < month).sort((a, b) => a - b);
+  for (const part of parts) part.balance = part.loan.balance;
+  starts.forEach((start, at) => {
+    const months = (starts[at + 1] ?? month) - start;
+    const paying = parts.filter((part) => statedIn(part) <= start);
     let excess = 0;
     for (const part of paying) {
       const paid = Math.min(part.balance, part.payment * months);
       excess += part.payment * months - paid;
       part.balance -= paid;
     }
-    if (excess > 0) drawDown(paying, excess);
+    drawDown(paying, excess);
   });
 }
 
+const hasEnded = ({ estimate }: Part) => estimate === 'binding-ended';
+
 /** An ended binding floats at what the same lender charges for the household's other floating parts. */
 function priceEndedBindings(parts: readonly Part[]): void {
-  const rateAt = (lender: string, otherwise: number) => {
-    let [balance, interest] = [0, 0];
-    for (const part of parts) {
-      if (part.fixedUntil !== null || part.estimate === 'binding-ended' || part.loan.lender !== lender)
-        continue;
-      balance += part.balance;
-      interest += part.balance * part.rate;
+  const rates = new Map<string, number>();
+  for (const ended of parts.filter(hasEnded)) {
+    const { lender } = ended.loan;
+    if (!rates.has(lender)) {
+      const others = parts.filter((part) => floats(part) && !hasEnded(part) && part.loan.lender === lender);
+      rates.set(
+        lender,
+        others.length > 0 ? round(interestUnitsOf(others) / balanceOf(others)) : ended.marketRate,
+      );
     }
-    return balance > 0 ? round(interest / balance) : otherwise;
-  };
-  for (const part of parts)
-    if (part.estimate === 'binding-ended') part.rate = rateAt(part.loan.lender, part.marketRate);
+    ended.rate = rates.get(lender) ?? ended.marketRate;
+  }
 }
 
 /** The open parts on `day`. With `paidThrough` they keep that day's balances, so that rates can move alone. */
@@ -103,18 +119,13 @@ export type Timeline = (day: Day, paidThrough?: Day) => Part[];
 
 /** The one way from stated loans to figures. */
 export function timelineOf({ loans, market }: Pick<MortgageFacts, 'loans' | 'market'>): Timeline {
-  const datedLoans = loans.map(dated);
-  const statedIn: number[] = [];
-  for (const { balanceMonth } of datedLoans)
-    if (!statedIn.includes(balanceMonth)) statedIn.push(balanceMonth);
-  statedIn.sort((a, b) => a - b);
-
+  const datedLoans = loans.map(withDates);
   return (day, paidThrough = day) => {
-    const number = dayNumber(day);
-    const parts = datedLoans.map((loan) => pricedOn(number, loan, market));
-    payThrough(monthNumber(paidThrough), parts, datedLoans, statedIn);
+    const [number, month] = [dayNumber(day), monthNumber(paidThrough)];
+    const parts = datedLoans.map((loan) => partOn(number, month, loan, market));
+    if (parts.some(({ balance }) => balance < 0)) payWithExcess(month, parts);
     const open = withoutCleared(parts);
-    priceEndedBindings(open);
+    if (open.some(hasEnded)) priceEndedBindings(open);
     return open;
   };
 }
