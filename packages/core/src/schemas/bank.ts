@@ -45,6 +45,11 @@ export const syncResultSchema = z.object({
   connections: z.array(z.object({ id: z.guid(), bankCode, ok: z.boolean(), message: z.string().optional() })),
 });
 
+export const duplicateQuestionSchema = z.object({
+  loanId: z.guid(),
+  candidateIds: z.array(z.guid()).describe('The fetched loans that it could be, the nearest balance first'),
+});
+
 /** The answer to "Is this one of the loans we fetched?": that loan, or null for no. */
 export const duplicateAnswerSchema = z.object({ sameAsLoanId: z.guid().nullable() });
 
@@ -53,4 +58,5 @@ export type ConnectRequest = z.infer<typeof connectRequestSchema>;
 export type Signing = z.infer<typeof signingSchema>;
 export type SigningStatus = z.infer<typeof signingStatusSchema>;
 export type BankConnection = z.infer<typeof bankConnectionSchema>;
+export type DuplicateQuestion = z.infer<typeof duplicateQuestionSchema>;
 export type SyncResult = z.infer<typeof syncResultSchema>;

@@ -6,7 +6,8 @@ import { signingForgotten, useStoreDispatch } from '@/shared/lib/store';
 import { Button, ButtonRow, Notice } from '@/shared/ui';
 
 import { useConnections } from './api';
-import { DisconnectButton, ReconnectButton } from './connection-buttons';
+import { ReconnectButton } from './connection-buttons';
+import { SamplesNotice } from './SamplesNotice';
 import { useConnectTexts } from './texts';
 import { useSigning } from './use-signing';
 
@@ -43,7 +44,6 @@ export function BankNotices() {
   const t = useConnectTexts();
   const loans = useOverview().data?.loans ?? [];
   const connections = useConnections().data ?? [];
-  const samples = connections.filter(({ sample }) => sample);
   const troubled = connections.filter(({ error }) => error !== null);
 
   return (
@@ -64,13 +64,7 @@ export function BankNotices() {
         </Notice>
       ))}
       {connections.map(({ id, whyEmpty }) => whyEmpty && <Notice key={id} text={whyEmpty} />)}
-      {loans.some(({ sample }) => sample) && (
-        <Notice text={t('samples.text')}>
-          {samples.length > 0 && (
-            <DisconnectButton variant="text" label={t('samples.remove')} connections={samples} />
-          )}
-        </Notice>
-      )}
+      <SamplesNotice />
     </>
   );
 }

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useOverview } from '@/shared/lib/api';
-import { Button, Card, DetailScreen, Loaded, Rows, space, Text, TextField } from '@/shared/ui';
+import { Button, Card, ConfirmDialog, DetailScreen, Loaded, Rows, space, Text, TextField } from '@/shared/ui';
 
 import { useBanks } from './api';
 import { BankRow } from './BankRow';
@@ -20,10 +20,18 @@ const matches = (name: string, search: string) =>
 export function ConnectScreen() {
   const t = useConnectTexts();
   const banks = useBanks();
-  const isOnboarding = !useOverview().data?.loans.length;
+  const loans = useOverview().data?.loans ?? [];
+  const isOnboarding = loans.length === 0;
   const { start, startingCode, disabled } = useStartSigning();
   const [search, setSearch] = useState('');
+  const [mixing, setMixing] = useState<Bank>();
   const canFetch = banks.data?.some(({ available, demo }) => available && !demo);
+
+  function choose(bank: Bank) {
+    if (!bank.available) enterManually(bank.name);
+    else if (loans.some(({ sample }) => sample !== bank.demo)) setMixing(bank);
+    else void start(bank);
+  }
 
   const bankRow = (bank: Bank) => (
     <BankRow
@@ -31,7 +39,7 @@ export function ConnectScreen() {
       bank={bank}
       busy={startingCode === bank.code}
       disabled={disabled}
-      onPress={() => (bank.available ? void start(bank) : enterManually(bank.name))}
+      onPress={() => choose(bank)}
     />
   );
 
@@ -88,6 +96,19 @@ export function ConnectScreen() {
           );
         }}
       </Loaded>
+      {mixing && (
+        <ConfirmDialog
+          visible
+          title={t('samples.mix.title')}
+          message={t('samples.mix.message')}
+          confirmLabel={t('samples.mix.yes')}
+          onConfirm={() => {
+            setMixing(undefined);
+            void start(mixing);
+          }}
+          onCancel={() => setMixing(undefined)}
+        />
+      )}
     </DetailScreen>
   );
 }

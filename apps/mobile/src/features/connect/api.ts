@@ -2,6 +2,7 @@ import type {
   Bank,
   BankConnection,
   ConnectRequest,
+  DuplicateQuestion,
   Signing,
   SigningStatus,
   SyncResult,
@@ -40,12 +41,17 @@ export const connectApi = api.injectEndpoints({
       query: () => ({ url: '/sync', method: 'POST', timeout }),
       invalidatesTags: SYNCED_TAGS,
     }),
+    getDuplicates: build.query<DuplicateQuestion[], void>({
+      query: () => '/duplicates',
+      providesTags: ['Loan'],
+    }),
     answerDuplicate: build.mutation<void, { id: string; sameAsLoanId: string | null }>({
       query: ({ id, ...body }) => ({ url: `/loans/${id}/duplicate`, method: 'POST', body }),
-      invalidatesTags: MORTGAGE_TAGS,
+      invalidatesTags: SYNCED_TAGS,
     }),
   }),
 });
 
 export const useBanks = () => useAnswer(connectApi.endpoints.getBanks);
 export const useConnections = () => useAnswer(connectApi.endpoints.getConnections);
+export const useDuplicates = () => useAnswer(connectApi.endpoints.getDuplicates);

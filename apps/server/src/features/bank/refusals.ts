@@ -9,7 +9,7 @@ export const bankRefusal = defineRefusals({
   ],
   not_mergeable: [
     409,
-    'Only a typed loan and a loan from your own bank can be the same one.',
-    'Bara ett eget inlagt lån och ett lån från din bank kan vara samma lån.',
+    'A typed loan can only be one of the fetched loans that are offered for it.',
+    'Ett eget inlagt lån kan bara vara ett av de hämtade lån som föreslås för det.',
   ],
 });

@@ -60,12 +60,32 @@ export const en = {
     figures: '{{balance}} at {{rate}}',
     same: 'Yes, it is {{number}}',
     separate: 'No, it is a separate loan',
-    effect: 'With a yes, the bank’s figures replace yours.',
+    whySample:
+      'You entered this loan yourself. With a yes, a sample loan stands in for it. With a no, both count.',
+    merge: {
+      title: 'Make them one loan?',
+      message:
+        '{{typed}}\n{{fetched}}\n\nThe bank’s figures replace yours. The rate history, name and discount stay. This cannot be undone.',
+      yes: 'Make them one',
+    },
+    standIn: {
+      title: 'Let the sample stand in?',
+      message:
+        '{{typed}}\n\nThis loan is set aside, and comes back as it was when you remove the sample loans.',
+      yes: 'Set it aside',
+    },
     notice: 'A loan that you entered yourself may be counted twice until you answer.',
     answer: 'Answer',
   },
   samples: {
     text: 'These figures include sample loans from the demo bank.',
+    mixed: 'Sample loans from the demo bank are counted with your own, so the score is not yours.',
+    mix: {
+      title: 'Count sample loans with your own?',
+      message:
+        'The demo bank’s loans are made up. They count in your score until you remove them on Overview. Your own loans are not changed.',
+      yes: 'Connect anyway',
+    },
     remove: 'Remove sample loans',
     confirm: 'Remove the sample loans?',
     yes: 'Yes, remove',

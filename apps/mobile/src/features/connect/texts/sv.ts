@@ -62,12 +62,32 @@ export const sv: typeof en = {
     figures: '{{balance}} till {{rate}}',
     same: 'Ja, det är {{number}}',
     separate: 'Nej, det är ett annat lån',
-    effect: 'Svarar du ja ersätter bankens uppgifter dina.',
+    whySample:
+      'Du har fyllt i det här lånet själv. Svarar du ja tar ett exempellån dess plats. Svarar du nej räknas båda.',
+    merge: {
+      title: 'Vill du slå ihop lånen?',
+      message:
+        '{{typed}}\n{{fetched}}\n\nBankens uppgifter ersätter dina. Räntehistorik, namn och rabatt finns kvar. Det går inte att ångra.',
+      yes: 'Slå ihop',
+    },
+    standIn: {
+      title: 'Ska exempellånet ta dess plats?',
+      message:
+        '{{typed}}\n\nLånet läggs åt sidan och kommer tillbaka oförändrat när du tar bort exempellånen.',
+      yes: 'Lägg åt sidan',
+    },
     notice: 'Ett lån som du har fyllt i själv kan räknas två gånger tills du svarar.',
     answer: 'Svara',
   },
   samples: {
     text: 'I siffrorna ingår exempellån från demobanken.',
+    mixed: 'Exempellån från demobanken räknas ihop med dina egna, så poängen är inte din.',
+    mix: {
+      title: 'Vill du räkna exempellån ihop med dina egna?',
+      message:
+        'Demobankens lån är påhittade. De räknas in i din poäng tills du tar bort dem i Översikt. Dina egna lån ändras inte.',
+      yes: 'Anslut ändå',
+    },
     remove: 'Ta bort exempellånen',
     confirm: 'Vill du ta bort exempellånen?',
     yes: 'Ja, ta bort',

@@ -38,14 +38,36 @@ export interface RevocationRow {
   dueAt: Instant;
 }
 
+/** Whether a typed loan is the same as a fetched one. */
+export interface DuplicateQuestionRow {
+  userId: string;
+  loanId: string;
+  fetchedId: string;
+  /** `same` is stored only for a sample, which stands in for the typed loan. A real loan is merged with it. */
+  answer: 'same' | 'separate' | null;
+  /** The position of the first snapshot that counts both. */
+  firstSnapshot: number;
+}
+
+/** A bank's loan that has been kept as a typed one since a disconnection. */
+interface ReleasedLoanRow {
+  loanId: string;
+  /** The bank's figure, unless the user had overridden it. Any other figure on the loan is the user's. */
+  bankAmortization: number | null;
+}
+
 export interface BankTables {
   signings: SigningRow;
   connections: ConnectionRow;
   revocations: RevocationRow;
+  duplicate_questions: DuplicateQuestionRow;
+  released_loans: ReleasedLoanRow;
 }
 
 export const BANK_KEYS = {
   signings: ['id'],
   connections: ['id'],
   revocations: ['id'],
+  duplicate_questions: ['loanId', 'fetchedId'],
+  released_loans: ['loanId'],
 } satisfies Keys<BankTables>;
