@@ -99,3 +99,14 @@ export async function updateQuestions(trx: Db, userId: string, counts: Expressio
         .execute();
   }
 }
+
+/** Call this after removing snapshots, since their positions will be used again. */
+export async function followHistory(trx: Db, userId: string): Promise<void> {
+  const next = nextPosition('score_snapshots', userId);
+  await trx
+    .updateTable('duplicate_questions')
+    .set({ firstSnapshot: next })
+    .where('userId', '=', userId)
+    .where('firstSnapshot', '>', next)
+    .execute();
+}

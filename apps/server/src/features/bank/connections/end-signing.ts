@@ -42,7 +42,7 @@ export async function completeSigning(
   if ('kind' in reading) return endSigning(services, signing, { status: 'failed', trouble: reading });
 
   const { id, userId, bankCode, method, sample, consent } = signing;
-  const revocations = await changeMortgage(services, userId, 'bank', async (trx, mortgage) => {
+  const revocations = await changeMortgage(services, userId, 'bank', async (trx, household) => {
     if (!(await takePendingSigning(trx, id))) return [];
     const replaced = await trx
       .deleteFrom('connections')
@@ -56,10 +56,10 @@ export async function completeSigning(
     if (!replaced) await loans.set({ state: 'closed' }).where('state', '=', 'deleted').execute();
 
     const link = { id, userId, bankCode, method, sample, consent };
-    const stored = await storeLoans(trx, mortgage, link, reading, services.now());
+    const stored = await storeLoans(trx, household, link, reading);
     await trx
       .insertInto('connections')
-      .values({ ...link, ...syncedState(stored, 0, services.now()) })
+      .values({ ...link, ...syncedState(stored, 0, household.now) })
       .execute();
     return replaced ? queueUnlessInUse(services, trx, replaced) : [];
   });

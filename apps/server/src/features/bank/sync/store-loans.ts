@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto';
 
-import { isUnnamedLender, LIMITS, matchKey, toThousandths } from '@mortgage-review/core';
+import { LIMITS, toThousandths } from '@mortgage-review/core';
 
+import type { ConnectionRow, Db, LoanRow } from '../../../base/database/tables';
+import { aboutLoan } from '../../alerts/alert';
 import { addAlert } from '../../alerts/queries';
-import type { BankLoan, LoanReading } from '../connector';
+import { isTyped, loanKey, NEW_LOAN } from '../../loans/loan';
+import { insertLoan, rateHistory, recordRate, removeLoan, updateLoan } from '../../loans/queries';
+import { settleLoans } from '../../loans/settle';
+import type { LockedHousehold } from '../../score/change-mortgage';
 import { bankNameOf } from '../connections/banks';
 import type { SkippedLoan } from '../connections/trouble';
-import type { ConnectionRow, Db, LoanRow, UserRow } from '../../../base/database/tables';
-import { isTyped, loanKey, TYPED_LOAN } from '../../loans/loan';
-import { insertLoan, rateHistory, recordRate, removeLoan, updateLoan } from '../../loans/queries';
-import type { StoredMortgage } from '../../score/change-mortgage';
+import type { BankLoan, LoanReading } from '../connector';
+import { claimFetched, handOver } from '../duplicates/hand-over';
 
 /** In thousandths of a percentage point. */
 const SMALLEST_RATE_CHANGE = 10;
@@ -23,20 +26,23 @@ export interface StoredLoans {
 
 type Link = Pick<ConnectionRow, 'id' | 'bankCode' | 'sample'>;
 
-interface Sync {
+interface Sync extends LockedHousehold {
   trx: Db;
-  user: UserRow;
   link: Link;
   lender: string;
-  now: number;
 }
 
 const keyAt = ({ link, lender }: Sync, loanNumber: string) =>
   loanKey({ sample: link.sample, lender, loanNumber });
 
-const asBanks = ({ link, lender }: Sync, listed: BankLoan) =>
+/** The bank states its loans afresh each time, also when no figure has changed. */
+const asBanks = ({ link, lender, marketDay: { today } }: Sync, listed: BankLoan, known?: LoanRow) =>
   ({
     ...listed,
+    startDate: listed.startDate ?? known?.startDate ?? null,
+    balanceDate: today,
+    rateDate: today,
+    amortizationIncomplete: known?.amortizationOverride == null ? 0 : known.amortizationIncomplete,
     lender,
     bankCode: link.bankCode,
     connectionId: link.id,
@@ -46,33 +52,43 @@ const asBanks = ({ link, lender }: Sync, listed: BankLoan) =>
   }) as const;
 
 /** Marks the loans that are missing for the first time, and closes those missing again. */
-async function noteMissing(sync: Sync, open: LoanRow[], { loans, unreadable }: LoanReading) {
+async function noteAbsences(sync: Sync, { loans, unreadable }: LoanReading) {
+  const { trx, user, link, now } = sync;
   const listed = new Set(
     [...loans, ...unreadable].map(({ loanNumber }) => loanNumber && keyAt(sync, loanNumber)),
   );
-  const noted: LoanRow[] = [];
-  for (const loan of open) {
-    const isListed = listed.has(loanKey(loan));
+  const absences: Omit<StoredLoans, 'skipped'> = { missing: [], closed: [] };
+  for (const loan of sync.loans.filter(({ bankCode }) => bankCode === link.bankCode)) {
+    if (listed.has(loanKey(loan))) await updateLoan(trx, loan, { missingAtBank: 0 }, now);
     // An entry with no number could be any of them.
-    if (!isListed && listed.has(null)) noted.push(loan);
-    else if (!isListed && loan.missingAtBank)
-      noted.push(await updateLoan(sync.trx, loan, { state: 'closed' }, sync.now));
-    else noted.push(await updateLoan(sync.trx, loan, { missingAtBank: isListed ? 0 : 1 }, sync.now));
+    else if (listed.has(null)) continue;
+    else if (!loan.missingAtBank)
+      absences.missing.push(await updateLoan(trx, loan, { missingAtBank: 1 }, now));
+    else absences.closed.push(await updateLoan(trx, loan, { state: 'closed' }, now));
   }
-  return noted;
+  for (const loan of absences.closed)
+    await addAlert(
+      trx,
+      user.id,
+      { type: 'loan_closed', ...aboutLoan(loan, sync.loans), balance: loan.balance },
+      now,
+    );
+  return absences;
 }
 
 /** The typed loan becomes the bank's. The bank's rate is its baseline, so it brings no alert. */
 async function adopt(sync: Sync, typed: LoanRow, listed: BankLoan): Promise<void> {
   const { trx, now } = sync;
   if (listed.rate !== typed.rate) await recordRate(trx, typed.id, listed.rate, now);
-  const amortizationOverride = listed.monthlyAmortization === null ? typed.monthlyAmortization : null;
-  await updateLoan(trx, typed, { ...asBanks(sync, listed), amortizationOverride, maybeDuplicate: 0 }, now);
+  const { amortizationOverride, wasFetched } = await handOver(trx, typed, listed.monthlyAmortization);
+  const loan = await updateLoan(trx, typed, { ...asBanks(sync, listed, typed), amortizationOverride }, now);
+  // A loan that only returns to its bank answers no question about the typed ones.
+  if (!wasFetched) await claimFetched(trx, loan, sync.loans);
 }
 
 async function follow(sync: Sync, loan: LoanRow, listed: BankLoan): Promise<void> {
-  const { trx, user, lender, now } = sync;
-  await updateLoan(trx, loan, asBanks(sync, listed), now);
+  const { trx, user, loans, now } = sync;
+  await updateLoan(trx, loan, asBanks(sync, listed, loan), now);
   if (listed.rate === loan.rate) return;
 
   // Measured from the history, so that small steps add up.
@@ -83,83 +99,67 @@ async function follow(sync: Sync, loan: LoanRow, listed: BankLoan): Promise<void
     await addAlert(
       trx,
       user.id,
-      { type: 'rate_change', loanId: loan.id, lender, from, to: listed.rate },
+      { type: 'rate_change', ...aboutLoan(loan, loans), from, to: listed.rate },
       now,
     );
 }
 
-async function askAboutDuplicates({ trx, lender, now }: Sync, typed: Iterable<LoanRow>): Promise<void> {
-  for (const loan of typed)
-    if (isUnnamedLender(loan.lender) || matchKey(loan.lender) === matchKey(lender))
-      await updateLoan(trx, loan, { maybeDuplicate: 1 }, now);
+/** Samples are left out of this, so that they leave no trace in the user's own loans. */
+async function settled(sync: Sync, reading: LoanReading): Promise<Sync> {
+  const { trx, link, loans, marketDay, now } = sync;
+  if (link.sample) return sync;
+  const listed = new Set(reading.loans.map(({ loanNumber }) => keyAt(sync, loanNumber)));
+  const restated = loans.filter((loan) => listed.has(loanKey(loan))).map(({ id }) => id);
+  return { ...sync, loans: await settleLoans(trx, loans, restated, marketDay, now) };
 }
 
 /** Brings the user's loans at one bank in line with what it lists. */
 export async function storeLoans(
   trx: Db,
-  { user, loans: open }: StoredMortgage,
+  household: LockedHousehold,
   link: Link,
   reading: LoanReading,
-  now: number,
 ): Promise<StoredLoans> {
-  const sync = { trx, user, link, lender: bankNameOf(link.bankCode), now };
+  const sync = await settled({ ...household, trx, link, lender: bankNameOf(link.bankCode) }, reading);
+  const { user, loans: open, now } = sync;
+  const absences = await noteAbsences(sync, reading);
   const stored = await trx
     .selectFrom('loans')
     .selectAll()
     .where('userId', '=', user.id)
     .where('bankCode', '=', link.bankCode)
     .execute();
-  const noted = await noteMissing(
-    sync,
-    stored.filter(({ state }) => state === 'open'),
-    reading,
-  );
-  const known = new Map([...stored, ...noted].map((loan) => [loanKey(loan), loan]));
+  const known = new Map(stored.map((loan) => [loanKey(loan), loan]));
   const typed = new Map(open.filter(isTyped).map((loan) => [loanKey(loan), loan]));
 
   const skipped: SkippedLoan[] = [...reading.unreadable];
-  let room = LIMITS.openLoans - open.length + noted.filter(({ state }) => state === 'closed').length;
-  let hasNewLoans = false;
+  let room = LIMITS.openLoans - open.length + absences.closed.length;
 
   for (const listed of reading.loans) {
     const key = keyAt(sync, listed.loanNumber);
     const [loan, typedTwin] = [known.get(key), typed.get(key)];
     if (loan?.state === 'open') {
       await follow(sync, loan, listed);
-      continue;
-    }
-
-    if (typedTwin) {
-      // Typing a loan that was closed or deleted is the way to get it back.
+    } else if (typedTwin) {
+      // Typing a loan that was closed or deleted is a way to get it back.
       if (loan) await removeLoan(trx, loan.id);
       await adopt(sync, typedTwin, listed);
-      typed.delete(key);
     } else if (loan?.state === 'deleted') {
       continue;
     } else if (room <= 0) {
       skipped.push({ loanNumber: listed.loanNumber, cause: 'over-limit' });
-      continue;
     } else {
       room -= 1;
       if (loan) await follow(sync, loan, listed);
       else
         await insertLoan(trx, {
-          ...TYPED_LOAN,
+          ...NEW_LOAN,
           ...asBanks(sync, listed),
           id: randomUUID(),
           userId: user.id,
           updatedAt: now,
         });
     }
-    hasNewLoans = true;
   }
-
-  if (hasNewLoans && !link.sample) await askAboutDuplicates(sync, typed.values());
-  const isMarkedNow = (loan: LoanRow) =>
-    loan.state === 'open' && loan.missingAtBank && !stored.includes(loan);
-  return {
-    skipped,
-    missing: noted.filter(isMarkedNow),
-    closed: noted.filter(({ state }) => state === 'closed'),
-  };
+  return { skipped, ...absences };
 }

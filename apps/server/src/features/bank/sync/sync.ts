@@ -74,7 +74,7 @@ export async function syncConnection(
 ): Promise<StoredLoans | null> {
   const reading = await fetchLoans(services, seen, userIp);
   const store = () =>
-    changeMortgage(services, userId, 'bank', async (trx, mortgage) => {
+    changeMortgage(services, userId, 'bank', async (trx, household) => {
       const connection = await trx
         .selectFrom('connections')
         .selectAll()
@@ -83,13 +83,13 @@ export async function syncConnection(
       // It was disconnected meanwhile, or an overlapping sync was stored first and stands for both.
       if (connection?.syncs !== seen.syncs) return null;
 
-      const now = services.now();
+      const { now } = household;
       const update = trx.updateTable('connections').where('id', '=', id);
       if ('kind' in reading) {
         await update.set(await noteFailure(trx, connection, reading, userIp !== undefined, now)).execute();
         return null;
       }
-      const stored = await storeLoans(trx, mortgage, connection, reading, now);
+      const stored = await storeLoans(trx, household, connection, reading);
       await update.set(syncedState(stored, connection.syncs, now)).execute();
       return stored;
     });
