@@ -26,7 +26,7 @@ export interface RateDecision {
 
 // In thousandths of a percentage point.
 const RISK_PREMIUM: Record<RiskTolerance, number> = { low: 500, medium: 300, high: 100 };
-export const NEUTRAL_WITHIN = 100;
+const NEUTRAL_WITHIN = 100;
 const CLEAR_MARGIN = 300;
 // On Swedish rates since 2006 an uncapped trend predicted negative rates.
 const LARGEST_DRIFT = 500;

@@ -3,3 +3,5 @@ export * from './latest';
 export * from './offers';
 export * from './switch-request';
 export * from './shares';
+export * from './terms';
+export * from '../forecast/outlook';

@@ -1,7 +1,7 @@
 import { INTEREST_UNITS_PER_KRONA, round } from '../arithmetic';
 import { calendarMonthsApart } from '../day';
 import { matchKey } from '../lenders';
-import { interestSaved, type Part } from '../loans/part';
+import { balanceOf, floats, interestSaved, isFixed, type Part } from '../loans/part';
 import { withAllAt } from '../loans/steps';
 import type { Offer } from '../schemas';
 import type { Day, MarketRate } from '../types';
@@ -46,3 +46,31 @@ export function switchOffers(parts: readonly Part[], averages: readonly MarketRa
 /** Moving a fixed part before it is free pays only if the bank's fee is under this. 0 when it cannot pay. */
 export const highestFeeThatPays = ({ balance, rate, marketRate, daysLeft }: Part): number =>
   Math.max(0, round((balance * (rate - marketRate) * daysLeft) / (INTEREST_UNITS_PER_KRONA * 365)));
+
+/** The debt that a switch moves and its saving, for the floating and the fixed parts. The savings add up to the offer's. */
+export function splitOfSwitch(parts: readonly Part[], { lender, rate }: Pick<Offer, 'lender' | 'rate'>) {
+  const moved = partsToMove(parts, lender);
+  const floating = moved.filter(floats);
+  const saving = savingAt(floating, rate);
+  return {
+    debt: balanceOf(moved),
+    floating: { debt: balanceOf(floating), saving },
+    fixed: { debt: balanceOf(moved.filter(isFixed)), saving: savingAt(moved, rate) - saving },
+  };
+}
+
+export type NoOfferReason =
+  | { kind: 'no-rates' }
+  | { kind: 'none-cheaper'; lenders: string[] }
+  /** The floating parts alone would gain by `offer`, but the fixed ones would lose more. */
+  | { kind: 'cheap-binding'; offer: Offer; floating: Part[] };
+
+/** Why `switchOffers` gives none. */
+export function whyNoOffer(parts: readonly Part[], averages: readonly MarketRate[]): NoOfferReason {
+  const others = averages.filter(({ lender }) => partsToMove(parts, lender).length > 0);
+  if (others.length === 0) return { kind: 'no-rates' };
+  const floating = parts.filter(floats);
+  const [offer] = switchOffers(floating, others);
+  if (!offer) return { kind: 'none-cheaper', lenders: others.map(({ lender }) => lender) };
+  return { kind: 'cheap-binding', offer, floating: partsToMove(floating, offer.lender) };
+}

@@ -7,13 +7,13 @@ import { Spread } from '@/shared/ui/review';
 
 import { useDecisionTexts } from './texts';
 
-export function Outcome({ decision: { outcome, bestTerm, confidence } }: { decision: RateDecision }) {
+export function Outcome({ decision, reason }: { decision: RateDecision; reason: string }) {
   const t = useDecisionTexts();
-  const term = t(`term.${bestTerm}`);
+  const { outcome, bestTerm, confidence } = decision;
   return (
     <>
-      <Text variant="cardTitle">{t(`outcome.${outcome}`, { term })}</Text>
-      <Text tone="secondary">{t(`verdict.${outcome}`, { term })}</Text>
+      <Text variant="cardTitle">{t(`outcome.${outcome}`, { term: t(`term.${bestTerm}`) })}</Text>
+      <Text tone="secondary">{reason}</Text>
       <Tag label={t(`confidence.${confidence}`)} mood={confidence === 'low' ? 'warning' : 'neutral'} />
     </>
   );
@@ -27,7 +27,10 @@ export function DecisionCard({ decision }: { decision: RateDecision }) {
         <Text variant="capitals">{t('kicker')}</Text>
         <ChevronRight size={18} color={colors.secondary} />
       </Spread>
-      <Outcome decision={decision} />
+      <Outcome
+        decision={decision}
+        reason={t(`verdict.${decision.outcome}`, { term: t(`term.${decision.bestTerm}`) })}
+      />
     </Card>
   );
 }

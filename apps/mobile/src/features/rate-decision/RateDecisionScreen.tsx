@@ -1,138 +1,85 @@
 import {
-  FIXED_TERMS,
-  formatKronor,
-  formatMonth,
-  formatPoints,
-  formatRate,
-  monthlyInterestAt,
+  decideOnTrend,
+  formatDay,
+  type Market,
+  type MortgageFacts,
   type Overview,
-  type RateDecision,
+  partsToday,
+  stakeOf,
   TERMS,
 } from '@mortgage-review/core';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 
-import { useOverview } from '@/shared/lib/api';
 import { useLanguage } from '@/shared/lib/i18n';
-import { BeforeAfterTable, Card, DetailScreen, Loaded, Notice, Rows, Text, ValueRow } from '@/shared/ui';
-import { SavedRiskSelect } from '@/shared/ui/forms/SavedRiskSelect';
+import { useFacts } from '@/shared/lib/review';
+import { Button, Card, DetailScreen, Loaded, Notice, Rows, Text } from '@/shared/ui';
 import { Disclaimer } from '@/shared/ui/review';
 
-import { Outcome } from './DecisionCard';
+import { Reasons, Verdict } from './Reasons';
+import { StakeCard } from './StakeCard';
+import { TermRow } from './TermRow';
 import { useDecisionTexts } from './texts';
 
-interface Props {
-  overview: Overview;
-  decision: RateDecision;
+function Deciding({ facts, overview }: { facts: MortgageFacts; overview: Overview }) {
+  const t = useDecisionTexts();
+  const language = useLanguage();
+  const { loan } = useLocalSearchParams<{ loan?: string }>();
+  const [offered, setOffered] = useState<Partial<Market>>({});
+  if (!overview.decision) return <Notice text={t('unavailable')} />;
+
+  const { today, household } = facts;
+  const { market, marketDates } = overview;
+  const rates = { ...market };
+  for (const term of TERMS) rates[term] = offered[term] ?? market[term];
+  const decision = decideOnTrend(overview.decision, { ...household, today, market: rates, marketDates });
+  const stake = stakeOf(partsToday(facts), today, loan);
+
+  return (
+    <>
+      {stake && <StakeCard stake={stake} loans={facts.loans} />}
+      <Verdict decision={decision} rates={rates} marketDates={marketDates} />
+      <Card title={t('rates.title')}>
+        <Text variant="caption">{t('rates.hint')}</Text>
+        <Rows>
+          {TERMS.map((term) => (
+            <TermRow
+              key={term}
+              term={term}
+              averages={overview}
+              rates={rates}
+              offered={offered[term]}
+              amount={stake?.amount}
+              onOffer={(rate) => setOffered({ ...offered, [term]: rate })}
+            />
+          ))}
+        </Rows>
+        {stake?.outlasts && (
+          <Notice
+            mood="warning"
+            text={t('outlasts', {
+              term: t(`term.${stake.outlasts.from}`),
+              day: formatDay(stake.outlasts.day, language),
+            })}
+          />
+        )}
+        {TERMS.some((term) => offered[term] !== undefined) && (
+          <Button variant="outline" label={t('rates.reset')} onPress={() => setOffered({})} />
+        )}
+        <Text variant="caption">{t('rates.source')}</Text>
+      </Card>
+      <Reasons decision={decision} rates={rates} />
+      <Disclaimer />
+    </>
+  );
 }
 
+/** `?loan=ID` makes it about that loan. */
 export function RateDecisionScreen() {
   const t = useDecisionTexts();
   return (
     <DetailScreen title={t('title')} backTo="/advice">
-      <Loaded answer={useOverview()}>
-        {(overview) =>
-          overview.decision ? (
-            <>
-              <Card raised>
-                <Outcome decision={overview.decision} />
-                <SavedRiskSelect hint={t('toleranceHint')} />
-              </Card>
-              <Averages overview={overview} />
-              <Reasons overview={overview} decision={overview.decision} />
-              {overview.totalDebt > 0 && <InKronor overview={overview} decision={overview.decision} />}
-              <Disclaimer />
-            </>
-          ) : (
-            <Notice text={t('unavailable')} />
-          )
-        }
-      </Loaded>
+      <Loaded answer={useFacts()}>{(known) => <Deciding {...known} />}</Loaded>
     </DetailScreen>
-  );
-}
-
-function Averages({ overview: { market, marketDates } }: Pick<Props, 'overview'>) {
-  const t = useDecisionTexts();
-  const language = useLanguage();
-  return (
-    <Card title={t('averages')}>
-      <Rows>
-        {TERMS.map((term) => (
-          <ValueRow
-            key={term}
-            label={t('averageOf', {
-              term: t(`term.${term}`),
-              month: formatMonth(marketDates[term], language),
-            })}
-            value={formatRate(market[term], language)}
-          />
-        ))}
-      </Rows>
-      <Text variant="caption">{t('source')}</Text>
-    </Card>
-  );
-}
-
-function Reasons({ overview: { market, marketDates }, decision }: Props) {
-  const t = useDecisionTexts();
-  const language = useLanguage();
-  const { trend, drift, premium, margins, doubts, bestTerm } = decision;
-  const trendLabel = t(trend === drift ? 'drift' : 'cappedDrift', {
-    month: formatMonth(decision.trendSince, language),
-    trend: formatPoints(trend, language),
-  });
-  const month = formatMonth(marketDates.floating, language);
-
-  return (
-    <Card title={t('why')}>
-      <Rows>
-        <ValueRow label={t('term.floating')} value={formatRate(market.floating, language)} />
-        <ValueRow label={trendLabel} value={formatPoints(drift, language)} />
-        <ValueRow label={t('premium')} value={formatPoints(premium, language)} />
-        <ValueRow
-          label={t('breakEven')}
-          value={formatRate(market.floating + drift + premium, language)}
-          tone="navy"
-        />
-        {FIXED_TERMS.map((term) => (
-          <ValueRow
-            key={term}
-            label={t('margin', { term: t(`term.${term}`) })}
-            value={formatPoints(margins[term], language)}
-            tone={term === bestTerm ? 'navy' : 'secondary'}
-          />
-        ))}
-      </Rows>
-      <Text variant="caption">{t('marginNote')}</Text>
-      {doubts.length > 0 && (
-        <Notice
-          mood="warning"
-          title={t('doubtsTitle')}
-          text={doubts.map((doubt) => t(`doubt.${doubt}`, { month })).join(' ')}
-        />
-      )}
-    </Card>
-  );
-}
-
-function InKronor({ overview: { market, totalDebt }, decision: { bestTerm } }: Props) {
-  const t = useDecisionTexts();
-  const language = useLanguage();
-  const compare = (label: string, format: (rate: number) => string) => ({
-    label,
-    before: format(market.floating),
-    after: format(market[bestTerm]),
-  });
-  return (
-    <>
-      <Text tone="secondary">{t('onYourDebt', { debt: formatKronor(totalDebt) })}</Text>
-      <BeforeAfterTable
-        before={t('floating')}
-        after={t(`term.${bestTerm}`)}
-        rows={[
-          compare(t('rate'), (rate) => formatRate(rate, language)),
-          compare(t('monthlyInterest'), (rate) => formatKronor(monthlyInterestAt(totalDebt, rate))),
-        ]}
-      />
-    </>
   );
 }

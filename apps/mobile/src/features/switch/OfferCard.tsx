@@ -1,56 +1,74 @@
-import { formatKronor, formatMonth, formatRate, type Offer, type SwitchRequest } from '@mortgage-review/core';
+import {
+  formatKronor,
+  formatMonth,
+  formatRate,
+  isOpenStatus,
+  type Offer,
+  type Part,
+  splitOfSwitch,
+  type SwitchRequest,
+} from '@mortgage-review/core';
+import { View } from 'react-native';
 
-import { useFailureText } from '@/shared/lib/api';
 import { useLanguage } from '@/shared/lib/i18n';
-import { Button, Card, Notice, Rows, Text, ValueRow } from '@/shared/ui';
+import { Card, Rows, Text, ValueRow } from '@/shared/ui';
+import { EffectStrip, Spread } from '@/shared/ui/review';
 
-import { switchApi, useSwitchRequests } from './api';
+import { RequestButton } from './RequestButton';
 import { RequestProgress } from './RequestProgress';
 import { useSwitchTexts } from './texts';
 
 interface Props {
   offer: Offer;
+  parts: readonly Part[];
   isBest: boolean;
-  /** The open request to this lender. */
+  /** The latest request to this lender. */
   request: SwitchRequest | undefined;
 }
 
-export function OfferCard({ offer: { lender, rate, date, savingPerYear }, isBest, request }: Props) {
+export function OfferCard({ offer, parts, isBest, request }: Props) {
   const t = useSwitchTexts();
   const language = useLanguage();
-  const failureText = useFailureText();
-  const { offline, isFetching } = useSwitchRequests();
-  const [requestOffer, { error, isLoading, isSuccess }] = switchApi.useRequestOfferMutation();
+  const { lender, rate, date, savingPerYear } = offer;
+  const { debt, floating, fixed } = splitOfSwitch(parts, offer);
+  // A saving that a fee may eat is never shown as a plain gain.
+  const isFree = fixed.debt === 0;
+  const firstKind = isBest && isFree ? 'best' : 'other';
+  const yearly = (saving: number) =>
+    t(saving < 0 ? 'saving.more' : 'saving.less', { amount: formatKronor(Math.abs(saving)) });
+
   return (
-    <Card raised={isBest}>
-      <Text variant="cardTitle" heading={2}>
-        {lender}
-      </Text>
-      <Rows>
-        <ValueRow
-          label={t('average', { month: formatMonth(date, language) })}
-          value={formatRate(rate, language)}
-        />
-        <ValueRow
-          label={t('saving')}
-          value={t('perYear', { amount: formatKronor(savingPerYear) })}
-          tone="good"
-        />
-      </Rows>
-      {request ? (
-        <RequestProgress request={request} />
-      ) : (
-        <>
-          {error && <Notice mood="error" text={failureText(error)} />}
-          <Button
-            variant={isBest ? 'primary' : 'outline'}
-            label={t('request')}
-            spokenLabel={`${t('request')}: ${lender}`}
-            busy={isLoading || (isSuccess && isFetching)}
-            disabled={offline}
-            onPress={() => requestOffer(lender)}
+    <Card raised={isBest && isFree} testID={`offer-${lender}`}>
+      <View>
+        <Spread>
+          <Text variant="cardTitle" heading={2}>
+            {lender}
+          </Text>
+          <Text variant="figure">{formatRate(rate, language)}</Text>
+        </Spread>
+        <Text variant="caption">{t('average', { month: formatMonth(date, language) })}</Text>
+      </View>
+      {!isFree && floating.debt > 0 && (
+        <Rows>
+          <ValueRow
+            label={t('saving.floating', { debt: formatKronor(floating.debt) })}
+            value={yearly(floating.saving)}
+            tone={floating.saving > 0 ? 'good' : 'text'}
           />
-        </>
+          <ValueRow
+            label={t('saving.fixed', { debt: formatKronor(fixed.debt) })}
+            value={yearly(fixed.saving)}
+          />
+        </Rows>
+      )}
+      <EffectStrip
+        label={t(isFree ? 'saving.free' : 'saving.beforeFee', { debt: formatKronor(debt) })}
+        value={yearly(savingPerYear)}
+        tone={isFree ? 'gain' : 'neutral'}
+      />
+      {request && <RequestProgress request={request} />}
+      {!(request && isOpenStatus(request.status)) && (
+        <RequestButton key={request?.id} lender={lender} kind={request ? 'again' : firstKind} />
       )}
     </Card>
   );

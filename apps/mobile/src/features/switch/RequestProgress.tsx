@@ -2,67 +2,91 @@ import {
   formatDay,
   formatMonth,
   formatRate,
+  isOpenStatus,
+  NEXT_SWITCH_STEPS,
   stockholmDay,
-  type SwitchProgress,
+  SWITCH_REQUEST_DAYS,
   type SwitchRequest,
+  type SwitchStep,
 } from '@mortgage-review/core';
+import { router } from 'expo-router';
+import { useState } from 'react';
 
 import { useFailureText } from '@/shared/lib/api';
 import { useLanguage } from '@/shared/lib/i18n';
-import { Button, ButtonRow, Notice, Tag, Text } from '@/shared/ui';
+import { useReviewTexts } from '@/shared/lib/review';
+import { Button, ButtonRow, ConfirmDialog, Notice, Tag, Text } from '@/shared/ui';
 
 import { switchApi, useSwitchRequests } from './api';
 import { useSwitchTexts } from './texts';
 
-const NEXT_STEPS: Partial<Record<SwitchRequest['status'], SwitchProgress['status'][]>> = {
-  sent: ['offer_received', 'declined'],
-  offer_received: ['accepted', 'declined'],
-};
+type FinalStep = Exclude<SwitchStep, 'offer_received'>;
 
-export const isOpen = ({ status }: SwitchRequest): boolean => status in NEXT_STEPS;
-
-/** A request's status, who has it, and the buttons that record what happened next. */
-export function RequestProgress({ request }: { request: SwitchRequest }) {
+function Progress({ listed }: { listed: SwitchRequest }) {
   const t = useSwitchTexts();
+  const shared = useReviewTexts();
   const language = useLanguage();
   const failureText = useFailureText();
-  const { offline, isFetching } = useSwitchRequests();
-  const [record, { error, isLoading }] = switchApi.useRecordProgressMutation();
-  const { id, status, mailedToTeam, targetLender: lender } = request;
-  const holder = mailedToTeam ? 'mailed' : 'stored';
+  const { offline } = useSwitchRequests();
+  const [record, { data: saved, error, isLoading }] = switchApi.useRecordProgressMutation();
+  const [asked, setAsked] = useState<FinalStep>();
+  // The list may be slow to follow, or fail to.
+  if (saved) return <RequestProgress request={saved} />;
+
+  const { id, status, mailedToTeam, targetLender: lender } = listed;
+  const shown = status === 'sent' && !mailedToTeam ? 'saved' : status;
+  const days = SWITCH_REQUEST_DAYS;
+
+  function take(step: SwitchStep) {
+    setAsked(undefined);
+    void record({ id, status: step });
+  }
 
   return (
     <>
-      <Tag
-        label={t(status === 'sent' && !mailedToTeam ? 'status.saved' : `status.${status}`)}
-        mood={status === 'accepted' ? 'good' : 'neutral'}
-      />
-      {isOpen(request) && (
-        <Text role="status">{t(`requests.${status === 'sent' ? holder : 'decide'}`, { lender })}</Text>
-      )}
+      <Tag label={t(`status.${shown}`)} mood={status === 'accepted' ? 'good' : 'neutral'} />
+      <Text role="status">{t(`next.${shown}`, { lender, days })}</Text>
       <Text variant="caption">
         {t('requests.line', {
-          day: formatDay(stockholmDay(new Date(request.createdAt)), language),
-          rate: formatRate(request.offeredRate, language),
-          month: formatMonth(request.rateDate, language),
+          day: formatDay(stockholmDay(new Date(listed.createdAt)), language),
+          rate: formatRate(listed.offeredRate, language),
+          month: formatMonth(listed.rateDate, language),
         })}
-        {isOpen(request) && ` ${t('requests.expiry')}`}
+        {isOpenStatus(status) && ` ${t('requests.expiry', { days })}`}
       </Text>
       {error && <Notice mood="error" text={failureText(error)} />}
-      {isOpen(request) && (
+      {isOpenStatus(status) && (
         <ButtonRow>
-          {NEXT_STEPS[status]?.map((step) => (
+          {NEXT_SWITCH_STEPS[status].map((step) => (
             <Button
               key={step}
               variant={step === 'declined' ? 'text' : 'outline'}
               label={t(`step.${step}`)}
               spokenLabel={`${t(`step.${step}`)}: ${lender}`}
-              disabled={offline || isLoading || isFetching}
-              onPress={() => record({ id, status: step })}
+              disabled={offline || isLoading}
+              onPress={() => (step === 'offer_received' ? take(step) : setAsked(step))}
             />
           ))}
         </ButtonRow>
       )}
+      {status === 'accepted' && (
+        <Button variant="outline" label={shared('checkFigures')} onPress={() => router.push('/check-in')} />
+      )}
+      {asked && (
+        <ConfirmDialog
+          visible
+          title={t(`confirm.${asked}`, { lender })}
+          message={t('confirm.message', { lender })}
+          confirmLabel={t(`step.${asked}`)}
+          onConfirm={() => take(asked)}
+          onCancel={() => setAsked(undefined)}
+        />
+      )}
     </>
   );
+}
+
+/** A request's status, what to do next, and the buttons that record it. A failure lasts only as long as its status. */
+export function RequestProgress({ request }: { request: SwitchRequest }) {
+  return <Progress key={request.id + request.status} listed={request} />;
 }

@@ -1,88 +1,104 @@
 import {
-  formatDay,
-  formatKronor,
-  partsToday,
-  partsToMove,
+  lenderAverages,
+  type MarketRate,
   matchKey,
   type Offer,
-  type Overview,
+  partsToMove,
+  switchOffers,
+  type SwitchRequest,
+  whyNoOffer,
 } from '@mortgage-review/core';
-import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Landmark from 'lucide-react-native/icons/landmark';
 
-import { useOverview } from '@/shared/lib/api';
-import { useLanguage } from '@/shared/lib/i18n';
-import { Blank, Button, Card, DetailScreen, Loaded, Notice, Text } from '@/shared/ui';
+import { useServerInfo } from '@/shared/lib/api';
+import { type ReviewContext, useReview } from '@/shared/lib/review';
+import { Card, DetailScreen, Loaded, Text } from '@/shared/ui';
+import { EstimateMark, FirstFew, WithReview } from '@/shared/ui/review';
 
-import { useRates, useSwitchRequests } from './api';
+import { useAverages, useSwitchRequests } from './api';
+import { FixedParts } from './FixedParts';
+import { NoOffers } from './NoOffers';
 import { OfferCard } from './OfferCard';
-import { isOpen, RequestProgress } from './RequestProgress';
+import { RequestProgress } from './RequestProgress';
 import { useSwitchTexts } from './texts';
 
-function FeeNotice({ overview: { loans, today, market }, offers }: { overview: Overview; offers: Offer[] }) {
+function EarlierRequests({ requests }: { requests: SwitchRequest[] }) {
   const t = useSwitchTexts();
-  const language = useLanguage();
-  const parts = partsToday({ loans, today, market });
-  const moved = new Set(offers.flatMap(({ lender }) => partsToMove(parts, lender)));
-  const lines = [...moved].flatMap((loan) =>
-    loan.fixedUntil
-      ? t('fee.part', { balance: formatKronor(loan.balance), day: formatDay(loan.fixedUntil, language) })
-      : [],
+  if (requests.length === 0) return null;
+  return (
+    <>
+      <Text variant="capitals" heading={2}>
+        {t('requests.title')}
+      </Text>
+      <FirstFew items={requests}>
+        {(shown) =>
+          shown.map((request) => (
+            <Card key={request.id}>
+              <Text variant="cardTitle" heading={3}>
+                {request.targetLender}
+              </Text>
+              <RequestProgress request={request} />
+            </Card>
+          ))
+        }
+      </FirstFew>
+    </>
   );
-  if (lines.length === 0) return null;
-  return <Notice mood="warning" title={t('fee.title')} text={[...lines, t('fee.text')].join(' ')} />;
+}
+
+interface Props {
+  context: ReviewContext;
+  published: MarketRate[];
+  /** Newest first. */
+  requests: SwitchRequest[];
+}
+
+function Offers({ context: { facts, review }, published, requests }: Props) {
+  const t = useSwitchTexts();
+  const hasTeam = useServerInfo().data?.hasTeam;
+  const { parts } = review;
+  const averages = lenderAverages(published, facts.today);
+  const offers = switchOffers(parts, averages);
+  const latestTo = ({ lender }: Offer) =>
+    requests.find(({ targetLender }) => matchKey(targetLender) === matchKey(lender));
+  const onCards = offers.map(latestTo);
+  const moved = [...new Set(offers.flatMap(({ lender }) => partsToMove(parts, lender)))];
+  const holder = hasTeam ? 'team' : 'noOne';
+
+  return (
+    <>
+      {offers.length === 0 ? (
+        <NoOffers reason={whyNoOffer(parts, averages)} />
+      ) : (
+        <Text tone="secondary">{t('intro')}</Text>
+      )}
+      {averages.length > 0 && <EstimateMark parts={parts} />}
+      <FixedParts parts={offers.length > 0 ? moved : parts} />
+      {offers.length > 0 && (
+        <Text variant="caption">{t(`who.${hasTeam === undefined ? 'unknown' : holder}`)}</Text>
+      )}
+      {offers.map((offer, at) => (
+        <OfferCard key={offer.lender} offer={offer} parts={parts} isBest={at === 0} request={onCards[at]} />
+      ))}
+      <EarlierRequests requests={requests.filter((request) => !onCards.includes(request))} />
+    </>
+  );
 }
 
 export function SwitchScreen() {
   const t = useSwitchTexts();
-  const overview = useOverview().data;
-  const rates = useRates();
+  const answer = useReview();
+  const averages = useAverages();
   const requests = useSwitchRequests().data ?? [];
-
-  const openRequestTo = ({ lender }: Offer) =>
-    requests.find((request) => isOpen(request) && matchKey(request.targetLender) === matchKey(lender));
-  const onOfferCards = rates.data?.offers.map(openRequestTo) ?? [];
-  const earlier = requests.filter((request) => !onOfferCards.includes(request));
-
-  function content(offers: Offer[]) {
-    if (overview?.loans.length === 0) {
-      return (
-        <Blank icon={Landmark} title={t('noLoans.title')} message={t('noLoans.message')}>
-          <Button label={t('noLoans.action')} onPress={() => router.push('/loans/new')} />
-        </Blank>
-      );
-    }
-    if (offers.length === 0)
-      return <Blank icon={CircleCheck} title={t('none.title')} message={t('none.message')} />;
-    return (
-      <>
-        <Text tone="secondary">{t('intro')}</Text>
-        {overview && <FeeNotice overview={overview} offers={offers} />}
-        <Text variant="caption">{t('who')}</Text>
-        {offers.map((offer, at) => (
-          <OfferCard key={offer.lender} offer={offer} isBest={at === 0} request={onOfferCards[at]} />
-        ))}
-      </>
-    );
-  }
-
   return (
     <DetailScreen title={t('title')}>
-      <Loaded answer={rates}>{({ offers }) => content(offers)}</Loaded>
-      {earlier.length > 0 && (
-        <Text variant="capitals" heading={2}>
-          {t('requests.title')}
-        </Text>
-      )}
-      {earlier.map((request) => (
-        <Card key={request.id}>
-          <Text variant="cardTitle" heading={3}>
-            {request.targetLender}
-          </Text>
-          <RequestProgress request={request} />
-        </Card>
-      ))}
+      <WithReview answer={answer}>
+        {(context) => (
+          <Loaded answer={averages}>
+            {(published) => <Offers context={context} published={published} requests={requests} />}
+          </Loaded>
+        )}
+      </WithReview>
+      {!(answer.data && averages.data) && <EarlierRequests requests={requests} />}
     </DetailScreen>
   );
 }

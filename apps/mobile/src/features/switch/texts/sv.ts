@@ -3,34 +3,52 @@ import type { en } from './en';
 export const sv: typeof en = {
   title: 'Flytta bolån',
   intro:
-    'Det här är långivarnas publicerade rörliga snitträntor, inte löften. Besparingen är en uppskattning före ränteavdrag.',
-  fee: {
-    title: 'En avgift kan tillkomma',
-    text: 'Flyttar du en bunden del i förtid kan du få betala ränteskillnads\u00adersättning, som inte är medräknad. Din bank kan säga hur mycket.',
-    part: '{{balance}} är bundet till {{day}}.',
-  },
+    'Det här är långivarnas publicerade rörliga snitträntor, inte löften. Besparingen är före ränteavdrag.',
   average: 'Snittränta i {{month}}',
-  saving: 'Du kan spara',
-  perYear: '{{amount}} per år',
-  request: 'Be om erbjudande',
-  who: 'En förfrågan går inte till långivaren. Den sparas här, och om tjänsten har ett team mejlas den dit med din e-postadress och siffrorna.',
-  none: {
-    title: 'Ingen långivare blir billigare',
-    message: 'Ingen av det senaste årets publicerade snitträntor är lägre än det du betalar.',
+  saving: {
+    free: 'På {{debt}}, fritt att flytta',
+    beforeFee: 'På {{debt}}, före avgiften',
+    floating: '{{debt}} rörligt, fritt att flytta',
+    fixed: '{{debt}} bundet',
+    less: '{{amount}} mindre om året',
+    more: '{{amount}} mer om året',
   },
-  noLoans: {
-    title: 'Inga lån att flytta',
-    message: 'Lägg till ditt bolån för att se vad andra långivare tar.',
-    action: 'Lägg till lån',
+  fixed: {
+    title: 'Då kan bundna delar flyttas fritt',
+    part: '{{balance}} till {{rate}}: efter {{day}}',
+    pays: 'Att flytta den tidigare lönar sig bara om bankens avgift är under {{fee}}.',
+    neverPays: 'Att flytta den tidigare lönar sig inte: marknaden är inte billigare för tiden som är kvar.',
+    fee: 'Delarna på en bostad kan bara flyttas tillsammans. Att lösa ett bundet lån i förtid kan kosta en avgift (ränteskillnads\u00adersättning), som banken måste ange om du frågar.',
+  },
+  request: 'Be om erbjudande',
+  requestAgain: 'Be om ett nytt erbjudande',
+  who: {
+    team: 'En förfrågan går inte till långivaren. Den mejlas till teamet bakom tjänsten, med din e-postadress och siffrorna.',
+    noOne: 'En förfrågan sparas bara här, så att du kan hålla reda på den. Långivaren kontaktar du själv.',
+    unknown: 'En förfrågan går inte till långivaren.',
+  },
+  none: {
+    'no-rates': {
+      title: 'Inga aktuella räntor att jämföra med',
+      message:
+        'Vi har ingen annan långivares snittränta från det senaste året, så vi kan inte säga om en flytt lönar sig. Varje långivare visar sin på sin webbplats.',
+    },
+    'none-cheaper': {
+      title: 'Ingen besparing hos långivarna vi har räntor för',
+      message:
+        'En flytt skulle inte sänka din ränta med den rörliga snitträntan hos någon av dessa: {{lenders}}.',
+    },
+    'cheap-binding': {
+      title: 'Fråga din egen bank först',
+      message:
+        'Du betalar {{rate}} på de {{debt}} som är rörliga. Snitträntan hos {{lender}} var {{average}} i {{month}}, vilket vore {{saving}} mindre om året. Men vid en flytt förlorar du mer än så på det som är bundet.',
+    },
+    action: 'Se din ränta mot marknaden',
   },
   requests: {
     title: 'Tidigare förfrågningar',
     line: 'Gjord {{day}}, utifrån snitträntan {{rate}} i {{month}}.',
-    mailed: 'Vårt team får din förfrågan via mejl. Den har inte gått till {{lender}}.',
-    stored:
-      'Förfrågan är bara sparad här och har inte skickats till någon. Kontakta {{lender}} själv för att få ett erbjudande.',
-    decide: 'Ditt svar antecknas bara här. Lämna det själv till {{lender}}.',
-    expiry: 'En förfrågan som inte uppdateras går ut efter 30 dagar.',
+    expiry: 'En förfrågan som inte uppdateras går ut efter {{days}} dagar.',
   },
   status: {
     sent: 'Skickad',
@@ -40,5 +58,22 @@ export const sv: typeof en = {
     declined: 'Tackat nej',
     expired: 'Har gått ut',
   },
+  next: {
+    sent: 'Vårt team får din förfrågan via mejl. Den har inte gått till {{lender}}.',
+    saved:
+      'Förfrågan är bara sparad här och har inte skickats till någon. Kontakta {{lender}} själv för att få ett erbjudande.',
+    offer_received:
+      'Visa erbjudandet för din egen bank, som kanske matchar det. Anteckna sedan ditt svar här.',
+    accepted:
+      'Lämna ditt svar till {{lender}} och skriv på där. Stäm av dina uppgifter när lånen har flyttats.',
+    declined: 'Inget ändras. Om {{lender}} väntar på svar får du säga till själv.',
+    expired: 'Inget antecknades på {{days}} dagar, så förfrågan avslutades.',
+  },
   step: { offer_received: 'Jag har fått ett erbjudande', accepted: 'Tacka ja', declined: 'Tacka nej' },
+  confirm: {
+    accepted: 'Tacka ja till {{lender}}?',
+    declined: 'Tacka nej till {{lender}}?',
+    message:
+      'Förfrågan avslutas, och det går inte att ångra. Svaret antecknas bara här och skickas inte till {{lender}}.',
+  },
 };

@@ -1,0 +1,38 @@
+import { useFailureText } from '@/shared/lib/api';
+import { Button, Notice } from '@/shared/ui';
+
+import { switchApi, useSwitchRequests } from './api';
+import { RequestProgress } from './RequestProgress';
+import { useSwitchTexts } from './texts';
+
+interface Props {
+  lender: string;
+  /** `again` follows a request that is over. */
+  kind: 'best' | 'other' | 'again';
+}
+
+const VARIANTS = { best: 'primary', other: 'outline', again: 'text' } as const;
+
+export function RequestButton({ lender, kind }: Props) {
+  const t = useSwitchTexts();
+  const failureText = useFailureText();
+  const { offline } = useSwitchRequests();
+  const [requestOffer, { data: made, error, isLoading }] = switchApi.useRequestOfferMutation();
+  // The list may be slow to follow, or fail to.
+  if (made) return <RequestProgress request={made} />;
+
+  const label = t(kind === 'again' ? 'requestAgain' : 'request');
+  return (
+    <>
+      {error && <Notice mood="error" text={failureText(error)} />}
+      <Button
+        variant={VARIANTS[kind]}
+        label={label}
+        spokenLabel={`${label}: ${lender}`}
+        busy={isLoading}
+        disabled={offline}
+        onPress={() => requestOffer(lender)}
+      />
+    </>
+  );
+}
