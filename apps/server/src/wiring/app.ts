@@ -3,6 +3,7 @@ import helmet from '@fastify/helmet';
 import Fastify, { type FastifyInstance } from 'fastify';
 
 import { bankPages } from '../features/bank/connections/pages';
+import { stopMailPages } from '../features/inbox/stop-mail';
 import type { Services } from '../base/services';
 import { isLoopback } from '../base/settings/safety';
 import type { Settings } from '../base/settings/settings';
@@ -58,6 +59,7 @@ export async function buildApp(services: Services, webRoot: string | null): Prom
 
   if (webRoot) await serveWebApp(app, webRoot);
   await bankPages(app, services.banks);
+  await app.register((pages) => stopMailPages(pages, services));
   await app.register((api) => apiRoutes(api.withTypeProvider(), services), { prefix: '/api' });
   return app;
 }

@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import { stockholmDay } from '@mortgage-review/core';
+
 import { newUser } from '../../src/features/users/queries';
-import { TYPED_LOAN } from '../../src/features/loans/loan';
+import { NEW_LOAN } from '../../src/features/loans/loan';
 
 /** Stores a household with one floating loan for each of `rates`, quicker than signing each in. */
 export async function addHouseholds({ db, now }, rates, { propertyValue = 3_500_000, ...loan } = {}) {
@@ -11,7 +13,7 @@ export async function addHouseholds({ db, now }, rates, { propertyValue = 3_500_
     await db
       .insertInto('loans')
       .values({
-        ...TYPED_LOAN,
+        ...NEW_LOAN,
         id: randomUUID(),
         userId: user.id,
         position: 1,
@@ -21,6 +23,8 @@ export async function addHouseholds({ db, now }, rates, { propertyValue = 3_500_
         rate,
         rateType: 'floating',
         monthlyAmortization: 2000,
+        balanceDate: stockholmDay(now()),
+        rateDate: stockholmDay(now()),
         updatedAt: now(),
         ...loan,
       })

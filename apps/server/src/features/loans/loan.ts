@@ -123,6 +123,3 @@ export const loanKey = (loan: Pick<LoanRow, 'sample' | 'lender' | 'loanNumber'>)
   `${loan.sample} ${matchKey(knownLenderName(loan.lender) ?? loan.lender)} ${loanNumberKey(loan.loanNumber)}`;
 
 export const isTyped = (loan: Pick<LoanRow, 'bankCode'>): boolean => loan.bankCode === null;
-
-/** From a real bank, so a typed loan may turn out to be the same one. */
-export const isFetched = (loan: LoanRow): boolean => !isTyped(loan) && !loan.sample;

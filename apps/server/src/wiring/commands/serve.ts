@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { IN_MEMORY } from '../../base/database/sqlite';
+import { addNamedHouseholds, NAMED_HOUSEHOLDS } from '../../features/samples/named-households';
 import { addSampleHouseholds } from '../../features/samples/sample-households';
 import { startServer } from '../server';
 import { openServices } from '../open-services';
@@ -57,5 +58,8 @@ export async function serveDemo(environment: Environment, webRoot: string | null
     consoleLog,
   );
   await addSampleHouseholds(services, SAMPLE_HOUSEHOLDS);
+  await addNamedHouseholds(services);
   await serveUntilSignalled(services, webRoot);
+  services.log.say('Sign in with any address, or as one of these sample households:');
+  for (const { email, about } of NAMED_HOUSEHOLDS) services.log.say(`  ${email.padEnd(26)}${about}`);
 }

@@ -4,6 +4,7 @@ import { Cron } from 'croner';
 
 import { endOverdueSignings } from '../../features/bank/connections/follow-signing';
 import { revokeDue } from '../../features/bank/connections/revocations';
+import { mailUnreadAlerts } from '../../features/inbox/mail';
 import { sendDueMail } from '../../base/mail/outbox';
 import type { Services } from '../../base/services';
 import { SECOND } from '../../base/support/time';
@@ -17,6 +18,7 @@ const JOBS = {
   'The signing job': endOverdueSignings,
   'The sync job': syncDue,
   'The revocation job': revokeDue,
+  'The unread alerts job': mailUnreadAlerts,
   'The mail job': sendDueMail,
   'The clean-up': removeExpired,
 };
