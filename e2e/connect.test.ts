@@ -43,6 +43,23 @@ test('a new user registers, connects the demo bank, signs and sees a score', asy
   await page.getByText('No loans yet').waitFor();
 });
 
+test('with a typed loan the demo bank asks first, and the loan is back as it was afterwards', async (t) => {
+  const { page, api, loans } = await product.openSignedIn(t, { path: '/connect', loans: [{}] });
+  await button(page, /^Demo bank/).click();
+  await signAt(await tabOpenedBy(page, 'Connect anyway'));
+  await page.waitForURL('**/connect/duplicates');
+  await button(page, /^Yes, it is DEMO-1001/).waitFor();
+  await assertAccessible(page);
+
+  await button(page, /^Yes, it is DEMO-1001/).click();
+  await button(page, 'Set it aside').click();
+  await page.getByText('2 400 000 kr').first().waitFor();
+  await button(page, /^Remove sample loans/).click();
+  await button(page, 'Yes, remove').click();
+  await page.getByText('2 000 000 kr').first().waitFor();
+  assert.deepEqual(await api('GET', '/loans'), loans);
+});
+
 test('a rate that is changed at the bank brings an alert, which opens the loan', async (t) => {
   const { page } = await product.openSignedIn(t, { path: '/connect' });
   await signAt(await tabOpenedBy(page, /^Demo bank/));

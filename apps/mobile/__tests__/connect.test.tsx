@@ -173,9 +173,12 @@ test('a typed loan is asked about straight after connecting, and on Overview unt
   await press('Close');
   await press('Answer');
 
-  await press('No, it is a separate loan: SBAB, 300\u00a0000\u00a0kr at 4.00\u00a0%');
+  await press(/^No, it is a separate loan: .*300\s000/);
   await waitFor(() => expect(screen.getAllByText('Yes, it is 1234-567890')).toHaveLength(1));
   await press(/^Yes, it is 1234-567890/);
+  await screen.findByText(/This cannot be undone/);
+  expect(await user.call('GET', '/loans')).toHaveLength(3);
+  await press('Make them one');
   await untilAt('/');
   expect(screen.getByText('2 300 000 kr')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Answer' })).toBeNull();

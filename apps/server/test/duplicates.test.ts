@@ -1,9 +1,15 @@
 import assert from 'node:assert/strict';
+import { copyFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { test } from 'node:test';
 
+import Database from 'better-sqlite3';
+
 import { DAY } from '../src/base/support/time';
+import { startApi } from './support/api';
 import { startWithBank } from './support/bank';
 import { assertRefused } from './support/client';
+import { scratchFolder } from './support/database';
 
 const ONE = { number: '1' };
 const TWO = { number: '2', balance: 500_000 };
@@ -168,4 +174,29 @@ test('overrides, answers and open questions outlast a disconnection', async (t) 
     ],
   );
   assert.deepEqual(await questions(user), { open: ['1', '2', '3', '4'] });
+});
+
+test("0.1.0's answers are kept, and a loan that it doubled unasked is asked about", async (t) => {
+  for (const [change, expected] of [
+    [`lender = 'SBAB', "updatedAt" = "updatedAt" + 1`, {}],
+    [
+      `lender = 'Other lender', "updatedAt" = "updatedAt" + 1, "maybeDuplicate" = 1`,
+      { 'T-1': ['1234-567890'] },
+    ],
+    [`lender = 'SBAB Bank'`, { 'T-1': ['1234-567890'] }],
+  ]) {
+    const DATA_DIR = scratchFolder(t);
+    const file = join(DATA_DIR, 'released.sqlite');
+    copyFileSync(new URL('fixtures/0.1.0.sqlite', import.meta.url), file);
+    new Database(file)
+      .exec(`update loans set ${change} where "bankCode" is null`)
+      .exec(`update score_snapshots set "computedAt" = "computedAt" - 1 where position = 1`)
+      .close();
+    const user = await (await startApi(t, { database: { file }, environment: { DATA_DIR } })).signIn();
+    assert.deepEqual(await questions(user), expected);
+    if (!expected['T-1']) continue;
+
+    await answer(user, ...(await user.get('/loans')));
+    assert.deepEqual(await debts(user), [2_000_000, 800_000]);
+  }
 });
