@@ -56,6 +56,7 @@ const SOUND_BODIES = {
     bindingEnd: '2027-02-01',
     monthlyAmortization: 0,
   },
+  'post /check-in': { loans: [aLoan()], remove: [randomUUID()], household: { borrowers: 2 } },
   'post /loans/{id}/duplicate': { sameAsLoanId: null },
   'put /advice/{id}': { dismissed: true },
   'post /switch-requests': { targetLender: 'Swedbank' },

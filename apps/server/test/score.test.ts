@@ -3,10 +3,10 @@ import { test } from 'node:test';
 
 import { DAY, HOUR } from '../src/base/support/time';
 import { startApi } from './support/api';
+import { causes } from './support/calendar';
 import { assertRefused, SWEDISH } from './support/client';
 import { addHouseholds, ratesFrom } from './support/households';
 
-const causes = async (user) => (await user.get('/scores')).map(({ cause }) => cause);
 const card = async (user, id) => (await user.get('/overview')).advice.find((advice) => advice.id === id);
 
 test('the overview goes from empty to a score against the market', async (t) => {
@@ -88,8 +88,8 @@ test('a binding that ends is recorded once, from midnight in Stockholm, and not 
 test('a new benchmark that moves the points is recorded', async (t) => {
   const api = await startApi(t);
   const user = await api.signIn();
-  await user.addLoan();
-  await addHouseholds(api.services, ratesFrom(4.1, 30));
+  await user.addLoan({ rate: 3.1 });
+  await addHouseholds(api.services, ratesFrom(3.2, 30));
   await api.runJobs();
   const [latest] = await user.get('/scores');
   assert.deepEqual(
