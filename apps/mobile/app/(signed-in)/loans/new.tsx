@@ -1,3 +1,3 @@
 import { later } from '@/shell/later';
 
-export default later('NewLoanScreen');
+export default later('NewPartScreen');

@@ -1,1 +1,1 @@
-export {};
+export { CheckInScreen, NewPartScreen } from './CheckInScreen';

@@ -1,12 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatWhole, type Household } from '@mortgage-review/core';
+import type { Household } from '@mortgage-review/core';
 import { householdFormSchema } from '@mortgage-review/core/schemas';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useController, useForm } from 'react-hook-form';
 
-import { useOverview, useUpdateProfileMutation } from '@/shared/lib/api';
-import { goBack } from '@/shared/lib/navigation';
-import { Button, DetailScreen, Loaded, showToast, Text } from '@/shared/ui';
+import { useReview } from '@/shared/lib/review';
+import { Segments } from '@/shared/ui';
 import {
   AmountField,
   changedFields,
@@ -14,49 +13,50 @@ import {
   FormScreen,
   KEEP_TYPING,
   RiskSelect,
-  useLeaveGuard,
-  useSubmit,
+  typedIn,
 } from '@/shared/ui/forms';
+import { homeText } from '@/shared/ui/forms/field-text';
+import { WithFacts } from '@/shared/ui/forms/WithFacts';
 
 import { useHouseholdTexts } from './texts';
+import { useHouseholdSave } from './use-household-save';
 
 const AMOUNTS = ['propertyValue', 'monthlyIncome'] as const;
-
-const textOf = (amount: number | null) => (amount === null ? '' : formatWhole(amount));
+const BORROWERS = [1, 2] as const;
 
 function HouseholdForm({ household }: { household: Household }) {
   const t = useHouseholdTexts();
-  const { focus, step } = useLocalSearchParams<{ focus?: string; step?: string }>();
-  const followsFirstLoan = step === 'first';
-  const finish = () => (followsFirstLoan ? router.dismissTo('/') : goBack());
-
-  const [updateProfile] = useUpdateProfileMutation();
+  const { focus } = useLocalSearchParams<{ focus?: string }>();
+  const asksBorrowers = useReview().data?.review.borrowersMatter;
   const form = useForm({
     resolver: zodResolver(householdFormSchema),
     values: {
-      ...household,
-      propertyValue: textOf(household.propertyValue),
-      monthlyIncome: textOf(household.monthlyIncome),
+      ...homeText(household),
+      riskTolerance: household.riskTolerance,
+      borrowers: household.borrowers,
     },
     resetOptions: KEEP_TYPING,
   });
   const { field: risk } = useController({ control: form.control, name: 'riskTolerance' });
-  const guard = useLeaveGuard(form);
-  const submission = useSubmit(form, async (typed) => {
-    await updateProfile(changedFields(household, typed)).unwrap();
-    showToast(t('saved'));
-    guard.leave(finish);
-  });
+  const { field: borrowers } = useController({ control: form.control, name: 'borrowers' });
+  const { submission, dialog } = useHouseholdSave(form, (typed) =>
+    changedFields(household, typed, typedIn(form)),
+  );
+
+  const borrowersQuestion = asksBorrowers && (
+    <Segments
+      label={t('borrowers.label')}
+      hint={t('borrowers.hint')}
+      options={BORROWERS.map((value) => ({ value, label: t(`borrowers.${value}`) }))}
+      value={borrowers.value}
+      onChange={borrowers.onChange}
+    />
+  );
 
   return (
-    <FormScreen
-      title={t('title')}
-      onLeave={finish}
-      submission={submission}
-      otherAction={followsFirstLoan && <Button variant="outline" label={t('skip')} onPress={finish} />}
-    >
-      {followsFirstLoan && <Text tone="secondary">{t('firstIntro')}</Text>}
+    <FormScreen title={t('title')} submission={submission}>
       <FieldCard>
+        {focus === 'borrowers' && borrowersQuestion}
         {AMOUNTS.map((name) => (
           <AmountField
             key={name}
@@ -68,20 +68,17 @@ function HouseholdForm({ household }: { household: Household }) {
             onSubmitEditing={submission.submit}
           />
         ))}
+        {focus !== 'borrowers' && borrowersQuestion}
         <RiskSelect value={risk.value} onChange={risk.onChange} hint={t(`risk.${risk.value}`)} />
       </FieldCard>
-      {guard.dialog}
+      {dialog}
     </FormScreen>
   );
 }
 
 export function HouseholdScreen() {
   const t = useHouseholdTexts();
-  const overview = useOverview();
-  if (overview.data) return <HouseholdForm household={overview.data.household} />;
   return (
-    <DetailScreen title={t('title')} leave="close">
-      <Loaded answer={overview}>{() => null}</Loaded>
-    </DetailScreen>
+    <WithFacts title={t('title')}>{({ household }) => <HouseholdForm household={household} />}</WithFacts>
   );
 }

@@ -1,1 +1,2 @@
 export { HouseholdCard } from './HouseholdCard';
+export { useHouseholdTexts } from './texts';

@@ -1,1 +1,2 @@
+export { BasisScreen } from './BasisScreen';
 export { HouseholdScreen } from './HouseholdScreen';

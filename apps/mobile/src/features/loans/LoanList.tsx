@@ -5,6 +5,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Button, ButtonRow, Card, space, Text } from '@/shared/ui';
+import { FirstFew } from '@/shared/ui/review';
 
 import { LoanSummary } from './LoanSummary';
 import { useLoanTexts } from './texts';
@@ -26,9 +27,9 @@ export const LoanList = memo(function LoanList() {
       <Text variant="capitals" heading={2} style={styles.title}>
         {t('list.title')}
       </Text>
-      {loans.map((shown) => (
-        <LoanCard key={shown.loan.id} shown={shown} />
-      ))}
+      <FirstFew items={loans}>
+        {(few) => few.map((shown) => <LoanCard key={shown.loan.id} shown={shown} />)}
+      </FirstFew>
       <ButtonRow>
         <Button
           variant="outline"

@@ -1,10 +1,10 @@
-import { formatDay, formatKronor, type Loan, stockholmDay } from '@mortgage-review/core';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 
-import { useLanguage } from '@/shared/lib/i18n';
-import { Button, Card, DetailScreen, Notice, Rows, ValueRow } from '@/shared/ui';
+import { useEstimateText } from '@/shared/lib/review';
+import { Button, Card, DetailScreen, Notice } from '@/shared/ui';
 
+import { StatedFacts, TermsToday } from './LoanFacts';
 import { LoanSummary } from './LoanSummary';
 import { RateHistory } from './RateHistory';
 import { RemoveLoan } from './RemoveLoan';
@@ -12,52 +12,48 @@ import { useLoanTexts } from './texts';
 import type { LoanToday } from './use-loans-today';
 import { WithLoan } from './WithLoan';
 
-function LoanFacts({ loan }: { loan: Loan }) {
+/** Says what is our own count and not the user's or the bank's word. */
+function OurCount({ loan, part }: LoanToday) {
   const t = useLoanTexts();
-  const language = useLanguage();
-  const amount =
-    loan.monthlyAmortization === null ? t('detail.unknown') : formatKronor(loan.monthlyAmortization);
+  const estimateText = useEstimateText();
+  const check = loan.source === 'manual' && (
+    <Button variant="outline" label={t('list.check')} onPress={() => router.navigate('/check-in')} />
+  );
+  if (!part)
+    return (
+      <Notice mood="good" text={t('detail.paidOff')}>
+        {check}
+      </Notice>
+    );
+  if (!part.estimate) return null;
   return (
-    <Card title={t('detail.facts')}>
-      <Rows>
-        <ValueRow
-          label={t('field.monthlyAmortization')}
-          value={loan.amortizationOverridden ? t('detail.overridden', { amount }) : amount}
-        />
-        <ValueRow label={t('field.rateType')} value={t(`rateType.${loan.rateType}`)} />
-        {loan.rateType === 'fixed' && loan.bindingEnd && (
-          <ValueRow label={t('field.bindingEnd')} value={formatDay(loan.bindingEnd, language)} />
-        )}
-        {loan.startDate && (
-          <ValueRow label={t('field.startDate')} value={formatDay(loan.startDate, language)} />
-        )}
-        <ValueRow label={t('detail.source')} value={t(`detail.${loan.source}`)} />
-        <ValueRow
-          label={t('detail.updated')}
-          value={formatDay(stockholmDay(new Date(loan.updatedAt)), language)}
-        />
-      </Rows>
-    </Card>
+    <Notice mood="warning" title={t('detail.estimated')} text={estimateText(part)}>
+      {check}
+    </Notice>
   );
 }
 
-function LoanPage(shown: LoanToday) {
-  const { loan } = shown;
+export function LoanPage(shown: LoanToday) {
   const t = useLoanTexts();
+  const { loan, part } = shown;
   return (
     <DetailScreen title={t('detail.title')}>
       <Card raised>
         <LoanSummary {...shown} />
-        <Button
-          icon={Pencil}
-          label={t('detail.edit')}
-          onPress={() => router.navigate(`/loans/${loan.id}/edit`)}
-        />
+        {part && (
+          <Button
+            icon={Pencil}
+            label={t('detail.edit')}
+            onPress={() => router.navigate(`/loans/${loan.id}/edit`)}
+          />
+        )}
       </Card>
+      <OurCount {...shown} />
       {loan.missingAtBank && <Notice mood="warning" text={t('detail.missing')} />}
-      <LoanFacts loan={loan} />
+      {part && <TermsToday {...shown} part={part} />}
+      <StatedFacts loan={loan} />
       <RateHistory loanId={loan.id} />
-      <RemoveLoan loan={loan} onRemoved={() => router.dismissTo('/')} />
+      <RemoveLoan {...shown} onRemoved={() => router.dismissTo('/')} />
     </DetailScreen>
   );
 }

@@ -3,7 +3,6 @@ import {
   discountUntil,
   formatDay,
   formatKronor,
-  formatMeanRate,
   formatRate,
   fromThousandths,
   givenLoanNumber,
@@ -28,7 +27,7 @@ function TermTags({ part, today }: { part: Part; today: Day }) {
   return (
     <>
       {part.estimate ? (
-        <Tag label={t('tag.estimated', { rate: formatMeanRate(rate, language) })} mood="warning" />
+        <Tag label={t('tag.estimated', { rate: formatRate(rate, language) })} mood="warning" />
       ) : (
         <Tag label={formatRate(rate, language)} />
       )}

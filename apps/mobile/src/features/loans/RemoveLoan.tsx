@@ -1,4 +1,4 @@
-import type { Loan } from '@mortgage-review/core';
+import { formatKronor } from '@mortgage-review/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
@@ -8,8 +8,9 @@ import { Button, ConfirmDialog, showToast } from '@/shared/ui';
 
 import { loansApi, useRemoveLoanMutation } from './api';
 import { useLoanTexts } from './texts';
+import type { LoanToday } from './use-loans-today';
 
-export function RemoveLoan({ loan, onRemoved }: { loan: Loan; onRemoved: () => void }) {
+export function RemoveLoan({ loan, part, loans, onRemoved }: LoanToday & { onRemoved: () => void }) {
   const t = useLoanTexts();
   const failureText = useFailureText();
   const dispatch = useStoreDispatch();
@@ -24,6 +25,10 @@ export function RemoveLoan({ loan, onRemoved }: { loan: Loan; onRemoved: () => v
     onRemoved();
   }
 
+  const lines = [t(loan.source === 'bank' ? 'remove.bankMessage' : 'remove.message')];
+  if (part?.payment && loans.length > 1)
+    lines.push(t('remove.payment', { amount: formatKronor(part.payment) }));
+
   return (
     <>
       <Button variant="danger" icon={Trash} label={t('remove.action')} onPress={() => setAsking(true)} />
@@ -31,7 +36,7 @@ export function RemoveLoan({ loan, onRemoved }: { loan: Loan; onRemoved: () => v
         danger
         visible={asking}
         title={t('remove.title')}
-        message={t(loan.source === 'bank' ? 'remove.bankMessage' : 'remove.message')}
+        message={lines.join(' ')}
         confirmLabel={t('remove.confirm')}
         busy={isLoading}
         error={error && failureText(error)}

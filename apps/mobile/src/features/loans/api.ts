@@ -1,4 +1,4 @@
-import type { Loan, LoanChange, LoanDetail, NewLoan } from '@mortgage-review/core';
+import type { Loan, LoanChange, LoanDetail } from '@mortgage-review/core';
 
 import { api, MORTGAGE_TAGS } from '@/shared/lib/api';
 
@@ -7,10 +7,6 @@ const pathOf = (id: string) => `/loans/${encodeURIComponent(id)}`;
 export const loansApi = api.injectEndpoints({
   endpoints: (build) => ({
     getLoan: build.query<LoanDetail, string>({ query: pathOf, providesTags: ['Loan'] }),
-    addLoan: build.mutation<Loan, NewLoan>({
-      query: (body) => ({ url: '/loans', method: 'POST', body }),
-      invalidatesTags: [...MORTGAGE_TAGS, 'Notifications'],
-    }),
     changeLoan: build.mutation<Loan, { id: string; change: LoanChange }>({
       query: ({ id, change }) => ({ url: pathOf(id), method: 'PUT', body: change }),
       invalidatesTags: [...MORTGAGE_TAGS, 'Notifications'],
@@ -22,4 +18,4 @@ export const loansApi = api.injectEndpoints({
   }),
 });
 
-export const { useAddLoanMutation, useChangeLoanMutation, useRemoveLoanMutation } = loansApi;
+export const { useChangeLoanMutation, useRemoveLoanMutation } = loansApi;

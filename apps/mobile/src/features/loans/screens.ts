@@ -1,3 +1,2 @@
-export { ChangeLoanScreen } from './editor/ChangeLoanScreen';
-export { NewLoanScreen } from './editor/NewLoanScreen';
+export { LoanEditorScreen } from './LoanEditorScreen';
 export { LoanScreen } from './LoanScreen';

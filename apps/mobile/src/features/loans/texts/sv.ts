@@ -2,18 +2,6 @@ import type { en } from './en';
 
 export const sv: typeof en = {
   list: { title: 'Dina lån', add: 'Lägg till lån', check: 'Stäm av' },
-  field: {
-    lender: 'Långivare',
-    lenderName: 'Långivarens namn (valfritt)',
-    loanNumber: 'Lånenummer',
-    balance: 'Aktuell skuld',
-    rate: 'Ränta',
-    rateType: 'Räntetyp',
-    bindingEnd: 'Villkorsändringsdag',
-    monthlyAmortization: 'Amortering per månad',
-    startDate: 'Startdatum',
-  },
-  rateType: { floating: 'Rörlig (3 mån)', fixed: 'Bunden' },
   tag: {
     floating: 'Rörlig',
     fixed: 'Bunden till {{day}}',
@@ -29,14 +17,19 @@ export const sv: typeof en = {
     facts: 'Uppgifter',
     unknown: 'Uppgift saknas',
     overridden: '{{amount}} (din uppgift)',
-    source: 'Källa',
     bank: 'Hämtat från banken',
     manual: 'Ifyllt av dig',
-    updated: 'Uppdaterat',
+    atLeast: 'Minst {{amount}}',
+    discount: 'Ränterabatt',
+    discountValue: '{{points}} procentenheter till {{day}}',
+    startDate: 'Startdatum',
+    balanceOn: 'Skuld den {{day}}',
+    rateOn: 'Ränta den {{day}}',
     history: 'Räntehistorik',
     historyOffline: 'Historiken visas när servern går att nå.',
-    ended:
-      'Bindningstiden har gått ut, så lånet räknas som rörligt. Kontrollera att räntan fortfarande stämmer.',
+    estimated: 'Räntan är uppskattad',
+    paidOff:
+      'Enligt vår beräkning är lånedelen avbetalad. Den ingår inte längre i din skuld, och det du amorterade på den går till de delar som finns kvar.',
     missing:
       'Lånet fanns inte med vid den senaste hämtningen från banken. Saknas det en gång till avslutas det.',
   },
@@ -46,19 +39,9 @@ export const sv: typeof en = {
     action: 'Gå till Översikt',
   },
   editor: {
-    newTitle: 'Nytt lån',
     title: 'Ändra lån',
-    intro:
-      'Det räcker med tre siffror från din låneavi. Har bolånet flera lånedelar lägger du till en i taget.',
-    rateHint: 'Det du betalar, efter eventuell rabatt.',
-    amortizationHint: 'Skriv 0 om du bara betalar ränta på den här delen.',
-    floatingHint: 'Tre månaders bindningstid räknas som rörlig ränta.',
-    dayPlaceholder: 'ÅÅÅÅ-MM-DD',
-    loanNumberHint: 'Används bara för att skilja dina lån åt.',
-    fromBank: 'Uppgifterna kommer från banken, så det är bara amorteringen som går att ändra.',
-    bankSays: 'Banken anger {{amount}}. Lämna fältet tomt för att använda det beloppet.',
-    bankSilent: 'Banken lämnar ingen uppgift. Du hittar beloppet på din låneavi.',
-    overridden: 'Det här är din egen uppgift. Töm fältet för att använda bankens igen.',
+    estimate: 'Räntan är en uppskattning tills du skriver in den eller ändrar villkoren.',
+    fromBank: 'Skuld, ränta och bindningstid kommer från banken. Fälten nedan fyller du i själv.',
     saved: 'Lånet är sparat',
   },
   remove: {
@@ -66,6 +49,8 @@ export const sv: typeof en = {
     title: 'Vill du ta bort lånet?',
     message: 'Lånet och räntehistoriken tas bort, och din poäng räknas om.',
     bankMessage: 'Lånet och räntehistoriken tas bort från appen. Inget ändras hos banken.',
+    payment:
+      'Amorteringen på {{amount}} i månaden försvinner med det. Betalar du den på en annan del nu lägger du till den där.',
     confirm: 'Ta bort',
     done: 'Lånet är borttaget',
   },

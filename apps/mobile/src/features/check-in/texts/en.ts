@@ -1,0 +1,66 @@
+export const en = {
+  title: { check: 'Check your figures', first: 'Your mortgage', add: 'Add a loan' },
+  intro: {
+    first:
+      'Three figures from your statement are enough. If the mortgage has several parts, add them all before you save.',
+    add: 'Your other loans stay as they are, unless you change them here.',
+    check: 'Last checked on {{day}}. Compare with your latest statement.',
+    estimates: 'Last checked on {{day}}. Compare our estimates with your latest statement.',
+    bank: 'The bank reports these figures. You can add a name, a discount and your own amortization.',
+  },
+  more: 'More',
+  less: 'Less',
+  add: 'Add a part',
+  full: 'The app holds up to {{most}} parts.',
+  total: 'In all {{amount}}',
+  confirm: 'These are right',
+  confirmed: 'Your figures are confirmed',
+  saved: 'Your figures are saved',
+  part: {
+    summary: '{{balance}} at {{rate}}, {{terms}}.',
+    floating: 'floating',
+    fixed: 'fixed until {{day}}',
+    payment: 'You amortize {{amount}} a month.',
+    fromBank: 'Fetched from the bank.',
+    paidOff:
+      'Paid off by our count, so it is closed when you confirm. If some debt is left, add it as a part.',
+  },
+  plan: {
+    title: 'Save once the bank has agreed',
+    intro: 'The change is filled in below. Correct it to what the bank gave you before you save.',
+    points: 'As filled in, your score goes from {{before}} to {{after}}.',
+    samePoints: 'As filled in, your score stays at {{before}}.',
+    bankIntro: 'A loan that is fetched from the bank changes when the bank reports it.',
+    field: {
+      balance: 'Balance from {{before}} to {{after}}',
+      rate: 'Rate from {{before}} to {{after}}',
+      bindingEnd: 'From {{before}} to {{after}}',
+      monthlyAmortization: 'Amortization from {{before}} to {{after}} a month',
+    },
+    split: 'A new part, taken from {{from}}',
+    paid: 'Paid off by this change, and removed when you save. Its amortization goes to the parts that remain.',
+    'left-to-bank':
+      'The new balance and rate come from the bank, at the first update after it has made the change.',
+  },
+  split: {
+    action: 'Split',
+    amount: 'Amount for the new part',
+    hint: 'It gets the same terms, which you can then change. The amortization stays here.',
+    confirm: 'Split off',
+  },
+  removed: {
+    action: 'Remove',
+    summary: 'Removed when you save.',
+    stops: 'Its amortization of {{amount}} a month goes with it.',
+    move: 'Move it to {{heir}}',
+    moved: 'Its amortization of {{amount}} a month is now on {{heir}}.',
+    undo: 'Keep the part',
+  },
+  home: {
+    title: 'Home and income',
+    intro: 'With these the score needs no guesses. You can also add them later.',
+    propertyValue: 'Worth {{amount}}',
+    monthlyIncome: '{{amount}} a month',
+    missing: { propertyValue: 'No value given', monthlyIncome: 'no income given' },
+  },
+};

@@ -1,0 +1,40 @@
+export const en = {
+  field: {
+    lender: 'Lender',
+    lenderName: "Lender's name (optional)",
+    loanNumber: 'Loan number (optional)',
+    name: 'Name (optional)',
+    balance: 'Balance',
+    rate: 'Interest rate',
+    rateType: 'Rate type',
+    bindingEnd: 'Binding ends',
+    monthlyAmortization: 'Amortization a month',
+    period: 'Paid',
+    discount: 'Discount (optional)',
+    discountEnd: "Discount's last day",
+  },
+  rateType: { floating: 'Floating', fixed: 'Fixed' },
+  figures: {
+    hint: 'Enter the rate that you pay, after any discount.',
+    paidSince: 'The balance was {{amount}} on {{day}}.',
+    estimate: "Today's rate is our estimate.",
+  },
+  terms: {
+    hint: 'A three-month binding counts as floating.',
+    ended: 'The binding ended on {{day}}. What is it now?',
+    became: { floating: 'Floating', fixed: 'Fixed again' },
+  },
+  payment: {
+    label: { month: 'Amortization a month', quarter: 'Amortization a quarter' },
+    period: { month: 'Monthly', quarter: 'Quarterly' },
+    hint: 'Enter 0 if you pay only interest on this part.',
+    third: 'We count it as {{amount}} a month.',
+    handedOn: 'This includes what you paid on a part that is now paid off.',
+    bankSays: 'The bank reports {{amount}} a month. Leave the field empty to use that.',
+    bankSilent: 'The bank does not report it. You find it on your statement.',
+    overridden: "This is your own figure. Empty the field to use the bank's again.",
+  },
+  discount: {
+    hint: 'If a discount on this part runs out, enter its percentage points and last day. We then count with the higher rate after it.',
+  },
+};

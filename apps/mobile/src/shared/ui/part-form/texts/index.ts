@@ -1,0 +1,6 @@
+import { defineTexts } from '@/shared/lib/i18n';
+
+import { en } from './en';
+import { sv } from './sv';
+
+export const usePartTexts = defineTexts('part', { en, sv });
