@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow, Card, space, Text } from '@/shared/ui';
+import { Button, Card, space, Text } from '@/shared/ui';
 import { FirstFew } from '@/shared/ui/review';
 
 import { LoanSummary } from './LoanSummary';
@@ -30,20 +29,7 @@ export const LoanList = memo(function LoanList() {
       <FirstFew items={loans}>
         {(few) => few.map((shown) => <LoanCard key={shown.loan.id} shown={shown} />)}
       </FirstFew>
-      <ButtonRow>
-        <Button
-          variant="outline"
-          icon={ListChecks}
-          label={t('list.check')}
-          onPress={() => router.navigate('/check-in')}
-        />
-        <Button
-          variant="outline"
-          icon={Plus}
-          label={t('list.add')}
-          onPress={() => router.navigate('/loans/new')}
-        />
-      </ButtonRow>
+      <Button variant="outline" icon={Plus} label={t('list.add')} onPress={() => router.navigate('/loans/new')} />
     </View>
   );
 });

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 
-import { useEstimateText } from '@/shared/lib/review';
+import { useEstimateText, useReviewTexts } from '@/shared/lib/review';
 import { Button, Card, DetailScreen, Notice } from '@/shared/ui';
 
 import { StatedFacts, TermsToday } from './LoanFacts';
@@ -15,9 +15,10 @@ import { WithLoan } from './WithLoan';
 /** Says what is our own count and not the user's or the bank's word. */
 function OurCount({ loan, part }: LoanToday) {
   const t = useLoanTexts();
+  const review = useReviewTexts();
   const estimateText = useEstimateText();
   const check = loan.source === 'manual' && (
-    <Button variant="outline" label={t('list.check')} onPress={() => router.navigate('/check-in')} />
+    <Button variant="outline" label={review('checkFigures')} onPress={() => router.navigate('/check-in')} />
   );
   if (!part)
     return (

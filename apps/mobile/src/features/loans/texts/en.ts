@@ -1,5 +1,5 @@
 export const en = {
-  list: { title: 'Your loans', add: 'Add a loan', check: 'Check your figures' },
+  list: { title: 'Your loans', add: 'Add a loan' },
   tag: {
     floating: 'Floating',
     fixed: 'Fixed until {{day}}',

@@ -1,7 +1,7 @@
 import type { en } from './en';
 
 export const sv: typeof en = {
-  list: { title: 'Dina lån', add: 'Lägg till lån', check: 'Stäm av' },
+  list: { title: 'Dina lån', add: 'Lägg till lån' },
   tag: {
     floating: 'Rörlig',
     fixed: 'Bunden till {{day}}',
