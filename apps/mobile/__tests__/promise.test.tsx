@@ -1,0 +1,44 @@
+import { pickBenchmark, reviewMortgage } from '@mortgage-review/core';
+
+import { linkWithPlan } from '@/shared/lib/review';
+
+import { openApp, screen } from './support';
+import { findScore, signInAs } from './support/households';
+import { comeBackOn, save } from './support/parts';
+
+/** The household, the day when it opens the app if not at once, and each card that it then has a plan on. */
+const PROMISES: [string, string | null, string[]][] = [
+  ['three steps together, at two lenders', null, ['together']],
+  ['first buyer at 90 %, paying the legal minimum', '2028-07-06', ['together']],
+  ['the next step fits in the floating parts', null, ['debt.next-step']],
+  ['a binding and a discount end in March', '2027-07-06', ['rate.negotiate']],
+  ["pays less than the bank's basis gives", null, ['amortization.below-minimum']],
+  ['retired, interest only, on the list rate', null, ['amortization.none']],
+];
+
+async function plansOf(user) {
+  const overview = await user.call('GET', '/overview');
+  const benchmark = pickBenchmark(overview.peerRates, overview.household.propertyValue, overview.market);
+  const { advice, together } = reviewMortgage({ ...overview, benchmark });
+  const cards = [...advice, { rule: 'together', ...together }].filter(({ plan }) => plan);
+  return { total: overview.score.total, cards };
+}
+
+test.each(PROMISES.flatMap(([name, day, rules]) => rules.map((rule) => [rule, name, day])))(
+  '%s gives exactly its points to "%s", on %s',
+  async (rule, name, day) => {
+    let user = await signInAs(name);
+    if (day) user = { ...user, ...(await comeBackOn(day)) };
+    const { total, cards } = await plansOf(user);
+    console.log(name, cards.map((c) => c.rule + ' ' + c.points));
+    const { plan, points } = cards.find((card) => card.rule === rule);
+
+    await openApp(`/check-in?${new URLSearchParams(linkWithPlan('/check-in', plan).params)}`);
+    await screen.findByText('Save once the bank has agreed');
+    await screen.findByText(new RegExp(`(to|stays at) ${total + points}\\.$`));
+    await save(user);
+
+    await findScore(total + points);
+    expect((await user.call('GET', '/overview')).score.total).toBe(total + points);
+  },
+);
