@@ -3,12 +3,14 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { test } from 'node:test';
 
+import Sqlite from 'better-sqlite3';
+
 import { addSampleHouseholds } from '../src/features/samples/sample-households';
 import { DAY, MINUTE } from '../src/base/support/time';
 import { startApi } from './support/api';
 import { startWithBank } from './support/bank';
 import { assertRefused } from './support/client';
-import { dump, scratchFolder } from './support/database';
+import { atEnd, dump, scratchFolder } from './support/database';
 import { addHouseholds, ratesFrom } from './support/households';
 
 const filledTables = async (db) =>
@@ -102,4 +104,35 @@ test('a file too large to rewrite at once is rewritten the night after a deletio
     text.match(/\w{8}(-\w{4}){3}-\w{12}/g).filter((id) => deleted.has(id)),
     [],
   );
+});
+
+test('a deletion during a backup waits for nothing, and leaves the files when the backup ends', async (t) => {
+  const dataDir = scratchFolder(t);
+  const file = join(dataDir, 'test.sqlite');
+  const api = await startApi(t, { database: { file }, environment: { DATA_DIR: dataDir } });
+  const user = await api.signIn('gone@example.com');
+  await api.runJobs();
+  const isOnDisk = () =>
+    readdirSync(dataDir).some((name) => readFileSync(join(dataDir, name)).includes('gone@'));
+
+  const backup = new Sqlite(file);
+  atEnd(t, () => backup.close());
+  backup.exec('begin');
+  backup.prepare('select * from users').all();
+  // How long each attempt to empty the log would have waited for the backup.
+  const patience = [];
+  const statements = Object.getPrototypeOf(backup.prepare('select 1'));
+  const { all } = statements;
+  t.mock.method(statements, 'all', function (...values) {
+    if (this.source.includes('wal_checkpoint'))
+      patience.push(this.database.pragma('busy_timeout', { simple: true }));
+    return all.apply(this, values);
+  });
+
+  await user.delete('/account');
+  await api.runJobs();
+  assert.deepEqual([patience, isOnDisk()], [[0, 0], true]);
+  backup.exec('commit');
+  await api.runJobs();
+  assert.equal(isOnDisk(), false);
 });

@@ -2,8 +2,10 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
 import { openDatabase } from '../src/base/database/open';
+import { HOUR } from '../src/base/support/time';
+import { startApi } from './support/api';
 import { aLoan, assertRefused } from './support/client';
-import { atEnd, onPostgres, POSTGRES_URL } from './support/database';
+import { atEnd, fillDisk, onPostgres, POSTGRES_URL } from './support/database';
 import { startRelay } from './support/loopback';
 import { eventually, scratchStorage, startProcess } from './support/process';
 
@@ -90,4 +92,25 @@ test('a database from a newer release is refused and left alone', async (t) => {
     .values({ name: '9999-later', timestamp: '2999-01-01T00:00:00.000Z' })
     .execute();
   await assert.rejects(openDatabase(location), /newer release/);
+});
+
+test('with the disk full, reads work and writes get a clear error', async (t) => {
+  const api = await startApi(t);
+  const user = await api.signIn();
+  await user.addLoan();
+  await fillDisk(api.db);
+  // The session is now due for renewal.
+  api.advance(HOUR);
+  for (const path of [
+    '/overview',
+    '/loans',
+    '/profile',
+    '/scores',
+    '/compare',
+    '/rates',
+    '/notifications',
+    '/account/export',
+  ])
+    await user.get(path);
+  assertRefused(await user.call('POST', '/loans', aLoan()), 503, 'database_unavailable');
 });

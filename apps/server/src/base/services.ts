@@ -2,6 +2,7 @@ import type { Database } from './database/open';
 import type { Mailer } from './mail/mailer';
 import type { Settings } from './settings/settings';
 import type { Background } from './support/background';
+import type { ClockWatch } from './support/clock-watch';
 import type { Log } from './support/log';
 import type { Secrets } from './support/secrets';
 import type { Clock } from './support/time';
@@ -10,6 +11,7 @@ import type { Clock } from './support/time';
 export interface Services extends Database {
   settings: Settings;
   now: Clock;
+  clockWatch: ClockWatch;
   log: Log;
   secrets: Secrets;
   /** Null when sign-in codes are printed. */

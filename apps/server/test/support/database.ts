@@ -57,3 +57,13 @@ export async function dump(db) {
   }
   return tables;
 }
+
+/** From now on the database refuses to change a row, as it does when its disk is full. */
+export async function fillDisk(db) {
+  if (!POSTGRES_URL) return void (await sql`pragma query_only = on`.execute(db));
+  await sql`create function refuse() returns trigger language plpgsql
+    as $$ begin raise exception using errcode = 'disk_full'; end $$`.execute(db);
+  for (const table of Object.keys(await dump(db)))
+    await sql`create trigger full_disk before insert or update or delete on ${sql.table(table)}
+      for each row execute function refuse()`.execute(db);
+}

@@ -26,8 +26,10 @@ export const scratchStorage = async (t) => ({
   ...(POSTGRES_URL && { DATABASE_URL: await scratchPostgres(t), SECRET_KEY }),
 });
 
-function launch(args, environment) {
-  const child = spawn(process.execPath, [commandFile(), ...args], {
+function launch(args, environment, { largestFileKb }: any = {}) {
+  const limit = largestFileKb ? ['sh', '-c', `ulimit -f ${largestFileKb * 2} && exec "$@"`, '-'] : [];
+  const [program, ...rest] = [...limit, process.execPath, commandFile(), ...args];
+  const child = spawn(program, rest, {
     env: { PATH: process.env.PATH, PORT: '0', ...environment },
   });
   const run = { child, output: '', closed: once(child, 'close') };
@@ -35,8 +37,9 @@ function launch(args, environment) {
   return run;
 }
 
-export async function runCommand(args, environment = {}) {
-  const run = launch(args, environment);
+/** With `largestFileKb`, a write beyond that size fails as on a full disk. */
+export async function runCommand(args, environment = {}, limits?) {
+  const run = launch(args, environment, limits);
   const [code] = await run.closed;
   return { code, output: run.output };
 }

@@ -8,7 +8,7 @@ export const currentSchema = async (db: Db) =>
 
 /** The columns of each table, as the database itself lists them. */
 export async function columnsByTable(db: Db): Promise<Map<string, string[]>> {
-  const tables = await db.introspection.getTables();
+  const tables = await db.introspection.getTables({ withInternalKyselyTables: true });
   const ours = tables.some(({ schema }) => schema) ? await currentSchema(db) : undefined;
   return new Map(
     tables

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { OperatorError } from '../support/operator-error';
+import { columnsByTable } from './catalog';
 import { type Db, TABLE_KEYS, type Tables } from './tables';
 
 const BATCH = 500;
@@ -33,20 +33,30 @@ async function countUsers(db: Db): Promise<number> {
   return users;
 }
 
-/** Copies one moment of `source` into the empty `target`, all or nothing. Gives the number of accounts. */
-export const copyDatabase = (source: Db, target: Db): Promise<number> =>
-  source
+/** A revocation outlives its account. */
+export const holdsData = async (db: Db): Promise<boolean> =>
+  (await countUsers(db)) > 0 ||
+  (await db.selectFrom('revocations').select('id').limit(1).executeTakeFirst()) !== undefined;
+
+/**
+ * Copies one moment of `source` into `target`, all or nothing. Both have the same format, and `target` no accounts.
+ * Gives the number of accounts.
+ */
+export async function copyDatabase(source: Db, target: Db): Promise<number> {
+  const present = await columnsByTable(target);
+  const tables = Object.entries(TABLE_KEYS).filter(([table]) => present.has(table));
+  return source
     .transaction()
     .setIsolationLevel('repeatable read')
     .execute((from) =>
       target.transaction().execute(async (to) => {
-        if ((await countUsers(to)) > 0)
-          throw new OperatorError(
-            'The database already has accounts. Restore into a new DATA_DIR or an empty database.',
-          );
-        await to.deleteFrom('sign_in_codes').execute();
-        await to.deleteFrom('sign_in_counters').execute();
-        for (const [table, key] of Object.entries(TABLE_KEYS)) await copyTable(from, to, table, key);
+        if (await holdsData(to))
+          throw new Error('the database already has accounts. Restore into a new DATA_DIR or a new database');
+        for (const [table, key] of tables) {
+          await to.deleteFrom(table as keyof Tables).execute();
+          await copyTable(from, to, table, key);
+        }
         return countUsers(to);
       }),
     );
+}

@@ -6,6 +6,9 @@ import { type Dialect, SqliteAdapter, SqliteDialect } from 'kysely';
 
 export const IN_MEMORY = ':memory:';
 
+/** How long to wait for another process's lock. No request is served meanwhile. */
+export const BUSY_TIMEOUT = 2000;
+
 const MOST_STATEMENTS = 500;
 
 /** SQLite can roll back a schema change, though Kysely assumes not. A crash must not leave half a migration. */
@@ -28,7 +31,7 @@ function createForOwnerOnly(file: string): void {
 
 export function sqliteDialect(file: string): Dialect {
   if (file !== IN_MEMORY) createForOwnerOnly(file);
-  const sqlite = new Sqlite(file, { timeout: 2000 });
+  const sqlite = new Sqlite(file, { timeout: BUSY_TIMEOUT });
   sqlite.pragma('journal_mode = WAL');
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('foreign_keys = ON');
@@ -52,19 +55,4 @@ export function sqliteDialect(file: string): Dialect {
       },
     },
   });
-}
-
-/** Looks without writing, since opening a file as a database would give it our tables. */
-export function holdsOurData(file: string): boolean {
-  let sqlite: Sqlite.Database | undefined;
-  try {
-    sqlite = new Sqlite(file, { fileMustExist: true });
-    return (
-      sqlite.prepare(`select 1 from kysely_migration where name = '0001-first-release'`).get() !== undefined
-    );
-  } catch {
-    return false;
-  } finally {
-    sqlite?.close();
-  }
 }

@@ -56,6 +56,13 @@ export const refusal = defineRefusals({
   ],
 });
 
+/** Such as `loans.0.rate`. A list's wrong item is the list's problem. */
+const fieldAt = (path: readonly PropertyKey[]) =>
+  path
+    .map(String)
+    .join('.')
+    .replace(/(\.\d+)+$/, '');
+
 /** A 400 from a schema's issues, with the first problem of each field. */
 export function invalidInput(issues: readonly { path: readonly PropertyKey[]; message?: string }[]): Refused {
   const wordingOf =
@@ -63,7 +70,7 @@ export function invalidInput(issues: readonly { path: readonly PropertyKey[]; me
     (language) =>
       describeProblem(problem, language);
   const fields: Record<string, Wording> = {};
-  for (const { path, message } of issues) if (path[0]) fields[String(path[0])] ??= wordingOf(message);
+  for (const { path, message } of issues) if (path[0]) fields[fieldAt(path)] ??= wordingOf(message);
   return new Refused(400, 'invalid_input', wordingOf(issues[0]?.message), fields);
 }
 

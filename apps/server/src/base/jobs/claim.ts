@@ -2,13 +2,12 @@ import type { Tables } from '../database/tables';
 import type { Services } from '../services';
 import { HOUR, MINUTE, SECOND } from '../support/time';
 
-/** Each of these has an `id` and a `dueAt`. */
-type Queue = 'jobs' | 'outbox' | 'revocations' | 'signings' | 'connections';
-
 interface Due {
   id: string;
   dueAt: number | null;
 }
+
+export type Queue = { [Name in keyof Tables]: Tables[Name] extends Due ? Name : never }[keyof Tables];
 
 /** Longer than any one exchange with a bank or a mail server. */
 export const LEASE = 2 * MINUTE;

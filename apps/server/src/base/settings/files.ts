@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { delimiter, join } from 'node:path';
 import { createSecureContext } from 'node:tls';
 
 import { LENDERS, SIGN_METHODS } from '@mortgage-review/core';
@@ -18,15 +18,28 @@ function naming<Value>(setting: string, read: () => Value): Value {
   }
 }
 
-export const readOrCreateKey = (dataDir: string): string =>
+export const keyFileIn = (dataDir: string): string => join(dataDir, 'secret-key');
+
+export const readKey = (dataDir: string): string | null =>
   naming('DATA_DIR', () => {
-    const file = join(dataDir, 'secret-key');
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-    if (!existsSync(file)) writeFileSync(file, randomBytes(32).toString('hex'), { mode: 0o600, flush: true });
+    const file = keyFileIn(dataDir);
+    if (!existsSync(file)) return null;
     const key = readFileSync(file, 'utf8').trim();
-    if (!key) throw new Error(`${file} is empty. Put the key back, or remove the file to get a new one.`);
+    if (!key) throw new Error(`${file} is empty. Put the key back, or remove the file if the key is lost.`);
     return key;
   });
+
+export const createKey = (dataDir: string): string =>
+  naming('DATA_DIR', () => {
+    const key = randomBytes(32).toString('hex');
+    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    writeFileSync(keyFileIn(dataDir), key, { flag: 'wx', mode: 0o600, flush: true });
+    return key;
+  });
+
+/** Split by commas, or as in PATH, unless the whole is one file's name. */
+export const listedFiles = (list: string): string[] =>
+  existsSync(list) ? [list] : list.split(new RegExp(`\\s*[,${delimiter}]\\s*`)).filter(Boolean);
 
 export function readCertificate(certFile: string, keyFile: string) {
   const cert = naming('TLS_CERT', () => readFileSync(certFile));

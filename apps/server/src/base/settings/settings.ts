@@ -4,7 +4,7 @@ import envPaths from 'env-paths';
 
 import type { DatabaseLocation } from '../database/open';
 import { OperatorError } from '../support/operator-error';
-import { type ConfiguredBanks, readBanks, readCertificate, readOrCreateKey } from './files';
+import { type ConfiguredBanks, listedFiles, readBanks, readCertificate, readKey } from './files';
 import { unsafeCombinations } from './safety';
 import { type Variables, variablesSchema } from './variables';
 
@@ -13,7 +13,8 @@ export interface Settings {
   port: number;
   dataDir: string;
   database: DatabaseLocation;
-  secretKey: string;
+  /** Null when none is given, and DATA_DIR holds none. */
+  secretKey: string | null;
   /** Null in local mode. */
   publicUrl: string | null;
   tls: { cert: Buffer; key: Buffer } | null;
@@ -21,7 +22,7 @@ export interface Settings {
   mail: { url: string; from: string; team: string | null } | null;
   operatorContact: string | null;
   banks: ConfiguredBanks;
-  ratesFile: string | null;
+  ratesFiles: string[];
   /** Other origins that the web app calls. */
   appOrigins: string[];
   /** The database is a throw-away one: samples count as peers, and the demo bank answers for every bank. */
@@ -66,11 +67,11 @@ export function readSettings(environment: Environment): Settings {
       : null,
     operatorContact: set.OPERATOR_CONTACT ?? null,
     banks: set.BANKS_FILE ? readBanks(set.BANKS_FILE) : {},
-    ratesFile: set.RATES_FILE ?? null,
+    ratesFiles: set.RATES_FILE ? listedFiles(set.RATES_FILE) : [],
     appOrigins: [set.EXPO_PUBLIC_API_URL, set.EXPO_PUBLIC_SENTRY_DSN].flatMap((url) =>
       url ? new URL(url).origin : [],
     ),
-    secretKey: set.SECRET_KEY ?? readOrCreateKey(dataDir),
+    secretKey: set.SECRET_KEY ?? readKey(dataDir),
     sampleData: false,
     writesPerMinute: 600,
   };

@@ -7,3 +7,5 @@ export const reasonOf = (error: unknown): string =>
   error instanceof Error
     ? error.message || ((error as NodeJS.ErrnoException).code ?? error.name)
     : String(error);
+
+export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -29,11 +29,11 @@ export function createSecrets(secretKey: string): Secrets {
     },
 
     unseal(sealed) {
-      const bytes = Buffer.from(sealed, 'base64url');
-      const decipher = createDecipheriv(CIPHER, sealKey, bytes.subarray(0, NONCE_BYTES));
-      decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
-      const body = decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES));
       try {
+        const bytes = Buffer.from(sealed, 'base64url');
+        const decipher = createDecipheriv(CIPHER, sealKey, bytes.subarray(0, NONCE_BYTES));
+        decipher.setAuthTag(bytes.subarray(-TAG_BYTES));
+        const body = decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES));
         return JSON.parse(Buffer.concat([body, decipher.final()]).toString());
       } catch {
         return null;

@@ -6,12 +6,11 @@ import { SEALED_COLUMNS } from '../../base/database/sealed';
 import { TABLE_KEYS } from '../../base/database/tables';
 import type { Services } from '../../base/services';
 import { isoTime } from '../../base/support/time';
-import { withUserLocked } from '../users/queries';
 
 type Row = Record<string, unknown>;
 
 const SEALED = new Set<string>(Object.values(SEALED_COLUMNS));
-const JSON_COLUMNS = new Set(['dismissals', 'score', 'figures', 'facts', 'trouble']);
+const JSON_COLUMNS = new Set(['dismissals', 'score', 'figures', 'facts', 'trouble', 'baseline', 'ownPart']);
 const ORDER: Record<string, string[]> = TABLE_KEYS;
 
 const isSecret = (column: string) => SEALED.has(column) || /(Hash|Digest|Secret)$/.test(column);
@@ -39,16 +38,19 @@ const present = (row: Row): Row =>
 
 export async function exportAccount({ db, now }: Services, userId: string): Promise<AccountExport> {
   const catalog = await columnsByTable(db);
-  // Locked, so that all tables show the same moment.
-  return withUserLocked(db, userId, async (trx) => {
-    const tables: AccountExport['tables'] = {};
-    for (const [table, columns] of catalog) {
-      const isTheirs = belongsTo(userId, table, columns);
-      if (!isTheirs) continue;
-      const order = sql.join((ORDER[table] ?? columns).map((column) => sql.ref(column)));
-      const query = sql<Row>`select * from ${sql.table(table)} where ${isTheirs} order by ${order}`;
-      tables[table] = (await query.execute(trx)).rows.map(present);
-    }
-    return { exportedAt: isoTime(now()), tables };
-  });
+  // One moment, and no write, so that it works when the disk is full.
+  return db
+    .transaction()
+    .setIsolationLevel('repeatable read')
+    .execute(async (trx) => {
+      const tables: AccountExport['tables'] = {};
+      for (const [table, columns] of catalog) {
+        const isTheirs = belongsTo(userId, table, columns);
+        if (!isTheirs) continue;
+        const order = sql.join((ORDER[table] ?? columns).map((column) => sql.ref(column)));
+        const query = sql<Row>`select * from ${sql.table(table)} where ${isTheirs} order by ${order}`;
+        tables[table] = (await query.execute(trx)).rows.map(present);
+      }
+      return { exportedAt: isoTime(now()), tables };
+    });
 }

@@ -8,15 +8,17 @@ import {
   lenderAverages,
   type MarketRate,
   type RateDecision,
+  ratesAreOld,
   type RiskTolerance,
   stockholmDay,
+  TERMS,
   WHOLE_MARKET,
 } from '@mortgage-review/core';
 
 import type { Log } from '../../base/support/log';
 import { OperatorError, reasonOf } from '../../base/support/operator-error';
-import { HOUR } from '../../base/support/time';
-import { rateKey, readRatesFile } from './rates-file';
+import { type Clock, HOUR } from '../../base/support/time';
+import { laidOver, readRatesFiles } from './rates-file';
 import { ratesRefusal } from './refusals';
 
 declare module '../../base/services' {
@@ -34,6 +36,8 @@ export interface MarketDay extends LatestMarket {
   floatingOn(day: Day): number | null;
 }
 
+const hourOf = (instant: number) => Math.floor(instant / HOUR);
+
 function marketDayOf(rates: MarketRate[], today: Day): MarketDay {
   const latest = latestMarket(rates, today);
   if (!latest) throw ratesRefusal('no_market_rates');
@@ -50,28 +54,48 @@ function marketDayOf(rates: MarketRate[], today: Day): MarketDay {
   };
 }
 
-/** The shipped rates, with the operator's file laid over them. */
+/** The shipped rates, with the operator's files laid over them. */
 export class RateTable {
-  private readonly shipped = readRatesFile(createRequire(import.meta.url).resolve('#market-rates'));
+  private readonly shipped = readRatesFiles([createRequire(import.meta.url).resolve('#market-rates')]);
   private rates: MarketRate[];
   private cached: { hour: number; marketDay: MarketDay } | undefined;
+  private readInHour: number;
+  private checkedOn: Day | undefined;
 
   constructor(
-    private readonly file: string | null,
+    private readonly files: string[],
+    private readonly now: Clock,
     private readonly log: Log,
   ) {
+    this.readInHour = hourOf(now());
     this.rates = this.read();
   }
 
   at(instant: number): MarketDay {
     // Stockholm's date changes only on the hour.
-    const hour = Math.floor(instant / HOUR);
+    const hour = hourOf(instant);
     if (this.cached?.hour !== hour)
       this.cached = { hour, marketDay: marketDayOf(this.rates, stockholmDay(instant)) };
     return this.cached.marketDay;
   }
 
+  /** Rereads on the hour, so that servers which share the files change together. Tells of old rates once a day. */
+  keepCurrent(): void {
+    if (this.readInHour !== hourOf(this.now())) this.reread();
+    const today = stockholmDay(this.now());
+    if (this.checkedOn === today) return;
+    this.checkedOn = today;
+    const dates = latestMarket(this.rates, today)?.marketDates;
+    const old = TERMS.filter((term) => dates && ratesAreOld(dates[term], today));
+    if (old.length === 0) return;
+    const months = old.map((term) => `${term} ${dates?.[term].slice(0, 7)}`).join(', ');
+    this.log.warn(
+      `The market rates are more than six months old (${months}). Add newer ones with RATES_FILE.`,
+    );
+  }
+
   reread(): void {
+    this.readInHour = hourOf(this.now());
     try {
       this.rates = this.read();
       this.cached = undefined;
@@ -82,8 +106,7 @@ export class RateTable {
 
   private read(): MarketRate[] {
     try {
-      const rows = this.file ? [...this.shipped, ...readRatesFile(this.file)] : this.shipped;
-      return [...new Map(rows.map((row) => [rateKey(row), row])).values()];
+      return laidOver([...this.shipped, ...readRatesFiles(this.files, stockholmDay(this.now()))]);
     } catch (error) {
       throw new OperatorError(`RATES_FILE ${reasonOf(error)}`);
     }

@@ -4,6 +4,7 @@ import type { Household } from '@mortgage-review/core';
 import { sql } from 'kysely';
 
 import type { Db, UserRow } from '../../base/database/tables';
+import { transactionInTurn } from '../../base/database/turns';
 import { refusal, Refused } from '../../base/http/refusals';
 
 export const newUser = (email: string, createdAt: number): UserRow => ({
@@ -56,7 +57,7 @@ export const withUserLocked = <Result>(
   userId: string,
   work: (trx: Db, user: UserRow) => Promise<Result>,
 ): Promise<Result> =>
-  db.transaction().execute(async (trx) => {
+  transactionInTurn(db, userId, async (trx) => {
     // An update that changes nothing is the lock that both databases know.
     const user = await trx
       .updateTable('users')

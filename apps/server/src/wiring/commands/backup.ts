@@ -1,49 +1,51 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
 
-import { copyDatabase } from '../../base/database/copy';
-import { type DatabaseLocation, openDatabase } from '../../base/database/open';
-import { holdsOurData } from '../../base/database/sqlite';
+import { sql } from 'kysely';
+
+import { addChecksum } from '../../base/database/backup-file';
+import { copyDatabase, holdsData } from '../../base/database/copy';
+import { formatOf, migrate } from '../../base/database/migrate';
+import { connect, nameOf, using } from '../../base/database/open';
 import type { Db } from '../../base/database/tables';
 import { type Environment, readSettings } from '../../base/settings/settings';
-import { OperatorError } from '../../base/support/operator-error';
-import { createSecrets } from '../../base/support/secrets';
+import { counted, OperatorError, reasonOf } from '../../base/support/operator-error';
+import { existingDatabase } from './existing-database';
 
-async function using<Result>(location: DatabaseLocation, work: (db: Db) => Promise<Result>): Promise<Result> {
-  const { db } = await openDatabase(location);
-  return work(db).finally(() => db.destroy());
+function removeSqliteFiles(file: string): void {
+  for (const ending of ['', '-journal', '-wal', '-shm']) rmSync(file + ending, { force: true });
 }
 
-const accounts = (count: number) => `${count} ${count === 1 ? 'account' : 'accounts'}`;
+/** In the source's own format, since a server of an earlier release may be running on it. */
+const writeCopy = (source: Db, format: string, file: string) =>
+  using(connect({ file }), async (target) => {
+    // With no log, the backup can be read from a read-only disk.
+    await sql`pragma journal_mode = delete`.execute(target);
+    await migrate(target, { format });
+    return copyDatabase(source, target);
+  });
 
 /** A backup is an SQLite file whichever database it came from, so it also moves data between the two. */
 export async function backUp(environment: Environment, file: string): Promise<void> {
-  const { database } = readSettings(environment);
+  const database = existingDatabase(readSettings(environment));
   if (existsSync(file)) throw new OperatorError(`${file} already exists. Give the backup a new name.`);
-  if ('file' in database && !existsSync(database.file))
-    throw new OperatorError(`There is no database at ${database.file}. Check DATA_DIR.`);
 
   // An interrupted backup must not look like a finished one.
   const partial = `${file}.partial`;
-  rmSync(partial, { force: true });
-  const count = await using(database, (source) =>
-    using({ file: partial }, (target) => copyDatabase(source, target)),
-  );
-  renameSync(partial, file);
-  console.log(`Backed up ${accounts(count)} to ${file}. The secret key is not in it: keep that too.`);
-}
-
-export async function restore(environment: Environment, file: string): Promise<void> {
-  const { database, secretKey } = readSettings(environment);
-  if (!holdsOurData(file))
-    throw new OperatorError(`${file} is missing, or is not a backup of Mortgage Review.`);
-
-  await using({ file }, async (source) => {
-    const count = await using(database, (target) => copyDatabase(source, target));
-    console.log(`Restored ${accounts(count)}.`);
-    const connection = await source.selectFrom('connections').select('consent').limit(1).executeTakeFirst();
-    if (connection && !createSecrets(secretKey).unseal(connection.consent))
-      console.error(
-        'This backup was made under another key. Set SECRET_KEY to it, or users must connect their banks again.',
-      );
-  });
+  try {
+    removeSqliteFiles(partial);
+    const count = await using(connect(database), async (source) => {
+      const format = await formatOf(source);
+      if (!format || !(await holdsData(source)))
+        throw new Error(`the database ${nameOf(database)} has no accounts. Check DATA_DIR or DATABASE_URL`);
+      return writeCopy(source, format, partial);
+    });
+    await addChecksum(partial);
+    renameSync(partial, file);
+    console.log(
+      `Backed up ${counted(count, 'account')} to ${file}. The secret key is not in it: keep that too.`,
+    );
+  } catch (error) {
+    if (existsSync(partial)) removeSqliteFiles(partial);
+    throw new OperatorError(`No backup was written to ${file}: ${reasonOf(error)}.`);
+  }
 }

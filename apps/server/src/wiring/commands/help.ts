@@ -2,10 +2,11 @@ export const HELP = `Usage: mortgage-review [COMMAND]
 
 With no command it serves the API and the web app.
 
-  demo          Serve sample data from a database that is thrown away
-  rates FILE    Print the market rates that it reads from a CSV file
-  backup FILE   Copy the database to a new file, also while the server runs
-  restore FILE  Copy a backup into an empty database, SQLite or PostgreSQL
+  demo           Serve sample data from a database that is thrown away
+  rates FILE...  Print the market rates that it reads from CSV or JSON-stat
+  backup FILE    Copy the database to a new file, also while the server runs
+  restore FILE   Copy a backup into a new database, SQLite or PostgreSQL
+  replace-key    For a lost key: give up waiting mail and all bank consents
   --help, --version
 
 Settings, as environment variables:
@@ -22,4 +23,4 @@ Settings, as environment variables:
   TEAM_EMAIL         Where feedback and switch requests go
   OPERATOR_CONTACT   Who runs this server, for the privacy text
   BANKS_FILE         JSON with the address of each bank that can be connected
-  RATES_FILE         CSV laid over the shipped market rates, reread hourly`;
+  RATES_FILE         Files laid over the shipped market rates, split by commas`;
