@@ -39,7 +39,10 @@ describe('a first mortgage', () => {
       { lender: 'Swedbank', rate: 1.39, rateType: 'fixed', bindingEnd: '2027-03-01' },
       { lender: 'Swedbank', balance: 1_200_000 },
     ]);
-    expect(await user.call('GET', '/profile')).toMatchObject({ propertyValue: 5_200_000, monthlyIncome: 88_000 });
+    expect(await user.call('GET', '/profile')).toMatchObject({
+      propertyValue: 5_200_000,
+      monthlyIncome: 88_000,
+    });
     expect(await user.call('GET', '/scores')).toHaveLength(1);
     await screen.findByText('Part 3');
   });
@@ -74,8 +77,8 @@ describe('months later', () => {
     await screen.findByText(/^Last checked on 6 January 2027. Compare our estimates/);
     expect(await first.field('Balance')).toHaveDisplayValue('1 361 000');
     expect(await first.field('Interest rate')).toHaveDisplayValue('3.89');
-    await first.text(/1 400 000 kr on 6 January 2027.*3.14 %.*ended on 31 March 2027/);
-    await second.text('The binding ended on 1 March 2027. What is it now?');
+    await first.text(/^Was 1 400 000 kr at 3.14 % on 6 January 2027. The discount ended on 31 March 2027/);
+    await second.field('The binding ended on 1 March 2027. What is it now?');
     await third.text('1 200 000 kr at 3.85 %, fixed until 1 November 2028.');
   });
 
@@ -87,7 +90,8 @@ describe('months later', () => {
     const loans = await save(user, 'These are right');
     const after = await user.call('GET', '/overview');
     expect(after).toMatchObject({ score, totalDebt, monthlyCost, weightedRate, estimated: [] });
-    for (const loan of loans) expect(loan).toMatchObject({ balanceDate: '2027-07-06', rateDate: '2027-07-06' });
+    for (const loan of loans)
+      expect(loan).toMatchObject({ balanceDate: '2027-07-06', rateDate: '2027-07-06' });
     expect(screen.queryByText(/estimated/i)).toBeNull();
   });
 
@@ -116,7 +120,9 @@ describe('months later', () => {
     await openApp('/check-in');
     await card('SBAB, 4471 0001').text(/^Paid off by our count/);
     expect(await card('SBAB, 4471 0002').field('Amortization a month')).toHaveDisplayValue('5 000');
-    expect(await save(user, 'These are right')).toMatchObject([{ balance: 1_980_000, monthlyAmortization: 5000 }]);
+    expect(await save(user, 'These are right')).toMatchObject([
+      { balance: 1_980_000, monthlyAmortization: 5000 },
+    ]);
   });
 });
 
@@ -255,7 +261,9 @@ describe("a bank's loan", () => {
     await card('SBAB, 1001').fill({ 'Name (optional)': 'Villan' });
     const [{ id, ...loan }] = await save(user);
     expect(loan).toMatchObject({ name: 'Villan', amortizationOverridden: false });
-    expect(sentBodies).toContain(JSON.stringify({ loans: [{ id, name: 'Villan' }], remove: [], household: {} }));
+    expect(sentBodies).toContain(
+      JSON.stringify({ loans: [{ id, name: 'Villan' }], remove: [], household: {} }),
+    );
   });
 
   test("takes a plan's amortization, and leaves its rate and split to the bank", async () => {
@@ -268,7 +276,8 @@ describe("a bank's loan", () => {
 
 test('50 parts are confirmed with one tap, and no more can be added', async () => {
   const before = await signIn();
-  for (let count = 0; count < 50; count++) await before.addLoan({ balance: 100_000, monthlyAmortization: 100 });
+  for (let count = 0; count < 50; count++)
+    await before.addLoan({ balance: 100_000, monthlyAmortization: 100 });
   const user = await comeBackOn('2027-07-06');
   await openApp('/check-in');
   await screen.findByText('The app holds up to 50 parts.');

@@ -28,7 +28,11 @@ describe('borrowers', () => {
 });
 
 describe("the bank's basis", () => {
-  const [VALUE, DEBT, DAY] = ['Value at the last valuation', 'Highest debt since then', 'Day of the valuation (optional)'];
+  const [VALUE, DEBT, DAY] = [
+    'Value at the last valuation',
+    'Highest debt since then',
+    'Day of the valuation (optional)',
+  ];
 
   test('takes a value and a debt together, and no coming day', async () => {
     const user = await open('/basis');
@@ -42,24 +46,40 @@ describe("the bank's basis", () => {
     await paste(DAY, '1 maj 2021');
     await save(user);
     const basis = { basisValue: 3_000_000, basisDebt: 2_400_000, basisDate: '2021-05-01' };
-    expect(await user.call('GET', '/overview')).toMatchObject({ household: basis, amortizationMinimum: 2000 });
+    expect(await user.call('GET', '/overview')).toMatchObject({
+      household: basis,
+      amortizationMinimum: 2000,
+    });
   });
 
   test('can be cleared', async () => {
-    const user = await open('/basis', {}, { basisValue: 3_000_000, basisDebt: 2_400_000, basisDate: '2021-05-01' });
+    const user = await open(
+      '/basis',
+      {},
+      { basisValue: 3_000_000, basisDebt: 2_400_000, basisDate: '2021-05-01' },
+    );
     await press('Empty the fields');
     await save(user);
-    expect(await user.call('GET', '/profile')).toMatchObject({ basisValue: null, basisDebt: null, basisDate: null });
+    expect(await user.call('GET', '/profile')).toMatchObject({
+      basisValue: null,
+      basisDebt: null,
+      basisDate: null,
+    });
   });
 });
 
 describe('high risk tolerance', () => {
-  test.each(['/household', '/score/duration', '/rate-decision'])('shows what a rise would cost, on %s', async (url) => {
-    await open(url, {}, { monthlyIncome: 50_000 });
-    expect(screen.queryByText(/^If rates rise 2/)).toBeNull();
-    await choose('Risk tolerance', 'High');
-    await screen.findByText('You would pay 3 333 kr more a month, 13 000 kr in all. That is 26 % of your income before tax.');
-  });
+  test.each(['/household', '/score/duration', '/rate-decision'])(
+    'shows what a rise would cost, on %s',
+    async (url) => {
+      await open(url, {}, { monthlyIncome: 50_000 });
+      expect(screen.queryByText(/^If rates rise 2/)).toBeNull();
+      await choose('Risk tolerance', 'High');
+      await screen.findByText(
+        'You would pay 3 333 kr more a month, 13 000 kr in all. That is 26 % of your income before tax.',
+      );
+    },
+  );
 
   test('says what it would cost later, when nothing floats', async () => {
     await open('/household', { rateType: 'fixed', bindingEnd: '2030-01-01' }, { riskTolerance: 'high' });
@@ -72,5 +92,8 @@ test('an income that is typed again is saved, although another device has change
   await type('Household income a month, before tax', '50000');
   await user.setProfile({ monthlyIncome: 60_000, propertyValue: 4_500_000 });
   await save(user);
-  expect(await user.call('GET', '/profile')).toMatchObject({ monthlyIncome: 50_000, propertyValue: 4_500_000 });
+  expect(await user.call('GET', '/profile')).toMatchObject({
+    monthlyIncome: 50_000,
+    propertyValue: 4_500_000,
+  });
 });

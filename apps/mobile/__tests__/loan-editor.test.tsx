@@ -1,14 +1,4 @@
-import {
-  choose,
-  fireEvent,
-  openApp,
-  paste,
-  press,
-  screen,
-  setOnline,
-  signIn,
-  type,
-} from './support';
+import { choose, fireEvent, openApp, paste, press, screen, setOnline, signIn, type } from './support';
 import { connectBank } from './support/bank';
 import { comeBackOn, save, signInWithThreeParts } from './support/parts';
 
@@ -185,7 +175,12 @@ describe('months later', () => {
     expect(screen.getByLabelText('Loan number (optional)')).toHaveDisplayValue('');
     await type('Name (optional)', 'Köket');
     const [loan] = await save(user);
-    expect(loan).toMatchObject({ name: 'Köket', balance: 1_400_000, rateDate: '2027-01-06', rateToday: 3.89 });
+    expect(loan).toMatchObject({
+      name: 'Köket',
+      balance: 1_400_000,
+      rateDate: '2027-01-06',
+      rateToday: 3.89,
+    });
   });
 
   test('a new discount is counted from the rate that was shown', async () => {
@@ -193,7 +188,12 @@ describe('months later', () => {
     await type('Discount (optional)', '0,2');
     await type("Discount's last day", '20280101');
     const [loan] = await save(user);
-    expect(loan).toMatchObject({ rate: 3.89, discount: 0.2, discountEnd: '2028-01-01', balanceDate: '2027-01-06' });
+    expect(loan).toMatchObject({
+      rate: 3.89,
+      discount: 0.2,
+      discountEnd: '2028-01-01',
+      balanceDate: '2027-01-06',
+    });
   });
 
   test('a rate typed after a binding has ended makes the part floating', async () => {
@@ -204,7 +204,7 @@ describe('months later', () => {
 });
 
 describe("a bank's loan", () => {
-  test('takes none of the bank\'s figures, but an amortization that can be removed again', async () => {
+  test("takes none of the bank's figures, but an amortization that can be removed again", async () => {
     const user = await signIn();
     await connectBank(user, [{ number: '1001', monthlyAmortization: 2500 }]);
     const [{ id }] = await user.call('GET', '/loans');

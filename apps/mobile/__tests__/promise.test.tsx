@@ -6,12 +6,20 @@ import { openApp, screen } from './support';
 import { findScore, signInAs } from './support/households';
 import { comeBackOn, save } from './support/parts';
 
-/** The household, the day when it opens the app if not at once, and each card that it then has a plan on. */
+/** The household, the day when it opens the app if not at once, and the cards that it follows. */
 const PROMISES: [string, string | null, string[]][] = [
-  ['three steps together, at two lenders', null, ['together']],
-  ['first buyer at 90 %, paying the legal minimum', '2028-07-06', ['together']],
+  [
+    'three steps together, at two lenders',
+    null,
+    ['rate.negotiate', 'amortization.below-target', 'debt.next-step', 'duration.fix-more', 'together'],
+  ],
+  [
+    'first buyer at 90 %, paying the legal minimum',
+    '2028-07-06',
+    ['duration.fix-more', 'debt.next-step', 'together'],
+  ],
   ['the next step fits in the floating parts', null, ['debt.next-step']],
-  ['a binding and a discount end in March', '2027-07-06', ['rate.negotiate']],
+  ['a binding and a discount end in March', '2027-07-06', ['rate.negotiate', 'amortization.faster']],
   ["pays less than the bank's basis gives", null, ['amortization.below-minimum']],
   ['retired, interest only, on the list rate', null, ['amortization.none']],
 ];
@@ -25,12 +33,11 @@ async function plansOf(user) {
 }
 
 test.each(PROMISES.flatMap(([name, day, rules]) => rules.map((rule) => [rule, name, day])))(
-  '%s gives exactly its points to "%s", on %s',
+  '%s gives exactly its points to "%s"',
   async (rule, name, day) => {
     let user = await signInAs(name);
     if (day) user = { ...user, ...(await comeBackOn(day)) };
     const { total, cards } = await plansOf(user);
-    console.log(name, cards.map((c) => c.rule + ' ' + c.points));
     const { plan, points } = cards.find((card) => card.rule === rule);
 
     await openApp(`/check-in?${new URLSearchParams(linkWithPlan('/check-in', plan).params)}`);

@@ -21,16 +21,23 @@ interface Props extends Pick<Opening, 'rows' | 'points'> {
 export function Intro({ purpose, rows, points }: Props) {
   const t = useCheckInTexts();
   const language = useLanguage();
+  const typed = rows.filter((row) => !isFromBank(row));
 
   if (purpose === 'plan') {
     const isLeftToBank = rows.some(({ planned }) => planned?.kind === 'left-to-bank');
     const outcome = points && t(points.after === points.before ? 'plan.samePoints' : 'plan.points', points);
-    const text = [t('plan.intro'), outcome, isLeftToBank && t('plan.bankIntro')].filter(Boolean).join(' ');
+    const text = [
+      t('plan.intro'),
+      typed.some(hasEstimate) && t('plan.confirms'),
+      outcome,
+      isLeftToBank && t('plan.bankIntro'),
+    ]
+      .filter(Boolean)
+      .join(' ');
     return <Notice mood="warning" title={t('plan.title')} text={text} />;
   }
   if (purpose !== 'check') return <Text tone="secondary">{t(`intro.${purpose}`)}</Text>;
 
-  const typed = rows.filter((row) => !isFromBank(row));
   const day = lastChecked(typed.flatMap(({ stored }) => stored?.loan ?? []));
   return (
     <Text tone="secondary">

@@ -1,6 +1,7 @@
 import { formatKronor, LIMITS, parseAmount, type PartText, partTitle, sumOf } from '@mortgage-review/core';
 import { monthlyPaymentIn } from '@mortgage-review/core/schemas';
 import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue } from 'react';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +16,9 @@ import { PartCard } from './PartCard';
 import { RemovedCard } from './RemovedCard';
 import { useCheckInTexts } from './texts';
 import type { useRows } from './use-rows';
+
+/** The rest are drawn right after, so that 50 parts open as fast as three. */
+const FIRST_SCREENFUL = 6;
 
 interface Props {
   list: ReturnType<typeof useRows>;
@@ -42,6 +46,8 @@ export function PartList({ list, facts, purpose }: Props) {
   const { form, rows, kept, removals, heir, paidOff, actions } = list;
   const texts = useWatch({ control: form.control, name: 'parts' });
   const titleOf = useTitles(facts, kept, texts);
+  const plannedFirst = [...rows.filter((row) => row.planned), ...rows.filter((row) => !row.planned)];
+  const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
   const hasRoom = kept.length < LIMITS.openLoans;
   const debt = sumOf(kept, ({ id }) => Math.max(0, parseAmount(texts[id]?.balance ?? '') ?? 0));
 
@@ -79,7 +85,7 @@ export function PartList({ list, facts, purpose }: Props) {
       {paidOff.map(({ id }) => (
         <OpenableCard key={id} isOpen title={titleOf(id)} summary={t('part.paidOff')} />
       ))}
-      {rows.map(cardOf)}
+      {plannedFirst.slice(0, drawn).map(cardOf)}
       <View style={styles.foot}>
         {hasRoom ? (
           <Button variant="text" icon={Plus} label={t('add')} onPress={actions.add} style={styles.add} />

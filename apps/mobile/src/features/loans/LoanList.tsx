@@ -29,7 +29,12 @@ export const LoanList = memo(function LoanList() {
       <FirstFew items={loans}>
         {(few) => few.map((shown) => <LoanCard key={shown.loan.id} shown={shown} />)}
       </FirstFew>
-      <Button variant="outline" icon={Plus} label={t('list.add')} onPress={() => router.navigate('/loans/new')} />
+      <Button
+        variant="outline"
+        icon={Plus}
+        label={t('list.add')}
+        onPress={() => router.navigate('/loans/new')}
+      />
     </View>
   );
 });

@@ -22,14 +22,14 @@ export const en = {
     fixed: 'fixed until {{day}}',
     payment: 'You amortize {{amount}} a month.',
     fromBank: 'Fetched from the bank.',
-    paidOff:
-      'Paid off by our count, so it is closed when you confirm. If some debt is left, add it as a part.',
+    paidOff: 'Paid off by our count. If some debt is left, add it as a part.',
   },
   plan: {
     title: 'Save once the bank has agreed',
     intro: 'The change is filled in below. Correct it to what the bank gave you before you save.',
     points: 'As filled in, your score goes from {{before}} to {{after}}.',
     samePoints: 'As filled in, your score stays at {{before}}.',
+    confirms: 'Saving also confirms the other estimates below.',
     bankIntro: 'A loan that is fetched from the bank changes when the bank reports it.',
     field: {
       balance: 'Balance from {{before}} to {{after}}',

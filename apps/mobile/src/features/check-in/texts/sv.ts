@@ -24,14 +24,14 @@ export const sv: typeof en = {
     fixed: 'bunden till {{day}}',
     payment: 'Du amorterar {{amount}} i månaden.',
     fromBank: 'Hämtat från banken.',
-    paidOff:
-      'Avbetalad enligt vår beräkning, så den avslutas när du stämmer av. Finns det skuld kvar lägger du till den som en lånedel.',
+    paidOff: 'Avbetalad enligt vår beräkning. Finns det skuld kvar lägger du till den som en lånedel.',
   },
   plan: {
     title: 'Spara när banken har sagt ja',
     intro: 'Ändringen är ifylld nedan. Rätta den efter bankens besked innan du sparar.',
     points: 'Som den är ifylld går din poäng från {{before}} till {{after}}.',
     samePoints: 'Som den är ifylld ligger din poäng kvar på {{before}}.',
+    confirms: 'När du sparar bekräftar du också de andra uppskattningarna nedan.',
     bankIntro: 'Ett lån som hämtas från banken ändras när banken lämnar de nya uppgifterna.',
     field: {
       balance: 'Skuld från {{before}} till {{after}}',

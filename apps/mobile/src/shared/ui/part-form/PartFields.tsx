@@ -1,40 +1,16 @@
-import { formatDay, formatKronor, type Part, RATE_TYPES } from '@mortgage-review/core';
+import { formatDay, RATE_TYPES } from '@mortgage-review/core';
 
 import { useLanguage } from '../../lib/i18n';
-import { useEstimateText } from '../../lib/review';
 import { Segments } from '../components/Segments';
-import { AmountField, DayField, FieldRow, FormField, RateField, Select } from '../forms';
+import { DayField, FieldRow, FormField, RateField, Select } from '../forms';
 import { isFromBank } from './draft';
+import { FigureFields } from './FigureFields';
 import { LenderField } from './LenderField';
 import { NotedRow } from './NotedRow';
 import { PaymentFields } from './PaymentFields';
 import type { Section } from './sections';
 import { usePartTexts } from './texts';
 import { type PartProps, useChoice, useTextFields } from './use-part-field';
-
-function Figures(props: PartProps) {
-  const t = usePartTexts();
-  const language = useLanguage();
-  const estimateText = useEstimateText();
-  const field = useTextFields(props);
-
-  function whatWasStated(part: Part) {
-    const { balance, balanceDate } = part.loan;
-    const stated = { amount: formatKronor(balance), day: formatDay(balanceDate, language) };
-    // The question above the fields has told of an ended binding.
-    const rate = estimateText(part.estimate === 'binding-ended' ? { ...part, estimate: null } : part);
-    const lines = [part.balance !== balance && t('figures.paidSince', stated), rate];
-    return [...lines, part.estimate && t('figures.estimate')].filter(Boolean).join(' ');
-  }
-
-  const part = props.draft.stored?.part;
-  return (
-    <NotedRow note={part ? whatWasStated(part) : t('figures.hint')}>
-      <AmountField {...field('balance')} />
-      <RateField {...field('rate')} />
-    </NotedRow>
-  );
-}
 
 /** With `endedOn` it asks what that binding became. */
 function Terms({ endedOn, ...props }: PartProps & { endedOn?: string }) {
@@ -90,7 +66,7 @@ export function PartFields({
   return (
     <>
       {showsTerms && ended && <Terms {...props} endedOn={formatDay(ended, language)} />}
-      {isTyped && shows('figures') && <Figures {...props} />}
+      {isTyped && shows('figures') && <FigureFields {...props} />}
       {shows('payment') && <PaymentFields {...props} />}
       {showsTerms && !ended && <Terms {...props} />}
       {isTyped && shows('lender') && <LenderField {...props} />}

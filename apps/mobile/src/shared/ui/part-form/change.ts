@@ -22,12 +22,14 @@ function toSend(draft: PartDraft, { loanNumber, ...fields }: Partial<PartValues>
 /** Only what the user changed, so that a new name turns no estimate into a stated figure. */
 export function changeOf(draft: PartDraft, values: PartValues, wasTyped: WasTyped): LoanChange {
   if (!draft.stored) return toSend(draft, values);
-  const { loan, values: opened } = draft.stored;
+  const { loan, part, values: opened } = draft.stored;
   const change = changedFields(opened, values, wasTyped);
   if (!TERMS.some((field) => field in change)) return toSend(draft, change);
 
-  // New terms were given beside today's, so a binding or discount that has ended goes with them.
-  const outdated = TERMS.filter((field) => values[field] !== loan[field]);
+  // New terms were given beside the rate that was shown, so that is stated, and what has ended is cleared.
+  const outdated = TERMS.filter(
+    (field) => values[field] !== loan[field] || (field === 'rate' && part.estimate),
+  );
   return toSend(draft, { ...change, ...Object.fromEntries(outdated.map((field) => [field, values[field]])) });
 }
 

@@ -15,9 +15,12 @@ export const en = {
   },
   rateType: { floating: 'Floating', fixed: 'Fixed' },
   figures: {
-    hint: 'Enter the rate that you pay, after any discount.',
-    paidSince: 'The balance was {{amount}} on {{day}}.',
-    estimate: "Today's rate is our estimate.",
+    hint: 'Enter the rate that you pay today. If it has a discount that runs out, add that under More.',
+    was: 'Was {{balance}} at {{rate}} on {{balanceDay}}.',
+    wasApart: 'Was {{balance}} on {{balanceDay}}, and {{rate}} on {{rateDay}}.',
+    aged: "We estimate today's rate from the market.",
+    'binding-ended': "We estimate today's rate.",
+    'discount-ended': "The discount ended on {{day}}, so we estimate today's rate.",
   },
   terms: {
     hint: 'A three-month binding counts as floating.',

@@ -17,9 +17,12 @@ export const sv: typeof en = {
   },
   rateType: { floating: 'Rörlig (3 mån)', fixed: 'Bunden' },
   figures: {
-    hint: 'Ange räntan som du betalar, efter eventuell rabatt.',
-    paidSince: 'Skulden var {{amount}} den {{day}}.',
-    estimate: 'Dagens ränta är vår uppskattning.',
+    hint: 'Ange räntan som du betalar i dag. En rabatt som löper ut lägger du till under Mer.',
+    was: 'Var {{balance}} till {{rate}} den {{balanceDay}}.',
+    wasApart: 'Var {{balance}} den {{balanceDay}}, och {{rate}} den {{rateDay}}.',
+    aged: 'Vi uppskattar dagens ränta efter marknaden.',
+    'binding-ended': 'Vi uppskattar dagens ränta.',
+    'discount-ended': 'Rabatten gick ut den {{day}}, så vi uppskattar dagens ränta.',
   },
   terms: {
     hint: 'Tre månaders bindningstid räknas som rörlig ränta.',
