@@ -22,6 +22,8 @@ const nodeTest = (atOnce) => (files, testName) => ({
 
 const jest = (files, testName) => ({
   args: [
+    // Rendering makes much short-lived garbage. The workers inherit this.
+    '--max-semi-space-size=64',
     join(ROOT, 'node_modules/jest/bin/jest.js'),
     `--maxWorkers=${Math.min(CORES, files.length)}`,
     ...(testName ? [`--testNamePattern=${testName}`] : []),

@@ -1,6 +1,8 @@
 const UNTRANSPILED =
   'react-native|@react-native|expo|@expo|standard-navigation|@sentry|immer|react-redux|@reduxjs|@hookform|@standard-schema|i18next|react-i18next';
 
+const SCRIPT = '\\.[jt]sx?$';
+
 // West of Greenwich, a date that is mistaken for an instant shows as the day before.
 process.env.TZ = 'America/Chicago';
 
@@ -11,6 +13,12 @@ const project = (platform, files) => {
     testMatch: [`<rootDir>/__tests__/${files}.test.ts?(x)`],
     setupFiles: ['<rootDir>/__tests__/support/node-globals.js', ...preset.setupFiles],
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+    transform: {
+      ...preset.transform,
+      [SCRIPT]: ['<rootDir>/__tests__/support/transform.js', preset.transform[SCRIPT][1]],
+    },
+    // Jest's sandbox looks up each global slowly, and React reads these all the time.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED})`,
       ...preset.transformIgnorePatterns.slice(1),

@@ -37,6 +37,9 @@ process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
 // A dropdown opens only once it knows where it is.
 View.prototype.measureInWindow = (report) => report(16, 100, 300, 48);
 
+// React records a stack for each element that it creates, and Jest asks for 100 frames.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 15_000 });
 
 afterEach(dropOpenRequests);
