@@ -32,10 +32,11 @@ const expo = (...args: string[]) =>
     stdio: 'pipe',
   });
 
+const autolinking = (command: string, platform = 'android') =>
+  JSON.parse(expo(join(modules, 'expo/bin/autolinking'), command, '--platform', platform, '--json'));
+
 /** Gradle merges the manifest of each linked library into the app's. */
 function libraryManifests() {
-  const autolinking = (command: string) =>
-    JSON.parse(expo(join(modules, 'expo/bin/autolinking'), command, '--platform', 'android', '--json'));
   const folders = [
     ...autolinking('resolve').modules.flatMap(({ projects }) => projects.map(({ sourceDir }) => sourceDir)),
     ...Object.values(autolinking('react-native-config').dependencies).map(({ root }) =>
@@ -90,7 +91,10 @@ describe('the native projects', () => {
   });
 
   test('iOS asks for no protected resource and no remote push', () => {
-    assert.doesNotMatch(read(`${IOS}/Info.plist`), /UsageDescription|remote-notification/);
+    assert.doesNotMatch(
+      read(`${IOS}/Info.plist`),
+      /UsageDescription|remote-notification|UIFileSharingEnabled/,
+    );
     assert.doesNotMatch(read(`${IOS}/MortgageReview.entitlements`), /<key>/);
   });
 
@@ -100,6 +104,21 @@ describe('the native projects', () => {
     assert.match(plistValue('UIBackgroundModes'), />processing</);
     assert.match(read(`${IOS}/Info.plist`), /RCTAsyncStorageExcludeFromBackup<\/key>\s*<true/);
     assert.match(read(`${IOS}/Info.plist`), /NSAllowsArbitraryLoads<\/key>\s*<false/);
+  });
+
+  test('iOS starts the app in a scene, without which the iOS 27 SDK ends it at launch', () => {
+    assert.match(plistValue('UISceneDelegateClassName'), />EXExpoAppSceneDelegate</);
+    const appDelegate = read(`${IOS}/AppDelegate.swift`);
+    assert.match(appDelegate, /ExpoAppDelegate, ExpoReactNativeFactoryProvider/);
+    assert.doesNotMatch(appDelegate, /startReactNative/);
+  });
+
+  test('Sentry’s native code is not linked', () => {
+    for (const platform of ['ios', 'android']) {
+      const linked = Object.keys(autolinking('react-native-config', platform).dependencies);
+      assert.ok(linked.includes('react-native-svg'), platform);
+      assert.ok(!linked.includes('@sentry/react-native'), platform);
+    }
   });
 
   test('iOS has our icon and splash', () => {

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 
 export const ROOT = join(import.meta.dirname, '..');
 export const APP = join(ROOT, 'apps/mobile');
+export const EXPO = join(ROOT, 'node_modules/expo/bin/cli');
 
 const NO_CALLS_HOME = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', SENTRYCLI_SKIP_DOWNLOAD: '1' };
 const environment = () => ({ ...process.env, ...NO_CALLS_HOME });

@@ -2,10 +2,10 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
 
-import { node, ROOT } from './run.js';
+import { EXPO, node } from './run.js';
 
 export const expoExport = (project, folder, ...options) =>
-  node([join(ROOT, 'node_modules/expo/bin/cli'), 'export', '--output-dir', folder, ...options], project);
+  node([EXPO, 'export', '--output-dir', folder, ...options], project);
 
 /** An Expo app's web build, with a .br and a .gz beside each file that gains from it. */
 export function exportWeb(project, folder) {

@@ -17,7 +17,7 @@ const run = (cwd, command, ...args) =>
 async function assertInstalls(t, source) {
   const folder = scratchFolder(t);
   writeFileSync(join(folder, 'package.json'), JSON.stringify({ allowScripts: { 'better-sqlite3': true } }));
-  run(folder, 'npm', 'install', '--prefer-offline', source);
+  run(folder, 'npm', 'install', '--prefer-offline', '--engine-strict', source);
 
   const tools = ['expo', 'react', 'react-native', 'metro', 'esbuild', 'tsx', 'typescript'];
   const isInstalled = (name) => existsSync(join(folder, 'node_modules', name));

@@ -1,6 +1,6 @@
 let reporter: Promise<((error: unknown) => void) | null> = Promise.resolve(null);
 
-/** The setting is tested where it stands, so that a build with no DSN leaves the SDK out. */
+/** The setting is tested where it stands, so that a build with no DSN leaves Sentry's JavaScript out. */
 export function startCrashReports(): void {
   if (process.env.EXPO_PUBLIC_SENTRY_DSN) {
     const dsn = process.env.EXPO_PUBLIC_SENTRY_DSN;

@@ -9,7 +9,7 @@ export function startSentry(dsn: string): (error: unknown) => void {
   init({
     dsn,
     release: `mortgage-review-${Platform.OS}@${Constants.expoConfig?.version}`,
-    // Native crash reports would bypass beforeSend.
+    // Native crash reports would bypass beforeSend, so package.json also keeps the native SDK from being linked.
     enableNative: false,
     enableNativeNagger: false,
     enableAutoSessionTracking: false,
