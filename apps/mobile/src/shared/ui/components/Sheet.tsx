@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useCommonTexts } from '@/shared/lib/i18n';
@@ -27,13 +27,18 @@ export function Sheet({ visible, title, onClose, dialog, children }: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // On an iPhone a modal is otherwise held upright.
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       // On the web a modal gets its role and holds the focus only once its animation has ended.
       animationType={Platform.OS === 'web' ? 'none' : 'fade'}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <View style={[styles.frame, { paddingTop: top + space.xl }, dialog && styles.dialogFrame]}>
-        <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.frame, { paddingTop: top + space.xl }, dialog && styles.dialogFrame]}
+      >
+        <Pressable aria-hidden role="none" tabIndex={-1} style={styles.scrim} onPress={onClose} />
         <View style={[styles.panel, dialog ? styles.dialog : { paddingBottom: bottom }]}>
           <View style={styles.head}>
             <Text variant="figure" heading={2} style={styles.title}>

@@ -1,18 +1,22 @@
-import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useId, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { Keyboard, StatusBar, StyleSheet } from 'react-native';
 import { Dropdown } from 'react-native-element-dropdown';
 
 import { FieldFrame } from '../components/FieldFrame';
-import { Text } from '../components/Text';
 import { colors, radius, space, TEXT_STYLES } from '../theme';
 import type { SelectProps } from './select-props';
+import { SelectOption } from './SelectOption';
+import { SpokenSelect } from './SpokenSelect';
+import { useScreenReader } from './use-screen-reader';
 
 /** A longer list opens in the middle of the screen, where it has room. */
 const LONGEST_BELOW_FIELD = 4;
 
-export function Select<Value extends string>({
+// The library adds Android's status bar to a position that already includes it.
+const backInPlace = () => ({ transform: [{ translateY: -(StatusBar.currentHeight ?? 0) }] });
+
+function DropdownSelect<Value extends string>({
   options,
   value,
   onChange,
@@ -41,27 +45,23 @@ export function Select<Value extends string>({
         }}
         onBlur={() => setOpen(false)}
         style={styles.field}
-        containerStyle={styles.list}
+        containerStyle={[styles.list, backInPlace()]}
         selectedTextStyle={[TEXT_STYLES.input, styles.chosen]}
         activeColor={colors.tint}
         renderRightIcon={() => <ChevronDown size={20} color={colors.secondary} />}
-        renderItem={(option, selected) => (
-          <View style={styles.option}>
-            <Text variant="input" style={styles.optionLabel}>
-              {option.label}
-            </Text>
-            {selected && <Check size={18} color={colors.navy} />}
-          </View>
-        )}
+        renderItem={({ label }, selected) => <SelectOption label={label} selected={selected} />}
       />
     </FieldFrame>
   );
+}
+
+/** The dropdown wraps its list in two accessible views, which hide the options from VoiceOver. */
+export function Select<Value extends string>(props: SelectProps<Value>) {
+  return useScreenReader() ? <SpokenSelect {...props} /> : <DropdownSelect {...props} />;
 }
 
 const styles = StyleSheet.create({
   field: { flex: 1, paddingHorizontal: space.md },
   chosen: { paddingVertical: space.md },
   list: { overflow: 'hidden', borderRadius: radius.input, borderColor: colors.hairline },
-  option: { flexDirection: 'row', alignItems: 'center', padding: space.md },
-  optionLabel: { flex: 1 },
 });
