@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { renderRouter } from 'expo-router/testing-library';
 
+import { writeToken } from '@/shared/lib/session';
+
 import { startClock } from './clock';
 import { device } from './device';
 import { dropOpenRequests } from './network';
@@ -42,7 +44,7 @@ export async function restartApp(url = '/') {
 /** A new user whose session is already on the phone. Call it before `openApp`. */
 export async function signIn(email?: string) {
   const user = await createUser(email);
-  device.keychain.set('session-token', user.token);
+  await writeToken(user.token);
   return user;
 }
 
