@@ -15,14 +15,19 @@ const FLAGS = [
   '--disable-sync',
 ];
 
-export function launchChromium(): Promise<Browser> {
+function launchOptions() {
   const onPath = (process.env.PATH ?? '')
     .split(delimiter)
     .flatMap((folder) => NAMES.map((name) => join(folder, name)));
   const executablePath = process.env.CHROMIUM_PATH || onPath.find((file) => existsSync(file));
   assert.ok(executablePath, 'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
-  return chromium.launch({ executablePath, args: FLAGS });
+  return { executablePath, args: FLAGS };
 }
+
+export const launchChromium = (): Promise<Browser> => chromium.launch(launchOptions());
+
+/** An ordinary window, with its profile in `folder`. */
+export const launchProfile = (folder: string) => chromium.launchPersistentContext(folder, launchOptions());
 
 export interface PageOptions {
   token?: string;

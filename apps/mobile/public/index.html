@@ -2,8 +2,13 @@
 <html lang="sv">
   <head>
     <meta charset="utf-8" />
-    <meta name="viewport" content="width=device-width, initial-scale=1, interactive-widget=resizes-content" />
+    <meta
+      name="viewport"
+      content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
+    />
     <title>%WEB_TITLE%</title>
+    <link rel="manifest" href="/manifest.json" />
+    <link rel="apple-touch-icon" href="/apple-touch-icon.png" />
     <style>
       html,
       body,
@@ -17,10 +22,6 @@
       }
       #root {
         display: flex;
-      }
-      /* The toast library's empty boxes would take the taps meant for Save and the tabs. */
-      #toasts * {
-        pointer-events: none !important;
       }
       :focus-visible {
         outline: 2px solid #00668a;
