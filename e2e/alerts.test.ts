@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
-import { startProduct } from './support';
+import { assertAccessible, eventually, startProduct } from './support';
 
 const product = await startProduct();
 
@@ -38,6 +38,39 @@ test(
       await older.dispatchEvent('click', {}, { timeout: 50 }).catch(() => {});
     }
     assert.ok((await page.getByText(/^Alert \d+\.$/).count()) < 300);
-    assert.ok(alerts.every(({ read }) => read));
+    await eventually(() => alerts.every(({ read }) => read), 'The mark on every alert');
   },
 );
+
+test('a hidden tab on Android notifies through the service worker, and a tap opens the target', async (t) => {
+  const { page, api, loans } = await product.openSignedIn(t, { loans: [{}] });
+  await page.context().grantPermissions(['notifications']);
+  await page.evaluate('navigator.serviceWorker.ready.then(() => {})');
+  await page.addInitScript(`
+    Object.defineProperty(document, 'hidden', { value: true });
+    Notification = new Proxy(Notification, { construct() { throw new TypeError('Illegal constructor'); } });`);
+  await api('PUT', `/loans/${loans[0].id}`, { rateType: 'fixed', bindingEnd: '2027-03-07' });
+  await page.reload();
+
+  const [worker] = page.context().serviceWorkers();
+  const titles = () =>
+    worker.evaluate('registration.getNotifications().then((all) => all.map((it) => it.title))');
+  assert.equal(await eventually(async () => (await titles())[0]), 'A binding ends soon');
+
+  // The browser lets only its own event wait, and only a real tap take the focus.
+  await worker.evaluate(`registration.getNotifications().then(([notification]) => {
+    const tap = new NotificationEvent('notificationclick', { notification });
+    dispatchEvent(Object.assign(tap, { waitUntil: (work) => work.catch(() => {}) }));
+  })`);
+  await page.waitForURL(/rate-decision/);
+  await eventually(async () => (await titles()).length === 0, 'An empty tray');
+});
+
+test('a browser with no notifications says so, and points to no setting', async (t) => {
+  const { page } = await product.openSignedIn(t);
+  await page.addInitScript('delete window.Notification');
+  await page.goto('/profile');
+  await page.getByText('This browser shows no notifications').waitFor();
+  assert.equal(await page.getByText(/Enable in settings|Allow notifications/).count(), 0);
+  await assertAccessible(page);
+});

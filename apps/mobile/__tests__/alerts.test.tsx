@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { Linking } from 'react-native';
 
 import { checkAlertsInBackground } from '@/features/alerts';
-import { pushControls } from '@/shared/lib/push/on-demand';
 
 import {
   act,
@@ -14,12 +13,14 @@ import {
   press,
   restartApp,
   screen,
+  setOnline,
   signIn,
   START,
   storedText,
   waitFor,
 } from './support';
 import { returnToApp } from './support/foreground';
+import { pushControls } from './support/push';
 
 const ENDING_SOON = { rateType: 'fixed', bindingEnd: '2027-03-07' };
 const { device } = pushControls;
@@ -61,6 +62,26 @@ test('a closed app is told by the background task, and a tap opens the target fr
   await waitFor(() => expect(currentPath()).toBe('/rate-decision'));
   await press('Back');
   await waitFor(() => expect(currentPath()).toBe('/'));
+});
+
+test('an alert that could not be shown is shown at the next check', async () => {
+  Object.assign(device, { permission: 'granted', isBroken: true });
+  await (await signIn()).addLoan(ENDING_SOON);
+  await expect(pushControls.wake()).rejects.toThrow('Not shown');
+  device.isBroken = false;
+  await pushControls.wake();
+  expect(device.shown).toHaveLength(1);
+});
+
+test('the list can be read offline, though it was never opened online', async () => {
+  const user = await signIn();
+  await user.addLoan(ENDING_SOON);
+  await openApp();
+  await screen.findByRole('button', { name: 'Alerts, some unread' });
+  setOnline(false);
+  await restartApp('/alerts');
+  expect(await screen.findByText(/ends on 7 March 2027/)).toBeOnTheScreen();
+  expect(await user.call('GET', '/notifications')).toMatchObject([{ read: false }]);
 });
 
 test('permission is not asked for before there is a loan', async () => {

@@ -1,6 +1,6 @@
 import { Linking } from 'react-native';
 
-import { pushControls } from '@/shared/lib/push/on-demand';
+import { pushControls } from './support/push';
 
 import { act, currentPath, openApp, press, screen, setClock, signIn, waitFor } from './support';
 import { bank, connectBank } from './support/bank';

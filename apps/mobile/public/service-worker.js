@@ -1,5 +1,5 @@
-// Opens the app when the server cannot be reached. It only reads the cache, which src/shell/offline-copy.web.ts
-// fills with the built files. No call to the API passes through here.
+// Opens the app when the server cannot be reached, and at a tap on a notification. It only reads the cache, which
+// src/shell/offline-copy.web.ts fills with the built files. No call to the API passes through here.
 const PATIENCE_MS = 4000;
 const BUILT_FILE = /^\/(_expo|assets)\//;
 const NOT_THE_APP = /^\/(api|demo-bank)(\/|$)/;
@@ -27,4 +27,17 @@ self.addEventListener('fetch', (event) => {
   if (request.mode === 'navigate') event.respondWith(page(request));
   else if (BUILT_FILE.test(pathname))
     event.respondWith(stored(request).then((copy) => copy ?? fetch(request)));
+});
+
+/** Takes a tapped notification to the open app, or opens the app on its page. */
+async function openApp(message) {
+  const [app] = await self.clients.matchAll({ type: 'window', includeUncontrolled: true });
+  if (!app) return self.clients.openWindow(message.path);
+  app.postMessage(message);
+  return app.focus();
+}
+
+self.addEventListener('notificationclick', (event) => {
+  event.notification.close();
+  event.waitUntil(openApp(event.notification.data));
 });

@@ -29,7 +29,7 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: async (key, value) => void mockDevice.keychain.set(key, value),
   deleteItemAsync: async (key) => void mockDevice.keychain.delete(key),
 }));
-jest.mock('@/shared/lib/push/service', () => ({ push: require('@/shared/lib/push/on-demand').onDemandPush }));
+jest.mock('@/shared/lib/push/service', () => ({ push: require('./push').onDemandPush }));
 
 Object.assign(globalThis, globalThis.nodeNetworking, { fetch: deviceFetch });
 process.env.EXPO_PUBLIC_API_URL = SERVER_URL;
@@ -55,10 +55,6 @@ beforeEach(async () => {
 // Answers arrive from a real server whenever they do, which no act() can enclose.
 const logError = console.error;
 console.error = (...message) => String(message[0]).includes('not wrapped in act') || logError(...message);
-
-// The toast library still uses React Native's own SafeAreaView.
-const logWarning = console.warn;
-console.warn = (...message) => String(message[0]).startsWith('SafeAreaView') || logWarning(...message);
 
 // RTK Query tidies its cache a minute later, which would keep Jest waiting.
 const timers = new Set();

@@ -30,7 +30,8 @@ function SessionDelivery() {
 
   const mayDeliver = permission !== undefined && !isUnasked;
   useEffect(() => {
-    if (alerts && mayDeliver) void deliverAlerts(async () => alerts);
+    // What cannot be shown now is still new at the next check.
+    if (alerts && mayDeliver) deliverAlerts(async () => alerts).catch(() => undefined);
   }, [alerts, mayDeliver]);
 
   useEffect(() => push.onOpen(({ path }) => router.navigate(path)), []);

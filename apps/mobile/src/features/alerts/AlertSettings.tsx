@@ -65,6 +65,7 @@ export function AlertSettings() {
         ))}
       </Rows>
       {permission === 'denied' && <Denied />}
+      {permission === 'unavailable' && <Notice text={t('settings.unavailable')} />}
       {permission === 'undetermined' && (
         <Button variant="outline" label={t('settings.allow')} onPress={() => register(null)} />
       )}

@@ -5,14 +5,14 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { usePages } from '@/shared/lib/api';
 import { formatMoment, useLanguage } from '@/shared/lib/i18n';
-import { Blank, Button, Card, colors, ListScreen, Loaded, space, Tag, Text } from '@/shared/ui';
+import { Blank, Card, colors, ListScreen, Loaded, space, Tag, Text } from '@/shared/ui';
 
+import { alertsApi, useNewestAlerts } from './api';
 import { targetOf } from './target';
 import { useAlertTexts } from './texts';
-import { useAlertHistory } from './use-alert-history';
-
-const OLDER = 'older';
+import { useReading } from './use-reading';
 
 const AlertCard = memo(function AlertCard({ alert, isNew }: { alert: UserNotification; isNew: boolean }) {
   const t = useAlertTexts();
@@ -33,25 +33,16 @@ const AlertCard = memo(function AlertCard({ alert, isNew }: { alert: UserNotific
 
 export function AlertsScreen() {
   const t = useAlertTexts();
-  const { newest, alerts, isNew, hasOlder, loadOlder, loadingOlder } = useAlertHistory();
+  const newest = useNewestAlerts();
+  const { pages, rows, more } = usePages(newest, alertsApi.endpoints.getAlertPages);
+  const isNew = useReading(pages);
   return (
-    <ListScreen<UserNotification | typeof OLDER>
+    <ListScreen
       title={t('title')}
-      data={hasOlder ? [...alerts, OLDER] : alerts}
-      keyExtractor={(item) => (item === OLDER ? item : item.id)}
-      renderItem={({ item }) =>
-        item === OLDER ? (
-          <Button
-            variant="outline"
-            label={t('older')}
-            busy={loadingOlder}
-            disabled={newest.offline}
-            onPress={loadOlder}
-          />
-        ) : (
-          <AlertCard alert={item} isNew={isNew(item)} />
-        )
-      }
+      data={rows}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <AlertCard alert={item} isNew={isNew(item)} />}
+      more={more && { ...more, label: t('older') }}
       ListEmptyComponent={
         <Loaded answer={newest}>
           {() => <Blank icon={Bell} title={t('empty.title')} message={t('empty.message')} />}

@@ -1,9 +1,8 @@
 import type { UserNotification } from '@mortgage-review/core';
 
-import { api, useAnswer } from '@/shared/lib/api';
+import { api, type Before, pagesOf, useAnswer } from '@/shared/lib/api';
 
 export const ALERTS_PATH = '/notifications';
-export const PAGE_SIZE = 100;
 
 export const alertsApi = api.injectEndpoints({
   endpoints: (build) => ({
@@ -12,9 +11,10 @@ export const alertsApi = api.injectEndpoints({
       query: () => ALERTS_PATH,
       providesTags: ['Notifications', 'Overview'],
     }),
-    // A mutation, so that old pages stay out of the offline cache.
-    fetchAlertsBefore: build.mutation<UserNotification[], string>({
-      query: (before) => ({ url: ALERTS_PATH, params: { before } }),
+    // Not tagged Notifications, or each page that is marked as read would fetch all the pages again.
+    getAlertPages: build.infiniteQuery<UserNotification[], void, Before>({
+      ...pagesOf(ALERTS_PATH),
+      providesTags: ['Overview'],
     }),
     markAlertsRead: build.mutation<void, string[]>({
       query: (ids) => ({ url: `${ALERTS_PATH}/read`, method: 'POST', body: { ids } }),

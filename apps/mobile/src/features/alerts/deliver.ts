@@ -1,13 +1,12 @@
-import type { UserNotification } from '@mortgage-review/core';
+import { PAGE_SIZE, type UserNotification } from '@mortgage-review/core';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { currentLanguage } from '@/shared/lib/i18n';
 import { push } from '@/shared/lib/push';
 
-import { PAGE_SIZE } from './api';
-import { en } from './en';
-import { sv } from './sv';
 import { targetOf } from './target';
+import { en } from './texts/en';
+import { sv } from './texts/sv';
 
 const KEY = 'delivered-alerts';
 
@@ -31,15 +30,16 @@ export const deliverAlerts = (fetchAlerts: () => Promise<UserNotification[]>): P
     const fresh = alerts.filter(({ id, read }) => !read && !delivered.includes(id));
     if (fresh.length === 0) return;
 
-    const ids = [...fresh.map(({ id }) => id), ...delivered].slice(0, 2 * PAGE_SIZE);
-    await AsyncStorage.setItem(KEY, ids.join(' '));
-
     // The server's own text holds rates and the bank's words, so it stays off the lock screen.
     const texts = { en, sv }[currentLanguage()];
     for (const alert of fresh.slice(0, MOST_AT_ONCE).reverse()) {
       const path = targetOf(alert) ?? '/alerts';
       await push.show({ id: alert.id, title: texts.type[alert.type], body: texts.pushBody, path });
     }
+
+    // Last, so that what could not be shown is tried again. A repeat replaces the notification with its id.
+    const ids = [...fresh.map(({ id }) => id), ...delivered].slice(0, 2 * PAGE_SIZE);
+    await AsyncStorage.setItem(KEY, ids.join(' '));
   });
 
 export const forgetAlerts = (): Promise<void> =>

@@ -11,4 +11,5 @@ export {
   useProfile,
   useServerInfo,
 } from './hooks';
+export { type Before, pagesOf, usePages } from './pages';
 export { offlineChanged, offlineSlice } from './reachability';

@@ -1,2 +1,2 @@
 export { push } from './service';
-export type { PushMessage, PushPermission } from './types';
+export type { PushMessage, PushPath, PushPermission } from './types';

@@ -1,13 +1,15 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as BackgroundTask from 'expo-background-task';
 import * as Notifications from 'expo-notifications';
 import * as TaskManager from 'expo-task-manager';
 
 import { forgetInstallToken, installToken } from './install-token';
-import type { PushMessage, PushService } from './types';
+import type { PushMessage, PushPath, PushService } from './types';
 
 const TASK = 'check-alerts';
 const MINUTES_BETWEEN_CHECKS = 60;
 const CHANNEL = 'alerts';
+const HAS_ASKED = 'asked-for-notifications';
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -23,7 +25,7 @@ const toMessage = ({ request: { identifier, content } }: Notifications.Notificat
   id: identifier,
   title: content.title ?? '',
   body: content.body ?? '',
-  path: String(content.data?.path ?? '/'),
+  path: (content.data?.path ?? '/') as PushPath,
 });
 
 /** The phone's service: local notifications, fed by a background task when the system allows one. */
@@ -34,13 +36,19 @@ export const push: PushService = {
       name: 'Mortgage Review',
       importance: Notifications.AndroidImportance.HIGH,
     });
-    const { granted } = await Notifications.requestPermissionsAsync();
-    if (!granted) return null;
+    const { status } = await Notifications.requestPermissionsAsync();
+    await AsyncStorage.setItem(HAS_ASKED, 'yes');
+    if (status !== 'granted') return null;
     await BackgroundTask.registerTaskAsync(TASK, { minimumInterval: MINUTES_BETWEEN_CHECKS });
     return installToken();
   },
 
-  permission: async () => (await Notifications.getPermissionsAsync()).status,
+  async permission() {
+    const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+    // Android 13 and later give the same answer before the first question as after one refusal.
+    const mayBeUnasked = status === 'denied' && !granted && canAskAgain;
+    return mayBeUnasked && !(await AsyncStorage.getItem(HAS_ASKED)) ? 'undetermined' : status;
+  },
 
   async show({ id, title, body, path }) {
     await Notifications.scheduleNotificationAsync({

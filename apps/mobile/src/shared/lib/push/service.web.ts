@@ -1,16 +1,17 @@
 import { createHandlers } from './handlers';
 import { forgetInstallToken, installToken } from './install-token';
-import type { PushService } from './types';
+import type { PushMessage, PushService } from './types';
 
 const MS_BETWEEN_CHECKS = 15 * 60_000;
 
 const received = createHandlers();
-const opened = createHandlers();
-const onScreen = new Set<Notification>();
 
-// Safari on an iPhone has no Notification in an ordinary tab.
-const hasNotifications = () => 'Notification' in window;
+// Safari on an iPhone has no Notification until the app is on the home screen.
+const hasNotifications = () => 'Notification' in window && 'serviceWorker' in navigator;
 const isGranted = () => hasNotifications() && Notification.permission === 'granted';
+
+// A phone's browser lets only a service worker notify.
+const notifier = async () => (isGranted() ? navigator.serviceWorker.getRegistration() : undefined);
 
 /** The browser's service: a tab in sight tells the app, and one in the background notifies the system. */
 export const push: PushService = {
@@ -20,25 +21,33 @@ export const push: PushService = {
   },
 
   async permission() {
-    if (!hasNotifications()) return 'denied';
+    if (!hasNotifications()) return 'unavailable';
     return Notification.permission === 'default' ? 'undetermined' : Notification.permission;
   },
 
   async show(message) {
+    if (document.hidden && isGranted()) {
+      const worker = await notifier();
+      if (!worker) throw new Error('The service worker is not registered yet');
+      await worker.showNotification(message.title, {
+        body: message.body,
+        icon: '/icon-192.png',
+        tag: message.id,
+        data: message,
+      });
+    }
     received.emit(message);
-    if (!document.hidden || !isGranted()) return;
-    const notification = new Notification(message.title, { body: message.body, tag: message.id });
-    onScreen.add(notification);
-    notification.onclose = () => onScreen.delete(notification);
-    notification.onclick = () => {
-      window.focus();
-      notification.close();
-      opened.emit(message);
-    };
   },
 
   onReceive: received.add,
-  onOpen: opened.add,
+
+  onOpen(handler) {
+    if (!hasNotifications()) return () => {};
+    // public/service-worker.js sends back the message that was tapped.
+    const open = ({ data }: MessageEvent<PushMessage>) => handler(data);
+    navigator.serviceWorker.addEventListener('message', open);
+    return () => navigator.serviceWorker.removeEventListener('message', open);
+  },
 
   inBackground(work) {
     setInterval(() => {
@@ -48,7 +57,8 @@ export const push: PushService = {
   },
 
   async unregister() {
-    onScreen.forEach((notification) => notification.close());
     await forgetInstallToken();
+    const shown = await (await notifier())?.getNotifications();
+    shown?.forEach((notification) => notification.close());
   },
 };

@@ -1,3 +1,7 @@
+import type { Href } from 'expo-router';
+
+export type PushPath = Extract<Href, string>;
+
 export interface PushMessage {
   /** The id of the server's Notification. */
   id: string;
@@ -5,10 +9,11 @@ export interface PushMessage {
   title: string;
   body: string;
   /** The route that a tap opens. */
-  path: string;
+  path: PushPath;
 }
 
-export type PushPermission = 'granted' | 'denied' | 'undetermined';
+/** `unavailable` is a browser that has no notifications to allow. */
+export type PushPermission = 'granted' | 'denied' | 'undetermined' | 'unavailable';
 export type PushHandler = (message: PushMessage) => void;
 type Unsubscribe = () => void;
 
@@ -17,6 +22,7 @@ export interface PushService {
   register(): Promise<string | null>;
   /** Never asks. */
   permission(): Promise<PushPermission>;
+  /** Fails if the message should have been shown and was not. */
   show(message: PushMessage): Promise<void>;
   /** A message arrived while the app was running. */
   onReceive(handler: PushHandler): Unsubscribe;

@@ -24,6 +24,7 @@ export const sv: typeof en = {
     allow: 'Tillåt notiser',
     enable: 'Aktivera i inställningar',
     denied: 'Notiser är avstängda för appen på den här enheten. De visas ändå i listan.',
+    unavailable: 'Den här webbläsaren visar inga notiser. De visas ändå i listan.',
     deniedInBrowser:
       'Notiser är avstängda i webbläsarens inställningar för den här sidan. De visas ändå i listan.',
   },

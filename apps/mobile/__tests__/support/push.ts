@@ -1,10 +1,12 @@
-import { createHandlers } from './handlers';
-import type { PushMessage, PushPermission, PushService } from './types';
+import { createHandlers } from '@/shared/lib/push/handlers';
+import type { PushMessage, PushPermission, PushService } from '@/shared/lib/push/types';
 
 interface Device {
   permission: PushPermission;
   /** What the user says when asked. */
   answer: 'granted' | 'denied';
+  /** Makes `show` fail. */
+  isBroken: boolean;
   shown: PushMessage[];
   launchingTap: PushMessage | null;
 }
@@ -12,6 +14,7 @@ interface Device {
 const newDevice = (): Device => ({
   permission: 'undetermined',
   answer: 'granted',
+  isBroken: false,
   shown: [],
   launchingTap: null,
 });
@@ -21,7 +24,6 @@ const opened = createHandlers();
 const device = newDevice();
 let backgroundWork = async () => {};
 
-/** The service for tests. */
 export const onDemandPush: PushService = {
   async register() {
     if (device.permission === 'undetermined') device.permission = device.answer;
@@ -32,6 +34,7 @@ export const onDemandPush: PushService = {
 
   async show(message) {
     if (device.permission !== 'granted') return;
+    if (device.isBroken) throw new Error('Not shown');
     device.shown.push(message);
     received.emit(message);
   },

@@ -22,6 +22,7 @@ export const en = {
     allow: 'Allow notifications',
     enable: 'Enable in settings',
     denied: 'Notifications are turned off for the app on this device. Alerts still appear in the list.',
+    unavailable: 'This browser shows no notifications. Alerts still appear in the list.',
     deniedInBrowser:
       'Notifications are turned off in the browser’s settings for this site. Alerts still appear in the list.',
   },
