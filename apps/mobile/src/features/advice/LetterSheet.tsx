@@ -30,7 +30,7 @@ export function LetterSheet({ card, context, onClose }: Props) {
 
   return (
     <Sheet visible title={t('action.writeToBank')} onClose={onClose}>
-      <Text tone="secondary">{t('letter.intro')}</Text>
+      <Text tone="secondary">{t(letters.length > 1 ? 'letter.several' : 'letter.intro')}</Text>
       {letters.map(({ lender, text }, at) => {
         const worked = copy?.at === at ? copy.worked : undefined;
         const label = t(worked ? 'letter.copied' : 'letter.copy');

@@ -11,7 +11,13 @@ import { LinksCard } from '@/shared/ui/review';
 
 import { useOverviewTexts } from './texts';
 
-export function Links({ context: { review, facts } }: { context: ReviewContext }) {
+interface Props {
+  context: ReviewContext;
+  /** False when the next step leads there already. */
+  offersCheck: boolean;
+}
+
+export function Links({ context: { review, facts }, offersCheck }: Props) {
   const t = useOverviewTexts();
   const shared = useReviewTexts();
   const language = useLanguage();
@@ -23,16 +29,18 @@ export function Links({ context: { review, facts } }: { context: ReviewContext }
 
   return (
     <LinksCard>
-      <MenuRow
-        icon={ClipboardCheck}
-        label={shared('checkFigures')}
-        description={
-          checked === facts.today
-            ? t('checkedToday')
-            : t('lastChecked', { day: formatDay(checked, language) })
-        }
-        onPress={() => router.push('/check-in')}
-      />
+      {offersCheck && (
+        <MenuRow
+          icon={ClipboardCheck}
+          label={shared('checkFigures')}
+          description={
+            checked === facts.today
+              ? t('checkedToday')
+              : t('lastChecked', { day: formatDay(checked, language) })
+          }
+          onPress={() => router.push('/check-in')}
+        />
+      )}
       <MenuRow icon={ChartLine} {...words('overTime')} onPress={() => router.push('/over-time')} />
       <MenuRow icon={SlidersHorizontal} {...words('whatIf')} onPress={() => router.push('/what-if')} />
     </LinksCard>

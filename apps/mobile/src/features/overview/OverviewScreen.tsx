@@ -54,7 +54,7 @@ function Mortgage({ context }: { context: ReviewContext }) {
       <ScoreCard context={context} />
       <AfterFirstPaint>
         {nextStep && <AdviceCardView key={nextStep.rule} card={nextStep} context={context} prominent />}
-        <Links context={context} />
+        <Links context={context} offersCheck={nextStep?.rule !== 'rate.update'} />
         <KeyFigures context={context} />
         <LoanList />
         <Disclaimer />

@@ -18,7 +18,9 @@ export function ScoreCard({ context: { review, facts } }: { context: ReviewConte
   return (
     <Card raised testID="score-card" style={styles.card}>
       <View style={styles.head}>
-        <ScoreRing total={review.score.total} />
+        <View style={styles.ring}>
+          <ScoreRing total={review.score.total} />
+        </View>
         <View style={styles.figures}>
           <Figure label={shared('totalDebt')} value={formatKronor(review.totalDebt)} />
           <Figure
@@ -47,9 +49,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.md,
+    gap: space.sm,
   },
+  ring: { flexGrow: 1 },
   // Large text takes the whole width, below the ring.
-  figures: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(118), gap: space.xs },
+  figures: { flexGrow: 3, flexShrink: 1, flexBasis: scalable(140), gap: space.xs },
 });

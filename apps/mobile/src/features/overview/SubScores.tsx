@@ -58,7 +58,8 @@ export function SubScores({ review }: { review: Review }) {
           >
             <View style={styles.line}>
               <Text variant="strong" style={styles.name}>
-                {shared(`category.${category}`)} <Text variant="caption">{summaries[category]}</Text>
+                {`${shared(`category.${category}`)}\u2002`}
+                <Text variant="caption">{summaries[category]}</Text>
               </Text>
               <Text variant="strong" tone={isEstimate ? 'warning' : 'navy'}>
                 {`${isEstimate ? '≈\u00a0' : ''}${points} `}

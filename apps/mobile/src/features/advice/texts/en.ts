@@ -26,6 +26,7 @@ export const en = {
   },
   letter: {
     intro: "Send this in your bank's app, or use it when you call.",
+    several: "There is one letter for each lender. Send it in that bank's app, or use it when you call.",
     to: 'To {{lender}}',
     toYourBank: 'To your bank',
     copy: 'Copy text',

@@ -28,6 +28,8 @@ export const sv: typeof en = {
   },
   letter: {
     intro: 'Skicka texten i bankens app, eller ha den som stöd när du ringer.',
+    several:
+      'Här finns ett brev till varje långivare. Skicka det i bankens app, eller ha det som stöd när du ringer.',
     to: 'Till {{lender}}',
     toYourBank: 'Till din bank',
     copy: 'Kopiera texten',

@@ -19,6 +19,6 @@ export const en = {
   withinAYear: 'within a year',
   lastChecked: 'Last checked on {{day}}',
   checkedToday: 'Checked today',
-  overTime: { label: 'Over time', description: 'What is coming, and how your score has moved' },
+  overTime: { label: 'Over time', description: 'What is coming, and what has been' },
   whatIf: { label: 'What if', description: 'Try another rate or payment' },
 };

@@ -21,6 +21,6 @@ export const sv: typeof en = {
   withinAYear: 'inom ett år',
   lastChecked: 'Senast avstämt den {{day}}',
   checkedToday: 'Avstämt i dag',
-  overTime: { label: 'Över tid', description: 'Vad som väntar, och hur poängen har ändrats' },
+  overTime: { label: 'Över tid', description: 'Vad som väntar och vad som hänt' },
   whatIf: { label: 'Räkna själv', description: 'Prova en annan ränta eller amortering' },
 };

@@ -69,7 +69,7 @@ export function DebtPage({ context }: { context: ReviewContext }) {
               <ValueRow
                 key={fall.percent}
                 label={t('debt.fallBy', { percent: percent(fall.percent) })}
-                value={`${formatLtv(fall.ltv, language)}, ${pointsText(fall.points)}`}
+                value={`${formatLtv(fall.ltv, language)} (${pointsText(fall.points)})`}
               />
             ))}
           </Rows>

@@ -69,7 +69,7 @@ export function RatePage({ context }: { context: ReviewContext }) {
         <EstimateMark scored parts={review.parts} />
       </Explanation>
       <RateParts explanation={explanation} context={context} />
-      <Cards rules={['rate.discount-ends', 'rate.locked']} context={context} />
+      <Cards rules={['rate.locked']} context={context} />
       <LinksCard>
         <SwitchLenderLink />
       </LinksCard>

@@ -1,4 +1,5 @@
 import {
+  discountUntil,
   floats,
   formatDay,
   formatKronor,
@@ -73,6 +74,7 @@ function PartRows({ parts, context }: { parts: RatedPart[]; context: ReviewConte
 
   function row({ part, verdict }: RatedPart) {
     const rate = formatRate(fromThousandths(part.rate), language);
+    const discountEnd = discountUntil(part, context.facts.today);
     const terms = {
       balance: formatKronor(part.balance),
       rate: part.estimate ? shared('mark.about', { value: rate }) : rate,
@@ -90,6 +92,7 @@ function PartRows({ parts, context }: { parts: RatedPart[]; context: ReviewConte
           {part.fixedUntil
             ? t('rate.fixedPart', { ...terms, day: formatDay(part.fixedUntil, language) })
             : t('rate.floatingPart', terms)}
+          {discountEnd && ` ${t('rate.discount', { day: formatDay(discountEnd, language) })}`}
         </Text>
       </View>
     );

@@ -49,6 +49,7 @@ export const en = {
     partVerdict: { cheap: 'Below average', fair: 'At the average', dear: 'Above average' },
     floatingPart: '{{balance}} at {{rate}}. The average is {{average}}.',
     fixedPart: '{{balance}} at {{rate}} until {{day}}. The average for that length is {{average}}.',
+    discount: 'Your discount ends on {{day}}.',
     gainNow: 'To gain at the average',
     locked: 'Above the average, and locked',
     aYear: '{{amount}} a year',

@@ -50,6 +50,7 @@ export const sv: typeof en = {
     partVerdict: { cheap: 'Under snittet', fair: 'Som snittet', dear: 'Över snittet' },
     floatingPart: '{{balance}} till {{rate}}. Snitträntan är {{average}}.',
     fixedPart: '{{balance}} till {{rate}} fram till {{day}}. Snitträntan för den tiden är {{average}}.',
+    discount: 'Din ränterabatt går ut den {{day}}.',
     gainNow: 'Att vinna med snitträntan',
     locked: 'Över snittet, och låst',
     aYear: '{{amount}} om året',

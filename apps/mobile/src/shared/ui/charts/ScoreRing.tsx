@@ -1,6 +1,6 @@
 import { gradeOf } from '@mortgage-review/core';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 
 import { useReviewTexts } from '../../lib/review';
@@ -11,15 +11,21 @@ const RADIUS = 45;
 const CIRCUMFERENCE = 2 * Math.PI * RADIUS;
 const ring = { cx: 50, cy: 50, r: RADIUS, fill: 'none', strokeWidth: 10 } as const;
 
+/** The ring's width, and its figure's. */
+const SIZES = { large: [124, 40], narrow: [104, 28], small: [80, 28] } as const;
+const NARROW_WINDOW = 360;
+
 export const ScoreRing = memo(function ScoreRing({ total, small }: { total: number; small?: boolean }) {
   const t = useReviewTexts();
   const grade = t(`grade.${gradeOf(total)}`);
+  const largeSize = useWindowDimensions().width < NARROW_WINDOW ? 'narrow' : 'large';
+  const [size, totalSize] = SIZES[small ? 'small' : largeSize];
   return (
     <View
       accessible
       role="img"
       aria-label={t('spokenScore', { total, grade })}
-      style={[styles.frame, small ? styles.small : styles.large]}
+      style={[styles.frame, { width: size, height: size }]}
     >
       <Svg viewBox="0 0 100 100" width="100%" height="100%" style={StyleSheet.absoluteFill}>
         <Circle {...ring} stroke={colors.tintStrong} />
@@ -33,7 +39,10 @@ export const ScoreRing = memo(function ScoreRing({ total, small }: { total: numb
           />
         )}
       </Svg>
-      <Text allowFontScaling={false} style={[styles.total, small ? styles.smallTotal : styles.largeTotal]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.total, { fontSize: totalSize, lineHeight: totalSize + 4 }]}
+      >
         {total}
       </Text>
       {!small && (
@@ -48,16 +57,12 @@ export const ScoreRing = memo(function ScoreRing({ total, small }: { total: numb
 // The figure is part of the picture, and large already, so it keeps its size when text grows.
 const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
-  large: { width: 124, height: 124 },
-  small: { width: 80, height: 80 },
   total: { fontFamily: fonts.bold, color: colors.navy },
-  largeTotal: { fontSize: 40, lineHeight: 44 },
-  smallTotal: { fontSize: 28, lineHeight: 34 },
   grade: {
     maxWidth: 72,
     fontFamily: fonts.bold,
-    fontSize: 13,
-    lineHeight: 15,
+    fontSize: 12,
+    lineHeight: 14,
     textAlign: 'center',
     color: colors.secondary,
   },
