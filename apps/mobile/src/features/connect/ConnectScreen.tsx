@@ -25,7 +25,9 @@ export function ConnectScreen() {
   const { start, startingCode, disabled } = useStartSigning();
   const [search, setSearch] = useState('');
   const [mixing, setMixing] = useState<Bank>();
-  const canFetch = banks.data?.some(({ available, demo }) => available && !demo);
+  const canFetch =
+    banks.data?.some(({ available, demo }) => available && !demo) ||
+    banks.data?.every(({ available }) => available);
 
   function choose(bank: Bank) {
     if (!bank.available) enterManually(bank.name);

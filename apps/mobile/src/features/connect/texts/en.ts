@@ -83,7 +83,7 @@ export const en = {
     mix: {
       title: 'Count sample loans with your own?',
       message:
-        'The demo bank’s loans are made up. They count in your score until you remove them on Overview. Your own loans are not changed.',
+        'The demo bank’s loans are made up. They count in your score until you remove them on Overview. They change none of your own loans.',
       yes: 'Connect anyway',
     },
     remove: 'Remove sample loans',

@@ -85,7 +85,7 @@ export const sv: typeof en = {
     mix: {
       title: 'Vill du räkna exempellån ihop med dina egna?',
       message:
-        'Demobankens lån är påhittade. De räknas in i din poäng tills du tar bort dem i Översikt. Dina egna lån ändras inte.',
+        'Demobankens lån är påhittade. De räknas in i din poäng tills du tar bort dem i Översikt. De ändrar inte dina egna lån.',
       yes: 'Anslut ändå',
     },
     remove: 'Ta bort exempellånen',

@@ -8,7 +8,7 @@ const en = {
   missing: (bank: string, loans: string) =>
     `Missing at ${bank}: ${loans}. A loan that is missing next time too is closed.`,
   closed: (bank: string, loans: string) =>
-    `No longer listed by ${bank}, so closed and not counted: ${loans}.`,
+    `Loans that ${bank} no longer lists are closed and not counted: ${loans}.`,
   none: (bank: string) => `${bank} is connected, but lists no mortgage for you.`,
   deleted: (bank: string) =>
     `You have deleted the loans from ${bank}. To get them back, disconnect the bank in Profile and connect it again.`,
@@ -17,7 +17,7 @@ const en = {
 const sv: typeof en = {
   missing: (bank, loans) => `Saknas hos ${bank}: ${loans}. Ett lån som saknas även nästa gång avslutas.`,
   closed: (bank, loans) =>
-    `Finns inte längre hos ${bank}, och har därför avslutats och räknas inte med: ${loans}.`,
+    `Lån som inte längre finns hos ${bank} har avslutats och räknas inte med: ${loans}.`,
   none: (bank) => `${bank} är ansluten men visar inget bolån för dig.`,
   deleted: (bank) =>
     `Du har tagit bort lånen från ${bank}. Koppla från banken i Profil och anslut den igen om du vill ha tillbaka dem.`,

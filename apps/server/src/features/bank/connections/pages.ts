@@ -3,6 +3,7 @@ import { relayPages } from '@mortgage-review/demo-bank';
 import type { FastifyInstance } from 'fastify';
 
 import { languageOf } from '../../../base/http/language';
+import { sendPage } from '../../../base/http/page';
 import type { Banks } from './banks';
 
 export const SIGNING_PATH = '/connect/signing';
@@ -29,15 +30,7 @@ export async function bankPages(app: FastifyInstance, { demoBank }: Banks): Prom
     app.get(path, (request, reply) => {
       const language = languageOf(request);
       const { title, link } = TEXTS[language];
-      return reply.type('text/html; charset=utf-8').send(`<!doctype html>
-<html lang="${language}">
-<meta name="viewport" content="width=device-width, initial-scale=1">
-<title>Mortgage Review</title>
-<main style="max-width:32rem;margin:auto;padding:32px 16px;font-family:system-ui,sans-serif;text-align:center">
-  <h1 style="font-size:1.5rem">${title}</h1>
-  <a href="${wayBack}" style="display:block;padding:16px;border-radius:28px;background:#002d72;color:#fff;font-weight:700;text-decoration:none">${link}</a>
-</main>
-</html>`);
+      return sendPage(reply, language, title, { label: link, href: wayBack });
     });
   }
 }
