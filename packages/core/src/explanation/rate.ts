@@ -26,7 +26,7 @@ export interface RateExplanation {
   gap: { percentagePoints: number; perYear: number };
 }
 
-function verdictOf(thousandthsOver: number): RateVerdict {
+export function rateVerdictOf(thousandthsOver: number): RateVerdict {
   if (thousandthsOver >= ADVICE_THRESHOLDS.dearRate) return 'dear';
   return thousandthsOver <= -ADVICE_THRESHOLDS.dearRate ? 'cheap' : 'fair';
 }
@@ -43,7 +43,7 @@ export function explainRate(
   const { p25, p50, p75 } = benchmark;
   const rated = parts.map((part) => ({
     part,
-    verdict: verdictOf(part.rate - part.marketRate),
+    verdict: rateVerdictOf(part.rate - part.marketRate),
     overMarketPerYear: costOverMarket([part]),
   }));
   return {
@@ -57,7 +57,7 @@ export function explainRate(
       },
       { value: p75, points: 0 },
     ],
-    verdict: verdictOf(toThousandths(weightedRate - p50)),
+    verdict: rateVerdictOf(toThousandths(weightedRate - p50)),
     parts: rated,
     gainNowPerYear: costOverMarket(parts.filter(isDear)),
     lockedPerYear: costOverMarket(

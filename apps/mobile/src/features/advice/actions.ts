@@ -17,7 +17,6 @@ const writeToBank: Action = { name: 'writeToBank', href: null };
 const switchLender: Action = { name: 'switchLender', href: '/switch' };
 const rateDecision: Action = { name: 'rateDecision', href: '/rate-decision' };
 const overTime: Action = { name: 'overTime', href: '/over-time' };
-const checkBasis: Action = { name: 'checkBasis', href: '/basis' };
 
 /** What can be done about a card, the most useful first. */
 function actionsFor({ rule, plan, loanIds }: AdviceCard): Action[] {
@@ -41,16 +40,17 @@ function actionsFor({ rule, plan, loanIds }: AdviceCard): Action[] {
       return [rateDecision, writeToBank, switchLender, overTime];
     case 'duration.fix-more':
       return [...tryIt, rateDecision];
-    case 'amortization.below-minimum':
-      return [...tryIt, checkBasis];
     case 'amortization.revalue':
-      return [checkBasis];
+      return [{ name: 'seeRequirement', href: '/score/amortization' }];
     case 'debt.next-step':
+      return plan ? tryIt : [overTime];
+    case 'duration.float-more':
+      return [overTime];
+    case 'amortization.below-minimum':
     case 'amortization.below-target':
     case 'amortization.none':
     case 'amortization.faster':
       return tryIt;
-    case 'duration.float-more':
     case 'rate.locked':
     case 'rate.fine':
     case 'duration.fine':

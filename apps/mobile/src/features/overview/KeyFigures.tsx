@@ -46,7 +46,9 @@ export function KeyFigures({ context: { review, facts } }: { context: ReviewCont
           note={yearsLeft()}
         />
       </View>
-      <RepaymentChart today={facts.today} standing={review} />
+      {(review.monthlyAmortization > 0 || !review.amortizationUnknown) && (
+        <RepaymentChart today={facts.today} standing={review} />
+      )}
       <Text variant="caption">{cost()}</Text>
     </Card>
   );

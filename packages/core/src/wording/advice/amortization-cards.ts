@@ -1,6 +1,6 @@
 import { balanceOf } from '../../loans/part';
 import { estimateOf, incomePercentOf, incomeThatCovers, tierPercentOf } from '../../score/amortization';
-import { isTooDistant, LONGEST_YEARS_SHOWN, yearRepaid } from '../../score/repayment';
+import { isTooDistant, LONGEST_YEARS_SHOWN, monthsToRepay, yearRepaid } from '../../score/repayment';
 import { SCORE_RULES } from '../../score/rules';
 import { formatDecimal, formatKronor, formatPercent } from '../../text/format';
 import {
@@ -17,6 +17,9 @@ const paymentOf = ({ review, say }: Subject) =>
   review.monthlyAmortization > 0
     ? say.youAmortize(formatKronor(review.monthlyAmortization))
     : say.youAmortizeNothing;
+
+const incomeRuleOf = ({ say, language }: Subject) =>
+  say.incomeRule(formatDecimal(SCORE_RULES.incomePoint.aboveYearlyIncomes, language, 1));
 
 /** Names the part that gets the extra payment. */
 function addedTo(subject: Subject): string | false {
@@ -50,8 +53,14 @@ function yearGained(subject: Subject): Pick<Draft, 'title'> & { sentence: string
       title: say.fasterTitle,
       sentence: say.yearComesInSight({ ...figures, years: String(LONGEST_YEARS_SHOWN) }),
     };
-  if (sooner === before) return { title: say.fasterTitle, sentence: say.yearStays(figures) };
-  return { title: say.earlierTitle(before - sooner), sentence: say.yearMoves(figures) };
+  if (sooner < before) return { title: say.earlierTitle(before - sooner), sentence: say.yearMoves(figures) };
+  const monthsWith = (extra: number) =>
+    monthsToRepay(review.totalDebt, review.monthlyAmortization + extra) ?? 0;
+  const months = monthsWith(0) - monthsWith(card.amount ?? 0);
+  return {
+    title: say.fasterTitle,
+    sentence: months > 0 ? say.monthsSooner(figures.amount, months) : say.lessInterestToo(figures.amount),
+  };
 }
 
 export const amortizationCards: WritersOf<'amortization'> = {
@@ -75,19 +84,22 @@ export const amortizationCards: WritersOf<'amortization'> = {
   },
   'amortization.below-target': (subject) => {
     const { say, review, facts, language } = subject;
-    const { totalDebt: debt, amortizationTarget: target } = review;
+    const { totalDebt: debt, amortizationTarget: target, amortizationRequirement: required } = review;
     const { propertyValue, monthlyIncome } = facts.household;
     const incomePercent = incomePercentOf(debt, monthlyIncome);
     const percent = formatPercent(tierPercentOf(debt, propertyValue ?? 0) + incomePercent, language);
     const fromIncome = formatKronor((target ?? 0) - (estimateOf(debt, facts.household) ?? 0));
     return {
       title: say.belowTargetTitle(amountOf(subject)),
-      body: [say.belowTarget(percent), incomePercent > 0 && say.ofWhichIncomeRule(fromIncome)],
+      body: [
+        say.belowTarget(percent),
+        required === null ? say.bankSetsItsOwn : say.bankRequires(formatKronor(required)),
+        incomePercent > 0 && say.ofWhichIncomeRule(fromIncome),
+      ],
       details: [
         paymentOf(subject),
         say.targetIs(formatKronor(target ?? 0)),
-        incomePercent > 0 &&
-          say.incomeRule(formatDecimal(SCORE_RULES.incomePoint.aboveYearlyIncomes, language, 1)),
+        incomePercent > 0 && incomeRuleOf(subject),
         addedTo(subject),
       ],
     };
@@ -127,8 +139,9 @@ export const amortizationCards: WritersOf<'amortization'> = {
     const { title, sentence } = yearGained(subject);
     return { title, body: [sentence], details: [paymentOf(subject), addedTo(subject)] };
   },
-  'amortization.income-missing': ({ say, review }) => ({
-    title: say.incomeMissingTitle,
-    body: [say.incomeMissing(formatKronor(incomeThatCovers(review.totalDebt)))],
+  'amortization.income-missing': (subject) => ({
+    title: subject.say.incomeMissingTitle,
+    body: [subject.say.incomeMissing(formatKronor(incomeThatCovers(subject.review.totalDebt)))],
+    details: [incomeRuleOf(subject)],
   }),
 };

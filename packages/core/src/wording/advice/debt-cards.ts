@@ -1,4 +1,3 @@
-import { isEstimated } from '../../loans/part';
 import { tierOf } from '../../score/amortization';
 import { LONGEST_YEARS_SHOWN, monthRepaid } from '../../score/repayment';
 import { FULL_POINTS, SCORE_RULES, UNKNOWN_POINTS } from '../../score/rules';
@@ -39,13 +38,11 @@ export const debtCards: WritersOf<'debt'> = {
       language,
     );
     const paid = partsChanged(subject);
+    const which = whichParts(paid, subject);
     return {
       title: say.nextStepTitle({ amount: amountOf(subject), step }),
-      body: [
-        atPresentPace(subject),
-        card.plan !== null && say.payNow(whichParts(paid, subject)),
-        paid.some(isEstimated) && say.restsOnEstimate,
-      ],
+      body: [atPresentPace(subject), card.plan !== null && (which ? say.payNow(which) : say.payAnyTime)],
+      pricedOn: paid,
       effect: yearlyEffect(subject, say.ifPaidNow),
       details: [debtShareOf(subject), card.plan === null && review.fixedDebt > 0 && say.notEnoughFloats],
     };

@@ -1,5 +1,5 @@
 import { fromThousandths, toThousandths } from '../../arithmetic';
-import { isEstimated } from '../../loans/part';
+import { fixedShareGap } from '../../score/gaps';
 import { SCORE_RULES } from '../../score/rules';
 import { monthlyInterestAt } from '../../score/totals';
 import { formatDay, formatKronor, formatMonth, formatPoints } from '../../text/format';
@@ -60,8 +60,9 @@ export const durationCards: WritersOf<'duration'> = {
           gap: formatPoints(gap, language),
           month: formatMonth(marketDates['1y'], language),
         }),
-        fixed.some(isEstimated) && say.restsOnEstimate,
+        subject.decision?.confidence === 'low' && say.lowConfidence,
       ],
+      pricedOn: fixed,
     };
   },
   'duration.float-more': (subject) => ({
@@ -69,8 +70,13 @@ export const durationCards: WritersOf<'duration'> = {
     body: [subject.say.floatMore({ amount: amountOf(subject), day: nextEndOf(subject) })],
     details: [mixOf(subject)],
   }),
-  'duration.fine': (subject) => ({
-    title: subject.say.mixFineTitle,
-    body: [mixOf(subject), subject.cardParts.length > 0 && subject.say.nextBindingEnd(nextEndOf(subject))],
-  }),
+  'duration.fine': (subject) => {
+    const { say, review, facts, cardParts } = subject;
+    const { under, over } = fixedShareGap(review.fixedDebt, review.totalDebt, facts.household.riskTolerance);
+    return {
+      title: say.mixFineTitle,
+      body: [mixOf(subject), under + over > 0 && say.closeEnough],
+      details: [cardParts.length > 0 && say.nextBindingEnd(nextEndOf(subject))],
+    };
+  },
 };

@@ -1,4 +1,5 @@
 import type { AdviceCard } from '../../advice/card';
+import { isEstimated } from '../../loans/part';
 import { applyPlan } from '../../loans/steps';
 import { scoreOf } from '../../score/figures';
 import { subScoreMoves } from '../../score/points';
@@ -60,13 +61,27 @@ const said = (sentences: (string | false)[]) => sentences.filter((sentence) => s
 
 export function describeAdvice(card: AdviceCard, context: AdviceContext, language: Language): AdviceWords {
   const subject = subjectOf(card, voiceOf(context, language));
-  const { label, title, body, effect = null, details = [] } = WRITERS[card.rule](subject);
+  const { say } = subject;
+  const {
+    label = say.category[card.category],
+    title,
+    body,
+    effect = null,
+    details = [],
+    pricedOn = [],
+  } = WRITERS[card.rule](subject);
+  const isEstimate = pricedOn.some(isEstimated);
   return {
-    label: label ?? subject.say.category[card.category],
+    label: isEstimate ? say.estimatedLabel(label) : label,
     title,
     body: said(body).join(' '),
     effect,
-    details: said([...details, pointMoves(subject)]),
+    details: said([
+      isEstimate && say.restsOnEstimate,
+      ...details,
+      effect !== null && pricedOn.length > 0 && say.beforeTax,
+      pointMoves(subject),
+    ]),
   };
 }
 

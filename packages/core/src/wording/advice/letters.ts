@@ -14,14 +14,23 @@ export interface Letter {
   text: string;
 }
 
-function lineFor(part: Part, voice: Voice): string {
+function termsOf(part: Part, voice: Voice): string {
   const { say, facts, language } = voice;
-  const price = { balance: formatKronor(part.balance), rate: rateOf([part], voice) };
-  if (part.fixedUntil) return say.letter.fixedPart({ ...price, day: formatDay(part.fixedUntil, language) });
+  const rate = rateOf([part], voice);
+  if (part.fixedUntil) return say.letter.fixedPart({ rate, day: formatDay(part.fixedUntil, language) });
   const discountEnd = discountUntil(part, facts.today);
-  if (!discountEnd) return say.letter.floatingPart(price);
+  if (!discountEnd) return say.letter.floatingPart(rate);
   const discount = formatDecimal(part.loan.discount ?? 0, language, 2, 3);
-  return say.letter.discountedPart({ ...price, discount, day: formatDay(discountEnd, language) });
+  return say.letter.discountedPart({ rate, discount, day: formatDay(discountEnd, language) });
+}
+
+function debtOf(parts: Part[], voice: Voice): string {
+  const debt = voice.say.letter.debt(formatKronor(balanceOf(parts)));
+  const [only] = parts;
+  if (only && parts.length === 1) return `${debt}, ${termsOf(only, voice)}.`;
+  return [`${debt}:`, ...parts.map((part) => `- ${formatKronor(part.balance)} ${termsOf(part, voice)}`)].join(
+    '\n',
+  );
 }
 
 function letterAbout(parts: Part[], voice: Voice): string {
@@ -35,6 +44,7 @@ function letterAbout(parts: Part[], voice: Voice): string {
     .map(({ fixedUntil }) => fixedUntil ?? '')
     .sort()
     .at(-1);
+  const shareOf = (some: Part[]) => (some.length === parts.length ? say.all : formatKronor(balanceOf(some)));
   const ltv = review.ltv !== null && review.ltv <= 100 && formatLtv(review.ltv, language);
   const fixedAverages = FIXED_TERMS.map((term) =>
     say.termAverage({
@@ -47,16 +57,11 @@ function letterAbout(parts: Part[], voice: Voice): string {
 
   const paragraphs = [
     [say.greeting],
-    [
-      [say.debt(formatKronor(balanceOf(parts))), ...parts.map((part) => `- ${lineFor(part, voice)}`)].join(
-        '\n',
-      ),
-    ],
+    [debtOf(parts, voice)],
     [
       ltv && (parts.length === review.parts.length ? say.ltv(ltv) : say.ltvWithOthers(ltv)),
-      floating.length > 0 && say.freeNow(formatKronor(balanceOf(floating))),
-      lastEnd &&
-        say.freeSoon({ balance: formatKronor(balanceOf(ending)), day: formatDay(lastEnd, language) }),
+      floating.length > 0 && say.freeNow(shareOf(floating)),
+      lastEnd && say.freeSoon({ balance: shareOf(ending), day: formatDay(lastEnd, language) }),
     ],
     [say.average(floatingAverageOf(voice)), lastEnd && say.fixedAverages(listOf(fixedAverages, voice))],
     [

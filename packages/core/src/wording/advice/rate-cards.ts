@@ -1,7 +1,8 @@
 import { costOverMarket } from '../../advice/rate-rules';
 import { sumOf, toThousandths } from '../../arithmetic';
+import { rateVerdictOf } from '../../explanation/rate';
 import { isUnnamedLender } from '../../lenders';
-import { balanceOf, isEstimated, type Part } from '../../loans/part';
+import { balanceOf, type Part } from '../../loans/part';
 import { strengthOf } from '../../score/points';
 import { formatDay, formatKronor, formatMeanRate, formatRate } from '../../text/format';
 import { endingCard } from './ending-cards';
@@ -46,7 +47,8 @@ function whyEstimated(part: Part, subject: Subject): string {
   const { loan, estimate } = part;
   const since = { 'binding-ended': loan.bindingEnd, 'discount-ended': loan.discountEnd, aged: loan.rateDate };
   const cause = estimate ?? 'aged';
-  return say.estimatedBecause[cause]({
+  const isUnmoved = cause === 'aged' && part.rate === toThousandths(loan.rate);
+  return (isUnmoved ? say.rateIsOld : say.estimatedBecause[cause])({
     ...priceOf([part], subject),
     stated: formatRate(loan.rate, language),
     day: formatDay(since[cause] ?? loan.rateDate, language),
@@ -60,13 +62,13 @@ export const rateCards: WritersOf<'rate'> = {
     const isOne = cardParts.length === 1;
     return {
       title: card.severity === 'warn' ? say.rateChangedTitle : say.checkRateTitle,
-      body: [
-        ...(isOne
-          ? reasons
-          : [say.severalEstimated({ balance: amountOf(subject), rate: rateOf(cardParts, subject) })]),
-        say.checkStatement,
-      ],
-      details: isOne ? [] : reasons,
+      body: isOne
+        ? reasons
+        : [
+            say.severalEstimated({ balance: amountOf(subject), rate: rateOf(cardParts, subject) }),
+            say.checkStatement,
+          ],
+      details: isOne ? [say.checkStatement] : reasons,
     };
   },
   'rate.discount-ends': endingCard,
@@ -81,8 +83,8 @@ export const rateCards: WritersOf<'rate'> = {
       body: [
         isListable ? say.youPayRates(listOf(rates, subject)) : say.youPay(priceOf(cardParts, subject)),
         say.floatingAverage(floatingAverageOf(subject)),
-        cardParts.some(isEstimated) && say.restsOnEstimate,
       ],
+      pricedOn: cardParts,
       effect: yearlyEffect(subject, say.ifMatched),
       details: [
         ...(cardParts.length > 1 ? cardParts : []).map((part) =>
@@ -96,12 +98,14 @@ export const rateCards: WritersOf<'rate'> = {
     const { say, cardParts, facts, review, language } = subject;
     const [next = facts.today] = bindingEndsOf(cardParts);
     const first = cardParts.filter(({ fixedUntil }) => fixedUntil === next);
-    const isLow = strengthOf(review.score.rateScore) !== 'strong';
+    const isLow = review.weightedRate > review.benchmark.p50;
+    const day = formatDay(next, language);
     return {
       title: say.lockedTitle,
       body: [
-        say.allFixed(rateOf(cardParts, subject)),
-        say.freeAfter({ ...priceOf(first, subject), day: formatDay(next, language) }),
+        first.length === cardParts.length
+          ? say.allFixedUntil({ rate: rateOf(cardParts, subject), day })
+          : say.freeAfter({ ...priceOf(first, subject), day }),
         isLow && say.fairWhenBound,
       ],
       details: [whatHoldsItDown(subject)],
@@ -110,7 +114,9 @@ export const rateCards: WritersOf<'rate'> = {
   'rate.fine': (subject) => {
     const { say, cardParts } = subject;
     return {
-      title: costOverMarket(cardParts) < 0 ? say.beatsAverageTitle : say.nearAverageTitle,
+      title: cardParts.every((part) => rateVerdictOf(part.rate - part.marketRate) === 'cheap')
+        ? say.beatsAverageTitle
+        : say.nearAverageTitle,
       body: [
         say.youPay({ ...priceOf(cardParts, subject), which: '' }),
         say.floatingAverage(floatingAverageOf(subject)),

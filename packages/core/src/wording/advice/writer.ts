@@ -33,6 +33,8 @@ export interface Draft {
   body: Sentences;
   effect?: Effect | null;
   details?: Sentences;
+  /** The parts whose rates its kronor rest on. */
+  pricedOn?: readonly Part[];
 }
 
 export interface Voice extends AdviceContext {
@@ -69,11 +71,19 @@ export const listOf = (items: readonly string[], { say }: Voice): string =>
 
 const MOST_NAMED = 3;
 
-/** ` (SEB, part 2)`, to follow a figure. Nothing when the household has only one part. */
-export function whichParts(parts: readonly Part[], { facts, review, say, language }: Voice): string {
-  if (review.parts.length === 1 || parts.length === 0) return '';
+/** ` (SEB, part 2)`, to follow a figure. Nothing when they are all the household's parts. */
+export function whichParts(parts: readonly Part[], voice: Voice): string {
+  const { facts, review, say, language } = voice;
+  if (parts.length === review.parts.length || parts.length === 0) return '';
   if (parts.length > MOST_NAMED) return ` (${say.manyParts(parts.length)})`;
-  return ` (${parts.map(({ loan }) => partTitle(loan, facts.loans, language)).join('; ')})`;
+  const names = byLender(parts).map(([lender, atLender]) => {
+    const titles = atLender.map(({ loan }) => partTitle(loan, facts.loans, language));
+    return listOf(
+      titles.map((title, at) => (at === 0 ? title : title.replace(`${lender}, `, ''))),
+      voice,
+    );
+  });
+  return ` (${names.join('; ')})`;
 }
 
 /** Today's parts that the card's step changes. */
@@ -108,6 +118,6 @@ export function changeInCost(extra: number, period: 'month' | 'year', { say }: V
 }
 
 export const yearlyEffect = (subject: Subject, label: string): Effect | null =>
-  subject.card.savingPerYear === null
-    ? null
-    : { label, ...changeInCost(-subject.card.savingPerYear, 'year', subject) };
+  subject.card.savingPerYear
+    ? { label, ...changeInCost(-subject.card.savingPerYear, 'year', subject) }
+    : null;

@@ -3,7 +3,7 @@ export const en = {
   action: {
     tryIt: 'Try it',
     tryThem: 'Try them',
-    fillIn: 'Once it is done: fill it in',
+    fillIn: 'Done it? Update your figures',
     writeToBank: 'Write to the bank',
     switchLender: 'Switch Lender',
     rateDecision: 'Fix or float?',
@@ -13,7 +13,7 @@ export const en = {
     checkValue: 'Check the value',
     addIncome: 'Add income',
     addAmortization: 'Add amortization',
-    checkBasis: "Check the bank's figures",
+    seeRequirement: 'See the requirement',
     seeScore: 'See how it is scored',
   },
   switchLender: 'See what other lenders charge',

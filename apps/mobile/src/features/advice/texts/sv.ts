@@ -5,7 +5,7 @@ export const sv: typeof en = {
   action: {
     tryIt: 'Prova',
     tryThem: 'Prova dem',
-    fillIn: 'När det är gjort: fyll i det',
+    fillIn: 'Gjort det? Stäm av',
     writeToBank: 'Skriv till banken',
     switchLender: 'Flytta bolån',
     rateDecision: 'Binda eller rörligt?',
@@ -15,7 +15,7 @@ export const sv: typeof en = {
     checkValue: 'Kontrollera värdet',
     addIncome: 'Ange inkomst',
     addAmortization: 'Ange amortering',
-    checkBasis: 'Kontrollera underlaget',
+    seeRequirement: 'Se amorteringskravet',
     seeScore: 'Se hur poängen räknas',
   },
   switchLender: 'Se vad andra långivare tar',

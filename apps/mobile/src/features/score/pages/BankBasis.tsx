@@ -72,7 +72,7 @@ function Requirement({
               ? t('basis.fall.from', { month: formatMonth(nextTier.month, language) })
               : t('basis.fall.notAtThisPace')
           }
-          text={t('basis.fall.how', {
+          text={t(nextTier.requirement > 0 ? 'basis.fall.toLess' : 'basis.fall.toNothing', {
             amount: formatKronor(nextTier.amount),
             ltv: formatPercent(nextTier.ltv, language),
             requirement: formatKronor(nextTier.requirement),

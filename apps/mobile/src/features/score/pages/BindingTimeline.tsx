@@ -17,7 +17,8 @@ import { FirstFew, Spread } from '@/shared/ui/review';
 
 import { useScoreTexts } from '../texts';
 
-const DAYS_IN_A_YEAR = 365;
+const DAYS_IN_A_YEAR = 365.25;
+const FEWEST_YEARS = 2;
 
 /** One bar for each binding, from today to its end, all on the same scale. */
 export function BindingTimeline({ parts, today }: { parts: readonly Part[]; today: Day }) {
@@ -25,7 +26,7 @@ export function BindingTimeline({ parts, today }: { parts: readonly Part[]; toda
   const language = useLanguage();
   const fixed = parts.filter(isFixed).sort((a, b) => a.daysLeft - b.daysLeft);
   if (fixed.length === 0) return null;
-  const years = Math.max(2, Math.ceil((fixed.at(-1)?.daysLeft ?? 0) / DAYS_IN_A_YEAR));
+  const years = Math.max(FEWEST_YEARS, Math.ceil((fixed.at(-1)?.daysLeft ?? 0) / DAYS_IN_A_YEAR));
   const span = years * DAYS_IN_A_YEAR;
 
   return (
@@ -42,7 +43,9 @@ export function BindingTimeline({ parts, today }: { parts: readonly Part[]; toda
             const end = loan.bindingEnd ?? today;
             const isSoon = daysLeft <= SCORE_RULES.bindingEndsWithinDays;
             const soonKey = (['endsToday', 'inOneDay'] as const)[daysLeft] ?? 'inDays';
-            const left = t(`duration.${isSoon ? soonKey : 'inMonths'}`, {
+            const laterKey = daysLeft < FEWEST_YEARS * DAYS_IN_A_YEAR ? 'inMonths' : 'inYears';
+            const left = t(`duration.${isSoon ? soonKey : laterKey}`, {
+              years: Math.round(daysLeft / DAYS_IN_A_YEAR),
               days: daysLeft,
               months: calendarMonthsApart(today, end),
             });

@@ -83,7 +83,7 @@ export function DebtPage({ context }: { context: ReviewContext }) {
 function AgainstIncome({ times }: { times: number | null }) {
   const t = useScoreTexts();
   const language = useLanguage();
-  const limit = formatDecimal(SCORE_RULES.incomePoint.aboveYearlyIncomes, language, 1);
+  const limit = SCORE_RULES.incomePoint.aboveYearlyIncomes;
   return (
     <Card title={t('debt.againstIncome')}>
       {times === null ? (
@@ -98,7 +98,11 @@ function AgainstIncome({ times }: { times: number | null }) {
       ) : (
         <>
           <Text>{t('debt.timesIncome', { times: formatDecimal(times, language, 1, 2) })}</Text>
-          <Text variant="caption">{t('debt.incomeNote', { limit })}</Text>
+          <Text variant="caption">
+            {t(times > limit ? 'debt.overLimit' : 'debt.withinLimit', {
+              limit: formatDecimal(limit, language, 1),
+            })}
+          </Text>
         </>
       )}
     </Card>

@@ -17,7 +17,6 @@ import { Text } from '@/shared/ui';
 import { EstimateMark, LinksCard } from '@/shared/ui/review';
 
 import { Explanation } from '../Explanation';
-import { Cards } from '../page-advice';
 import { Scale } from '../Scale';
 import { useScoreTexts } from '../texts';
 import { RateParts } from './RateParts';
@@ -69,7 +68,6 @@ export function RatePage({ context }: { context: ReviewContext }) {
         <EstimateMark scored parts={review.parts} />
       </Explanation>
       <RateParts explanation={explanation} context={context} />
-      <Cards rules={['rate.locked']} context={context} />
       <LinksCard>
         <SwitchLenderLink />
       </LinksCard>

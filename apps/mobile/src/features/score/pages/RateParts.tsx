@@ -40,6 +40,11 @@ export function RateParts({
   const floating = dearestFirst.filter(({ part }) => floats(part));
   const fixed = dearestFirst.filter(({ part }) => isFixed(part));
   const aYear = (amount: number) => t('rate.aYear', { amount: formatKronor(amount) });
+  const notes = [
+    t('rate.partsNote', { month: formatMonth(context.marketDates.floating, language) }),
+    fixed.length > 0 && context.review.benchmark.basis !== 'market' && t('rate.anyBinding'),
+    lockedPerYear > 0 && t('rate.fairThen'),
+  ];
 
   return (
     <>
@@ -60,9 +65,7 @@ export function RateParts({
           )}
         </Card>
       )}
-      <Text variant="caption">
-        {t('rate.partsNote', { month: formatMonth(context.marketDates.floating, language) })}
-      </Text>
+      <Text variant="caption">{notes.filter(Boolean).join(' ')}</Text>
     </>
   );
 }

@@ -11,7 +11,7 @@ export const en = {
   fullPoints: 'Full points',
   rate: {
     about:
-      'We weight each part’s rate by its balance, and compare the result with other households once there are enough of them. Until then we use the average that the whole market really pays, never list rates.',
+      "We weight each part's rate by its balance, and compare the result with other households once there are enough of them. Until then we use the average that the whole market really pays, never list rates.",
     verdict: {
       peers: {
         cheap: 'In all, you pay less than most similar households.',
@@ -34,26 +34,28 @@ export const en = {
     basis: {
       peers: 'Households with homes worth {{band}}, as of {{day}}.',
       everyone: 'All households that use this service, as of {{day}}.',
-      market: 'The market’s averages for {{month}}.',
+      market: "The market's averages for {{month}}.",
     },
     best: 'Full points up to',
     worst: 'No points from',
     toFull: 'a weighted rate that is {{gap}} percentage points lower, or {{perYear}} less interest a year.',
     spread:
-      'The limits lie {{spread}} percentage points either side of the market’s average for your mix of bindings. That span is our assumption.',
+      "The limits lie {{spread}} percentage points either side of the market's average for your mix of bindings. That span is our assumption.",
     quartiles:
       'A quarter of the households pay the lower limit or less, and a quarter the upper limit or more.',
-    source: 'The market’s averages come from Statistics Sweden, for the Riksbank.',
+    source: "The market's averages come from Statistics Sweden, for the Riksbank.",
     floating: 'Floating: can change now',
     fixed: 'Fixed: locked for now',
-    partVerdict: { cheap: 'Below average', fair: 'At the average', dear: 'Above average' },
+    partVerdict: { cheap: 'Below average', fair: 'Near average', dear: 'Above average' },
     floatingPart: '{{balance}} at {{rate}}. The average is {{average}}.',
     fixedPart: '{{balance}} at {{rate}} until {{day}}. The average for that length is {{average}}.',
     discount: 'Your discount ends on {{day}}.',
     gainNow: 'To gain at the average',
     locked: 'Above the average, and locked',
     aYear: '{{amount}} a year',
-    partsNote: 'Each part is set against the whole market’s average for {{month}}.',
+    anyBinding: 'The points compare you with other households, whatever their bindings are.',
+    fairThen: "A rate that was fair when it was fixed can score low against today's.",
+    partsNote: "Each part is set against the whole market's average for {{month}}.",
   },
   duration: {
     about:
@@ -77,40 +79,42 @@ export const en = {
     endsToday: 'today',
     inOneDay: 'tomorrow',
     inDays: 'in {{days}} days',
+    inYears: 'in about {{years}} years',
     inMonths: 'in about {{months}} months',
   },
   debt: {
     about:
       'Loan-to-value is your debt as a share of what the home is worth. The points fall evenly from {{best}} to {{worst}}.',
     verdict: {
-      full: 'Your debt is low next to your home’s value, so you have a wide margin if prices fall.',
-      between: 'The lower your debt is next to your home’s value, the better you stand if prices fall.',
-      none: 'Your debt is high next to your home’s value, so you have little or no margin if prices fall.',
+      full: "Your debt is low next to your home's value, so you have a wide margin if prices fall.",
+      between: "The lower your debt is next to your home's value, the better you stand if prices fall.",
+      none: "Your debt is high next to your home's value, so you have little or no margin if prices fall.",
     },
-    noValue: 'Without your home’s value we cannot measure the debt, and give {{points}} points.',
+    noValue: "Without your home's value we cannot measure the debt, and give {{points}} points.",
     you: '{{share}} of the value',
     ltv: 'Loan-to-value',
-    source: 'The home’s value is the one that you entered.',
+    source: "The home's value is the one that you entered.",
     toFull: '{{gap}} less debt.',
     againstIncome: 'Debt and income',
     timesIncome: 'Your debt is {{times}} times your yearly income before tax.',
-    incomeNote: 'Above {{limit}} times, the score’s amortization target is higher.',
-    noIncome: 'Add your household’s income to see how many yearly incomes your debt is.',
+    withinLimit: "Above {{limit}} times, the score's amortization target would be higher.",
+    overLimit: "That is over the limit of {{limit}}, which raises the score's amortization target.",
+    noIncome: "Add your household's income to see how many yearly incomes your debt is.",
     addIncome: 'Add income',
     ifFall: 'Loan-to-value if prices fall',
     fallBy: 'By {{percent}}',
   },
   amortization: {
     about:
-      'The score’s target is {{high}} of the debt a year when it is above {{highLtv}} of the home’s value, and {{low}} above {{lowLtv}}. It is {{extra}} more when the debt is above {{times}} times the yearly income.',
+      "The score's target is {{high}} of the debt a year when it is above {{highLtv}} of the home's value, and {{low}} above {{lowLtv}}. It is {{extra}} more when the debt is above {{times}} times the yearly income.",
     verdict: {
       noTarget: 'With a debt as low as yours, any pace gives full points.',
-      reached: 'You amortize at least as much as the score’s target.',
-      under: 'You amortize less than the score’s target.',
-      anyValue: 'You reach the score’s target, whatever your home’s value is.',
+      reached: "You amortize at least as much as the score's target.",
+      under: "You amortize less than the score's target.",
+      anyValue: "You reach the score's target, whatever your home's value is.",
       missing: {
         monthlyAmortization: 'We do not know all that you amortize, so these points may change.',
-        propertyValue: 'The target depends on your home’s value, so these points may change.',
+        propertyValue: "The target depends on your home's value, so these points may change.",
         monthlyIncome: 'Your income could raise the target, so these points may fall.',
       },
     },
@@ -121,24 +125,26 @@ export const en = {
     highestTarget: 'Highest possible target',
     toFull: '{{gap}} more a month.',
     held: 'What is missing could give anything from {{lowest}} to {{highest}} points. We take the figure in that span that is nearest to {{points}}.',
-    highestTier: 'Without the home’s value, the sum takes the debt to be above {{highLtv}} of it.',
+    highestTier: "Without the home's value, the sum takes the debt to be above {{highLtv}} of it.",
     noIncome: 'With no income given, the extra {{extra}} is left out.',
     incomeRule:
       'Your target includes the extra {{extra}}. That rule left the law on 1 April 2026, but stays in older contracts until you agree new terms with the bank.',
   },
   basis: {
-    title: 'The bank’s requirement',
+    title: "The bank's requirement",
     missing:
-      'Only the bank’s amortization statement (amorteringsunderlag) shows it. Enter its figures to see the requirement, and when it may fall.',
-    add: 'Enter the bank’s figures',
-    change: 'Change the bank’s figures',
+      "Only the bank's amortization statement (amorteringsunderlag) shows it. Enter its figures to see the requirement, and when it may fall.",
+    add: "Enter the bank's figures",
+    change: "Change the bank's figures",
     aMonth: '{{amount}} a month',
-    sum: '{{percent}} a year of {{debt}}, since your debt is {{share}} of the bank’s valuation.',
-    none: 'Your debt is {{share}} of the bank’s valuation, so you can ask not to amortize.',
+    sum: "{{percent}} a year of {{debt}}, since your debt is {{share}} of the bank's valuation.",
+    none: "Your debt is {{share}} of the bank's valuation, so you can ask not to amortize.",
     fall: {
       from: 'It may fall from {{month}}',
       notAtThisPace: 'It does not fall at your present pace',
-      how: 'Once you have paid {{amount}} more you are down to {{ltv}}, and can ask for {{requirement}} a month.',
+      toNothing: 'Once you have paid {{amount}} more you are down to {{ltv}}, and can ask not to amortize.',
+      toLess:
+        'Once you have paid {{amount}} more you are down to {{ltv}}, and can ask for {{requirement}} a month.',
     },
     valuation: {
       now: 'A new valuation is allowed now',
@@ -148,7 +154,7 @@ export const en = {
       higher:
         'At the value that you entered it would give more, about {{amount}} a month. You need not ask for one.',
       same: 'At the value that you entered, it would change nothing today.',
-      noValue: 'Add your home’s value to see what it would give.',
+      noValue: "Add your home's value to see what it would give.",
     },
   },
 };

@@ -47,13 +47,15 @@ export const sv: typeof en = {
     source: 'Marknadens snitträntor kommer från SCB, på uppdrag av Riksbanken.',
     floating: 'Rörligt: går att ändra nu',
     fixed: 'Bundet: låst tills vidare',
-    partVerdict: { cheap: 'Under snittet', fair: 'Som snittet', dear: 'Över snittet' },
+    partVerdict: { cheap: 'Under snittet', fair: 'Nära snittet', dear: 'Över snittet' },
     floatingPart: '{{balance}} till {{rate}}. Snitträntan är {{average}}.',
     fixedPart: '{{balance}} till {{rate}} fram till {{day}}. Snitträntan för den tiden är {{average}}.',
     discount: 'Din ränterabatt går ut den {{day}}.',
-    gainNow: 'Att vinna med snitträntan',
+    gainNow: 'Vinst med snitträntan',
     locked: 'Över snittet, och låst',
     aYear: '{{amount}} om året',
+    anyBinding: 'Poängen jämför dig med andra hushåll, oavsett deras bindningstider.',
+    fairThen: 'En ränta som var rimlig när den bands kan ge få poäng mot dagens.',
     partsNote: 'Varje lånedel jämförs med hela marknadens snittränta för {{month}}.',
   },
   duration: {
@@ -79,6 +81,7 @@ export const sv: typeof en = {
     endsToday: 'i dag',
     inOneDay: 'i morgon',
     inDays: 'om {{days}} dagar',
+    inYears: 'om cirka {{years}} år',
     inMonths: 'om cirka {{months}} månader',
   },
   debt: {
@@ -96,7 +99,8 @@ export const sv: typeof en = {
     toFull: '{{gap}} lägre skuld.',
     againstIncome: 'Skuld och inkomst',
     timesIncome: 'Din skuld är {{times}} gånger årsinkomsten före skatt.',
-    incomeNote: 'Över {{limit}} gånger blir poängens amorteringsmål högre.',
+    withinLimit: 'Över {{limit}} gånger skulle poängens amorteringsmål bli högre.',
+    overLimit: 'Det är över gränsen på {{limit}}, vilket höjer poängens amorteringsmål.',
     noIncome: 'Ange hushållets inkomst så ser du hur många årsinkomster skulden motsvarar.',
     addIncome: 'Ange inkomst',
     ifFall: 'Belåningsgrad om priserna faller',
@@ -140,7 +144,10 @@ export const sv: typeof en = {
     fall: {
       from: 'Det kan sänkas från {{month}}',
       notAtThisPace: 'Det sänks inte i din nuvarande takt',
-      how: 'När du har betalat av {{amount}} till är du nere på {{ltv}} och kan be om {{requirement}} i månaden.',
+      toNothing:
+        'När du har betalat av {{amount}} till är du nere på {{ltv}} och kan be om att slippa amortera.',
+      toLess:
+        'När du har betalat av {{amount}} till är du nere på {{ltv}} och kan be om {{requirement}} i månaden.',
     },
     valuation: {
       now: 'Bostaden får värderas om nu',

@@ -6,7 +6,8 @@ import { useReviewTexts } from './texts';
 export function useDebtFreeText(today: Day) {
   const t = useReviewTexts();
   return ({ debtFreeYear: year, amortizationUnknown }: Figures): string => {
-    if (year === null) return t(amortizationUnknown ? 'debtFree.unknown' : 'debtFree.never');
-    return isTooDistant(year, today) ? t('debtFree.tooDistant') : t('debtFree.by', { year });
+    if (year !== null && !isTooDistant(year, today)) return t('debtFree.by', { year });
+    if (amortizationUnknown) return t('debtFree.unknown');
+    return t(year === null ? 'debtFree.never' : 'debtFree.tooDistant');
   };
 }

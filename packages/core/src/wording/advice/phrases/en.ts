@@ -26,6 +26,8 @@ export const en = {
   samePoints: 'Same score',
   pointMoves: (moves: string) => `Points: ${moves}.`,
   restsOnEstimate: 'This rests on an estimated rate.',
+  estimatedLabel: (label: string) => `${label} · estimated`,
+  beforeTax: 'Interest is given before tax relief.',
 
   stepsTogether: (count: number): string => (count === 2 ? 'Two steps together' : 'Three steps together'),
   fromTo: (f: Figures<'from' | 'to'>) => `${f.from} → ${f.to} points`,
@@ -48,6 +50,9 @@ export const en = {
   thatIs: (change: string) => `That is ${change}, before tax relief.`,
   othersMoveToo: (balance: string) =>
     `The figures include another ${balance} whose rate changes on the same day.`,
+  anotherEnds: (day: string) => `Another ends on ${day}.`,
+  paidDownBy: (f: Figures<'now' | 'then'>) =>
+    `Your payments take the balance from ${f.now} to ${f.then} by then.`,
   endedBindingRate:
     'The new rate is an estimate: what your floating parts at that lender cost, or else the market average.',
   discountIs: (discount: string) => `The discount is ${discount} percentage points.`,
@@ -56,13 +61,15 @@ export const en = {
   checkRateTitle: 'Is your rate still right?',
   estimatedBecause: {
     'binding-ended': (f: Estimated) =>
-      `The binding at ${f.stated} on ${f.balance}${f.which} ended on ${f.day}, so we count with ${f.rate}.`,
+      `The binding at ${f.stated} on ${f.balance}${f.which} ended on ${f.day}, so we assume ${f.rate}.`,
     'discount-ended': (f: Estimated) =>
-      `The discount on ${f.balance}${f.which} ended on ${f.day}, so we count with ${f.rate} instead of ${f.stated}.`,
+      `The discount on ${f.balance}${f.which} ended on ${f.day}, so we assume ${f.rate} instead of ${f.stated}.`,
     aged: (f: Estimated) =>
-      `The rate on ${f.balance}${f.which} was ${f.stated} on ${f.day}. Following the market, we count with ${f.rate}.`,
+      `The rate on ${f.balance}${f.which} was ${f.stated} on ${f.day}. The market has moved since, so we assume ${f.rate}.`,
   },
-  severalEstimated: (f: Figures<'balance' | 'rate'>) => `We estimate the rate on ${f.balance} at ${f.rate}.`,
+  rateIsOld: (f: Estimated) =>
+    `The rate on ${f.balance}${f.which} was ${f.stated} on ${f.day}, and is reset every three months.`,
+  severalEstimated: (f: Figures<'balance' | 'rate'>) => `We assume ${f.rate} on ${f.balance}.`,
   checkStatement: 'Check it against your latest statement.',
 
   floatingAverage: (f: Figures<'rate' | 'month'>) => `The floating average in ${f.month} was ${f.rate}.`,
@@ -76,9 +83,9 @@ export const en = {
     `${f.balance} at ${f.rate}${f.which} costs ${f.amount} a year more than at the average.`,
   averageNotList: 'The average is what customers really paid on new and renegotiated loans, not a list rate.',
   lockedTitle: 'Your rates are fixed for now',
-  allFixed: (rate: string) => `All your debt is fixed, at ${rate}.`,
+  allFixedUntil: (f: Figures<'rate' | 'day'>) => `You pay ${f.rate} until ${f.day}.`,
   freeAfter: (f: Figures<'balance' | 'which' | 'day'>) => `${f.balance}${f.which} is free after ${f.day}.`,
-  fairWhenBound: "A rate that was fair when it was bound can score low against today's.",
+  fairWhenBound: "A rate that was fair when it was fixed can score low against today's.",
   beatsAverageTitle: 'Your floating rate beats the average',
   nearAverageTitle: 'Your floating rate is close to the average',
   heldByOtherParts: (f: Figures<'points' | 'rate'>) =>
@@ -90,18 +97,20 @@ export const en = {
     `Your fixed share is ${f.share}. With a ${f.tolerance} risk tolerance, ${f.range} gives full points.`,
   fixMoreTitle: (amount: string) => `Fixing ${amount} steadies your cost`,
   fixingBuys: (f: Figures<'which' | 'amount'>) =>
-    `Fixed for a year${f.which}, it spares you ${f.amount} a month for each percentage point that rates rise.`,
+    `A year's binding${f.which} spares ${f.amount} a month per percentage point that rates rise.`,
   fixingLosesPoints: 'The dearer rate costs more points than the mix gains.',
   ifYouFix: 'If you fix it',
   fixingPrice: (f: Figures<'gap' | 'month'>) =>
     `Going by the averages for ${f.month}, fixing moves the rate by ${f.gap} percentage points.`,
   decisionPoints: (choice: string) => `Rate Decision points to ${choice} today.`,
-  decisionLeans: (choice: string) => `Rate Decision leans to ${choice}, with low confidence.`,
-  decisionNeutral: 'Rate Decision finds it about even today.',
+  decisionLeans: (choice: string) => `Rate Decision leans to ${choice}.`,
+  lowConfidence: 'Rate Decision has low confidence today.',
+  decisionNeutral: 'Rate Decision finds it about even.',
   floatMoreTitle: 'More is fixed than your risk tolerance calls for',
   floatMore: (f: Figures<'amount' | 'day'>) =>
-    `${f.amount} more is fixed than gives full points. There is nothing to do until the next binding ends, on ${f.day}.`,
+    `Full points take ${f.amount} less fixed. There is nothing to do until the next binding ends, on ${f.day}.`,
   mixFineTitle: 'Your mix suits you',
+  closeEnough: 'Yours is close enough.',
   nextBindingEnd: (day: string) => `The next binding ends on ${day}.`,
 
   checkValueTitle: "Is the home's value right?",
@@ -117,12 +126,10 @@ export const en = {
   paceTooSlow: (years: string) => `At your present pace it takes more than ${years} years.`,
   paceNone: 'With no amortization, the debt does not get there by itself.',
   paceUnknown: 'Add your amortization to see when you get there.',
-  payNow: (which: string): string =>
-    which
-      ? `Paid now, it comes off the dearest floating debt${which}.`
-      : 'A floating loan can be paid down at any time.',
+  payNow: (which: string) => `Paid now, it comes off your dearest floating debt${which}.`,
+  payAnyTime: 'A floating loan can be paid down at any time.',
   ifPaidNow: 'Interest if paid now',
-  notEnoughFloats: 'Less than that floats, so we do not price paying it now.',
+  notEnoughFloats: 'Your floating debt does not cover it, and paying off a fixed part early can cost a fee.',
   debtFineTitle: "Your debt is low for your home's value",
   debtFine: (limit: string) => `Up to ${limit} gives full points.`,
 
@@ -138,8 +145,9 @@ export const en = {
   toReachIt: 'To reach it',
   exemptions: 'Loans from before June 2016 are exempt, and a bank can grant a pause.',
   belowTargetTitle: (amount: string) => `Amortize ${amount} more a month`,
-  belowTarget: (percent: string) =>
-    `That reaches the score's target of ${percent} a year. Your bank sets its own requirement.`,
+  belowTarget: (percent: string) => `That reaches the score's target of ${percent} a year.`,
+  bankSetsItsOwn: 'Your bank sets its own requirement.',
+  bankRequires: (amount: string) => `The bank's own requirement is ${amount}.`,
   ofWhichIncomeRule: (amount: string) => `${amount} of the target is the old income rule.`,
   targetIs: (amount: string) => `The target is ${amount} a month.`,
   incomeRule: (times: string) =>
@@ -157,8 +165,9 @@ export const en = {
   fasterTitle: 'Pay off a little faster',
   yearMoves: (f: Figures<'amount' | 'before' | 'after'>) =>
     `With ${f.amount} more a month you are debt-free by ${f.after} instead of ${f.before}.`,
-  yearStays: (f: Figures<'amount' | 'after'>) =>
-    `With ${f.amount} more a month the debt is gone a little sooner, though still by ${f.after}.`,
+  monthsSooner: (amount: string, months: number) =>
+    `With ${amount} more a month the debt is gone ${months === 1 ? 'a month' : `${months} months`} sooner.`,
+  lessInterestToo: (amount: string) => `${amount} more a month trims the interest on the last few payments.`,
   yearComesInSight: (f: Figures<'amount' | 'after' | 'years'>) =>
     `With ${f.amount} more a month you are debt-free by ${f.after}, instead of in more than ${f.years} years.`,
   moreOffEachYear: (f: Figures<'amount' | 'yearly'>) =>
@@ -169,11 +178,12 @@ export const en = {
 
   letter: {
     greeting: 'Hello,',
-    debt: (balance: string) => `I have a mortgage of ${balance} with you:`,
-    floatingPart: (f: Figures<'balance' | 'rate'>) => `${f.balance} floating at ${f.rate}`,
-    discountedPart: (f: Figures<'balance' | 'rate' | 'discount' | 'day'>) =>
-      `${f.balance} floating at ${f.rate}, with a discount of ${f.discount} percentage points that ends on ${f.day}`,
-    fixedPart: (f: Figures<'balance' | 'rate' | 'day'>) => `${f.balance} fixed at ${f.rate} until ${f.day}`,
+    debt: (balance: string) => `I have a mortgage of ${balance} with you`,
+    floatingPart: (rate: string) => `floating at ${rate}`,
+    discountedPart: (f: Figures<'rate' | 'discount' | 'day'>) =>
+      `floating at ${f.rate}, with a discount of ${f.discount} percentage points that ends on ${f.day}`,
+    fixedPart: (f: Figures<'rate' | 'day'>) => `fixed at ${f.rate} until ${f.day}`,
+    all: 'All of it',
     ltv: (share: string) => `By my estimate the loan-to-value is ${share}.`,
     ltvWithOthers: (share: string) => `By my estimate the loan-to-value, with all my mortgages, is ${share}.`,
     freeNow: (balance: string) => `${balance} is free to move today.`,

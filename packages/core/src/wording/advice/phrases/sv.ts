@@ -16,6 +16,8 @@ export const sv: Phrases = {
   samePoints: 'Samma poäng',
   pointMoves: (moves) => `Poäng: ${moves}.`,
   restsOnEstimate: 'Det bygger på en uppskattad ränta.',
+  estimatedLabel: (label) => `${label} · uppskattat`,
+  beforeTax: 'Räntekostnaden anges före ränteavdrag.',
 
   stepsTogether: (count) => (count === 2 ? 'Två steg tillsammans' : 'Tre steg tillsammans'),
   fromTo: (f) => `${f.from} → ${f.to} poäng`,
@@ -37,6 +39,8 @@ export const sv: Phrases = {
   ifYouDoNothing: 'Om du inget gör',
   thatIs: (change) => `Det är ${change}, före ränteavdrag.`,
   othersMoveToo: (balance) => `I siffrorna ingår ytterligare ${balance} vars ränta ändras samma dag.`,
+  anotherEnds: (day) => `Nästa går ut ${day}.`,
+  paidDownBy: (f) => `Till dess har du amorterat ner skulden från ${f.now} till ${f.then}.`,
   endedBindingRate:
     'Den nya räntan är uppskattad: vad dina rörliga lånedelar hos samma långivare kostar, annars marknadens snittränta.',
   discountIs: (discount) => `Rabatten är ${discount} procentenheter.`,
@@ -45,13 +49,15 @@ export const sv: Phrases = {
   checkRateTitle: 'Stämmer räntan fortfarande?',
   estimatedBecause: {
     'binding-ended': (f) =>
-      `Bindningstiden till ${f.stated} på ${f.balance}${f.which} gick ut ${f.day}, så vi räknar med ${f.rate}.`,
+      `Bindningstiden för ${f.balance} till ${f.stated}${f.which} gick ut ${f.day}, så vi räknar med ${f.rate}.`,
     'discount-ended': (f) =>
       `Rabatten på ${f.balance}${f.which} gick ut ${f.day}, så vi räknar med ${f.rate} i stället för ${f.stated}.`,
     aged: (f) =>
-      `Räntan på ${f.balance}${f.which} var ${f.stated} den ${f.day}. Vi följer marknaden och räknar med ${f.rate}.`,
+      `Räntan på ${f.balance}${f.which} var ${f.stated} den ${f.day}. Marknaden har ändrats sedan dess, så vi räknar med ${f.rate}.`,
   },
-  severalEstimated: (f) => `Vi uppskattar räntan på ${f.balance} till ${f.rate}.`,
+  rateIsOld: (f) =>
+    `Räntan på ${f.balance}${f.which} var ${f.stated} den ${f.day}, och sätts om var tredje månad.`,
+  severalEstimated: (f) => `Vi räknar med ${f.rate} på ${f.balance}.`,
   checkStatement: 'Stäm av mot din senaste avi.',
 
   floatingAverage: (f) => `Den rörliga snitträntan var ${f.rate} i ${f.month}.`,
@@ -59,13 +65,13 @@ export const sv: Phrases = {
   rateAt: (f) => `${f.rate} hos ${f.lender}`,
   youPayRates: (rates) => `Du betalar ${rates}.`,
   negotiateTitle: (lender) => (lender ? `Be ${lender} om lägre ränta` : 'Be om lägre ränta'),
-  ifMatched: 'Om banken matchar',
+  ifMatched: 'Om de matchar',
   partOverAverage: (f) =>
     `${f.balance} till ${f.rate}${f.which} kostar ${f.amount} mer om året än med snitträntan.`,
   averageNotList:
     'Snitträntan är vad kunder faktiskt betalade på nya och omförhandlade lån, inte en listränta.',
   lockedTitle: 'Dina räntor är bundna just nu',
-  allFixed: (rate) => `Hela skulden är bunden, till ${rate}.`,
+  allFixedUntil: (f) => `Du betalar ${f.rate} till och med ${f.day}.`,
   freeAfter: (f) => `${f.balance}${f.which} blir fritt efter ${f.day}.`,
   fairWhenBound: 'En ränta som var rimlig när den bands kan ge få poäng mot dagens.',
   beatsAverageTitle: 'Din rörliga ränta är lägre än snittet',
@@ -77,18 +83,20 @@ export const sv: Phrases = {
   mix: (f) => `Din bundna andel är ${f.share}. Med risknivån ${f.tolerance} ger ${f.range} full poäng.`,
   fixMoreTitle: (amount) => `Att binda ${amount} ger jämnare kostnad`,
   fixingBuys: (f) =>
-    `Med ett års bindning${f.which} slipper du ${f.amount} i månaden för varje procentenhet som räntan stiger.`,
+    `Ett års bindning${f.which} sparar ${f.amount} i månaden per procentenhet som räntan stiger.`,
   fixingLosesPoints: 'Den högre räntan kostar fler poäng än fördelningen ger.',
   ifYouFix: 'Om du binder',
   fixingPrice: (f) =>
     `Enligt snitträntorna för ${f.month} ändras räntan med ${f.gap} procentenheter när du binder.`,
-  decisionPoints: (choice) => `”Binda eller rörligt?” pekar i dag på ${choice}.`,
-  decisionLeans: (choice) => `”Binda eller rörligt?” lutar åt ${choice}, men bedömningen är osäker.`,
-  decisionNeutral: 'Enligt ”Binda eller rörligt?” väger det jämnt i dag.',
+  decisionPoints: (choice) => `Dagens räntor pekar på ${choice}.`,
+  decisionLeans: (choice) => `I dag lutar det åt ${choice}.`,
+  lowConfidence: '”Binda eller rörligt?” ger en osäker bedömning i dag.',
+  decisionNeutral: 'Med dagens räntor väger det jämnt.',
   floatMoreTitle: 'Mer är bundet än din risknivå kräver',
   floatMore: (f) =>
-    `${f.amount} mer är bundet än vad som ger full poäng. Du behöver inte göra något förrän nästa bindningstid går ut, ${f.day}.`,
+    `Full poäng kräver ${f.amount} mindre bundet. Du behöver inte göra något förrän nästa bindningstid går ut, ${f.day}.`,
   mixFineTitle: 'Fördelningen passar dig',
+  closeEnough: 'Du är tillräckligt nära.',
   nextBindingEnd: (day) => `Nästa bindningstid går ut ${day}.`,
 
   checkValueTitle: 'Stämmer bostadens värde?',
@@ -104,12 +112,11 @@ export const sv: Phrases = {
   paceTooSlow: (years) => `I nuvarande takt tar det mer än ${years} år.`,
   paceNone: 'Utan amortering kommer skulden inte dit av sig själv.',
   paceUnknown: 'Lägg till din amortering så ser du när du är där.',
-  payNow: (which) =>
-    which
-      ? `Betalar du nu räknar vi av det från den dyraste rörliga skulden${which}.`
-      : 'Ett rörligt lån kan betalas av när som helst.',
-  ifPaidNow: 'Ränta om du betalar nu',
-  notEnoughFloats: 'Den rörliga skulden är mindre än så, så vi räknar inte på att betala nu.',
+  payNow: (which) => `Betalar du nu går det till din dyraste rörliga skuld${which}.`,
+  payAnyTime: 'Ett rörligt lån kan betalas av när som helst.',
+  ifPaidNow: 'Om du betalar nu',
+  notEnoughFloats:
+    'Den rörliga skulden räcker inte till, och att lösa en bunden del i förtid kan kosta en avgift.',
   debtFineTitle: 'Din skuld är låg jämfört med bostadens värde',
   debtFine: (limit) => `Upp till ${limit} ger full poäng.`,
 
@@ -125,7 +132,9 @@ export const sv: Phrases = {
   toReachIt: 'För att nå dit',
   exemptions: 'Lån från före juni 2016 är undantagna, och banken kan bevilja ett uppehåll.',
   belowTargetTitle: (amount) => `Amortera ${amount} mer i månaden`,
-  belowTarget: (percent) => `Då når du poängens mål på ${percent} om året. Banken bestämmer sitt eget krav.`,
+  belowTarget: (percent) => `Då når du poängens mål på ${percent} om året.`,
+  bankSetsItsOwn: 'Banken bestämmer sitt eget krav.',
+  bankRequires: (amount) => `Bankens eget krav är ${amount}.`,
   ofWhichIncomeRule: (amount) => `${amount} av målet kommer från den gamla inkomstregeln.`,
   targetIs: (amount) => `Målet är ${amount} i månaden.`,
   incomeRule: (times) =>
@@ -143,8 +152,10 @@ export const sv: Phrases = {
   fasterTitle: 'Betala av lite snabbare',
   yearMoves: (f) =>
     `Med ${f.amount} mer i månaden är du skuldfri senast ${f.after} i stället för ${f.before}.`,
-  yearStays: (f) =>
-    `Med ${f.amount} mer i månaden är skulden betald lite tidigare, men fortfarande senast ${f.after}.`,
+  monthsSooner: (amount, months) =>
+    `Med ${amount} mer i månaden är skulden betald ${months === 1 ? 'en månad' : `${months} månader`} tidigare.`,
+  lessInterestToo: (amount) =>
+    `Med ${amount} mer i månaden blir räntan lite lägre på de sista betalningarna.`,
   yearComesInSight: (f) =>
     `Med ${f.amount} mer i månaden är du skuldfri senast ${f.after}, i stället för om mer än ${f.years} år.`,
   moreOffEachYear: (f) =>
@@ -155,11 +166,12 @@ export const sv: Phrases = {
 
   letter: {
     greeting: 'Hej!',
-    debt: (balance) => `Jag har bolån på ${balance} hos er:`,
-    floatingPart: (f) => `${f.balance} med rörlig ränta, ${f.rate}`,
+    debt: (balance) => `Jag har bolån på ${balance} hos er`,
+    floatingPart: (rate) => `med ${rate} i rörlig ränta`,
     discountedPart: (f) =>
-      `${f.balance} med rörlig ränta, ${f.rate}, och en ränterabatt på ${f.discount} procentenheter som går ut ${f.day}`,
-    fixedPart: (f) => `${f.balance} med bunden ränta, ${f.rate}, till och med ${f.day}`,
+      `med ${f.rate} i rörlig ränta, och en ränterabatt på ${f.discount} procentenheter som går ut ${f.day}`,
+    fixedPart: (f) => `med ${f.rate} i bunden ränta till och med ${f.day}`,
+    all: 'Hela beloppet',
     ltv: (share) => `Jag uppskattar belåningsgraden till ${share}.`,
     ltvWithOthers: (share) => `Jag uppskattar belåningsgraden, med alla mina bolån, till ${share}.`,
     freeNow: (balance) => `${balance} kan flyttas utan kostnad i dag.`,
