@@ -27,7 +27,7 @@ test('someone who never opens the app is mailed once, in their language, with no
   const [mail, ...others] = await mailAfter(1);
   assert.deepEqual(
     [mail.to, mail.subject, others],
-    ['a@example.com', 'Du har en oläst avisering om ditt bolån', []],
+    ['a@example.com', 'Du har en oläst notis om ditt bolån', []],
   );
   assert.match(mail.text, /Ränterabatten.*\nhttp:\/\/localhost:3000\/alerts\n/s);
   assert.doesNotMatch(mail.text.replace(/http\S+/g, ''), /\d|SBAB|Huset/);

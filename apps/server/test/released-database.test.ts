@@ -1,12 +1,9 @@
 import assert from 'node:assert/strict';
-import { copyFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { test } from 'node:test';
 
 import { openConsent } from '../src/features/bank/connections/consent';
 import released from './fixtures/0.1.0.json';
-import { startApi } from './support/api';
-import { scratchFolder } from './support/database';
+import { startOnRelease } from './support/released';
 
 /** A later release may add fields. */
 const cutTo = (expected, actual) =>
@@ -19,10 +16,7 @@ const cutTo = (expected, actual) =>
 
 // The fixtures are never regenerated: they are what operators already have on disk.
 test('a database from release 0.1.0 opens with everything in it', async (t) => {
-  const DATA_DIR = scratchFolder(t);
-  const file = join(DATA_DIR, 'released.sqlite');
-  copyFileSync(new URL('fixtures/0.1.0.sqlite', import.meta.url), file);
-  const api = await startApi(t, { database: { file }, environment: { DATA_DIR }, catchMail: true });
+  const api = await startOnRelease(t, '0.1.0');
   const user = await api.signIn();
 
   for (const [path, expected] of Object.entries(released.answers))

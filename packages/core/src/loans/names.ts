@@ -13,18 +13,23 @@ export const givenLoanNumber = ({ id, loanNumber }: Pick<Named, 'id' | 'loanNumb
 
 const PART = { en: 'Part', sv: 'Del' };
 
-function numberedPart(loan: Named, loans: readonly Named[], language: Language): string {
+/** Counted from 1 among the same lender's `loans`. One that is not among them comes last. */
+export function placeAtLender(loan: Named, loans: readonly Named[]): number {
   const atLender = loans.filter(({ lender }) => lender === loan.lender);
-  return `${PART[language]} ${atLender.findIndex(({ id }) => id === loan.id) + 1 || atLender.length + 1}`;
+  return atLender.findIndex(({ id }) => id === loan.id) + 1 || atLender.length + 1;
 }
+
+/** `Part 2` */
+export const numberedPart = (place: number, language: Language): string => `${PART[language]} ${place}`;
 
 /** Its name, else its number, else `Part 2` by its place among the same lender's `loans`. */
 export const partName = (loan: Named, loans: readonly Named[], language: Language): string =>
-  loan.name ?? givenLoanNumber(loan) ?? numberedPart(loan, loans, language);
+  loan.name ?? givenLoanNumber(loan) ?? numberedPart(placeAtLender(loan, loans), language);
 
 /** `Swedbank, part 2`, or the name alone when the lender is not named. */
 export function partTitle(loan: Named, loans: readonly Named[], language: Language): string {
   if (isUnnamedLender(loan.lender)) return partName(loan, loans, language);
-  const name = loan.name ?? givenLoanNumber(loan) ?? numberedPart(loan, loans, language).toLowerCase();
+  const name =
+    loan.name ?? givenLoanNumber(loan) ?? numberedPart(placeAtLender(loan, loans), language).toLowerCase();
   return `${loan.lender}, ${name}`;
 }

@@ -1,7 +1,5 @@
 import { sql } from 'kysely';
 
-export const PAGE_SIZE = 100;
-
 type UsersList = 'loans' | 'score_snapshots' | 'notifications' | 'switch_requests';
 
 /** Lists are ordered by position, since two rows can share an instant. The caller holds the user's lock. */

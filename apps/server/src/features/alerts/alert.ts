@@ -1,4 +1,4 @@
-import { type Day, givenLoanNumber, type StatedLoan } from '@mortgage-review/core';
+import { type Day, givenLoanNumber, placeAtLender, type StatedLoan } from '@mortgage-review/core';
 
 import type { BankFailure } from '../../base/support/bank-failure';
 
@@ -25,14 +25,13 @@ export type Alert =
 type Named = Pick<StatedLoan, 'id' | 'lender' | 'name' | 'loanNumber'>;
 
 export function aboutLoan(loan: Named, loans: readonly Named[]): AboutLoan {
-  const atLender = loans.filter(({ lender }) => lender === loan.lender);
-  const place = atLender.length > 1 ? atLender.findIndex(({ id }) => id === loan.id) + 1 : 0;
+  const hasSibling = loans.some(({ id, lender }) => lender === loan.lender && id !== loan.id);
   return {
     loanId: loan.id,
     lender: loan.lender,
     name: loan.name,
     loanNumber: givenLoanNumber(loan),
-    place: place || null,
+    place: hasSibling ? placeAtLender(loan, loans) : null,
   };
 }
 

@@ -17,7 +17,7 @@ const en = {
 };
 
 const sv: typeof en = {
-  subject: 'Du har en oläst avisering om ditt bolån',
+  subject: 'Du har en oläst notis om ditt bolån',
   types: {
     rate_change: 'Räntan på ett av dina lån verkar ha ändrats.',
     consider_fixed: 'Bindningstiden för ett av dina lån går snart ut.',

@@ -17,9 +17,9 @@ const TEXTS = {
     open: 'Open Mortgage Review',
   },
   sv: {
-    ask: 'Vill du stänga av mejl om olästa aviseringar?',
+    ask: 'Vill du stänga av mejl om olästa notiser?',
     stop: 'Stäng av mejlen',
-    stopped: 'Du får inga fler mejl om aviseringar. Du kan slå på dem igen under Profil.',
+    stopped: 'Du får inga fler mejl om notiser. Du kan slå på dem igen under Profil.',
     broken: 'Länken fungerar inte. Stäng av mejlen under Profil i stället.',
     open: 'Öppna Mortgage Review',
   },

@@ -1,4 +1,11 @@
-import { formatDay, formatKronor, formatRate, isUnnamedLender, type Language } from '@mortgage-review/core';
+import {
+  formatDay,
+  formatKronor,
+  formatRate,
+  isUnnamedLender,
+  type Language,
+  numberedPart,
+} from '@mortgage-review/core';
 
 import type { AboutLoan, Alert } from '../alerts/alert';
 import { bankNameOf } from '../bank/connections/banks';
@@ -9,7 +16,6 @@ const en = {
   yourLoan: 'your loan',
   named: (name: string) => `“${name}”`,
   numbered: (number: string) => `loan ${number}`,
-  part: (place: number) => `part ${place}`,
   at: (loan: string, lender: string) => `${loan} at ${lender}`,
   rateChange: (loan: string, rose: boolean, from: string, to: string) =>
     `The rate on ${loan} has gone ${rose ? 'up' : 'down'} from ${from} to ${to}.`,
@@ -28,7 +34,6 @@ const sv: typeof en = {
   yourLoan: 'ditt lån',
   named: (name) => `”${name}”`,
   numbered: (number) => `lån ${number}`,
-  part: (place) => `del ${place}`,
   at: (loan, lender) => `${loan} hos ${lender}`,
   rateChange: (loan, rose, from, to) =>
     `Räntan på ${loan} har ${rose ? 'höjts' : 'sänkts'} från ${from} till ${to}.`,
@@ -42,10 +47,11 @@ const sv: typeof en = {
     `${lender} visar inte längre ${loan} (${balance}), så det är avslutat och räknas inte med.`,
 };
 
-function nameOf({ name, loanNumber, place }: AboutLoan, say: typeof en): string {
+function nameOf({ name, loanNumber, place }: AboutLoan, language: Language): string {
+  const say = { en, sv }[language];
   if (name) return say.named(name);
   if (loanNumber) return say.numbered(loanNumber);
-  return place ? say.part(place) : say.yourLoan;
+  return place ? numberedPart(place, language).toLowerCase() : say.yourLoan;
 }
 
 export function describeAlert(alert: Alert, language: Language): string {
@@ -53,7 +59,7 @@ export function describeAlert(alert: Alert, language: Language): string {
   if (alert.type === 'sync_failed')
     return `${say.syncFailed} ${describeTrouble(alert.failure, bankNameOf(alert.bankCode), language)}`;
 
-  const name = nameOf(alert, say);
+  const name = nameOf(alert, language);
   const loan = isUnnamedLender(alert.lender) ? name : say.at(name, alert.lender);
   switch (alert.type) {
     case 'loan_closed':
