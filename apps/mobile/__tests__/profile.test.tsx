@@ -1,6 +1,10 @@
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
 import {
   choose,
   control,
+  createUser,
   currentPath,
   openApp,
   openTab,
@@ -18,6 +22,8 @@ import {
   waitFor,
 } from './support';
 
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
 const VALUE = 'Value of the home or homes these loans are on';
 
 test('12. after the account is deleted, signing in again shows a fresh, empty app', async () => {
@@ -28,7 +34,7 @@ test('12. after the account is deleted, signing in again shows a fresh, empty ap
   await screen.findByText('4 321 000 kr');
   await press(/^Delete account/);
   await press('Delete for good');
-  await screen.findByText('How healthy is your mortgage?');
+  await screen.findByText('Your account is deleted');
   await waitFor(async () => expect(await storedText()).not.toMatch(/1234567|4321000|example\.com|token/));
 
   await submitCode(user.email);
@@ -47,10 +53,74 @@ test('a deletion that cannot be sent says so, and the user stays signed in', asy
   expect(currentPath()).toBe('/profile');
 });
 
+test('a deletion after the session has ended says that nothing was deleted', async () => {
+  await signIn();
+  await openApp('/profile');
+  await screen.findByText('a@example.com');
+  await press(/^Delete account/);
+  await control('end-sessions');
+  await press('Delete for good');
+  await screen.findByText(/nothing was saved or deleted/);
+});
+
+test('a deletion whose answer is lost is told once the server is back, even after a restart', async () => {
+  await signIn();
+  await openApp('/profile');
+  await screen.findByText('a@example.com');
+  await control('fault', { drop: true });
+  await control('fault', { method: 'DELETE', drop: true, afterHandling: true });
+  await press(/^Delete account/);
+  await press('Delete for good');
+  await screen.findByText(/cannot tell whether the account is deleted/);
+  await restartApp();
+  await control('clear-faults');
+  await screen.findByText('Your account appears to be deleted');
+});
+
+test('Sign out everywhere ends the other sessions, or else says that it may not have', async () => {
+  await signIn();
+  const otherDevice = await createUser();
+  await openApp('/profile');
+  await press(/^Sign out everywhere/);
+  await control('fault', { method: 'POST', drop: true, times: 1 });
+  await press('Sign out on all');
+  await screen.findByText(/may still be signed in/);
+
+  await press('Sign out on all');
+  await screen.findByText('Signed out everywhere');
+  await expect(otherDevice.call('GET', '/profile')).rejects.toThrow('401');
+});
+
+test('Download my data offers a file with the loans, which goes when the session ends', async () => {
+  await (await signIn()).addLoan({ balance: 1_234_567 });
+  await openApp('/profile');
+  await press(/^Download my data/);
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+  const file = new File(shareAsync.mock.calls[0][0]);
+  expect(file.uri).toMatch(/mortgage-review-2027-01-06\.json$/);
+  expect(JSON.parse(await file.text()).tables.loans).toMatchObject([{ balance: 1_234_567 }]);
+
+  await press(/^Sign out(?! everywhere)/);
+  await waitFor(() => expect(file.exists).toBe(false));
+});
+
+test('feedback whose answer is lost is stored once', async () => {
+  const user = await signIn();
+  await openApp('/feedback');
+  await screen.findByText(/only stored on this server/);
+  await paste('Your message', 'Once, please');
+  await control('fault', { method: 'POST', drop: true, afterHandling: true, times: 1 });
+  await press('Send');
+  await screen.findByText(/could not be reached/);
+  await press('Send');
+  await screen.findByText('Thank you for your feedback');
+  expect((await user.call('GET', '/account/export')).tables.feedback).toHaveLength(1);
+});
+
 test('Sign out ends the session on the server too', async () => {
   const user = await signIn();
   await openApp('/profile');
-  await press(/^Sign out/);
+  await press(/^Sign out(?! everywhere)/);
   await screen.findByText('How healthy is your mortgage?');
   await expect(user.call('GET', '/profile')).rejects.toThrow('401');
 });
@@ -87,7 +157,7 @@ test('feedback takes 2 000 characters, and refuses more without cutting them', a
   await paste('Your message', 'å'.repeat(2000));
   await press('Send');
   await screen.findByText('Thank you for your feedback');
-  expect(sentBodies).toContain(JSON.stringify({ text: 'å'.repeat(2000) }));
+  expect(sentBodies.map((body) => JSON.parse(body).text)).toContain('å'.repeat(2000));
 });
 
 test("a chosen language replaces the device's, also after a restart", async () => {

@@ -11,8 +11,10 @@ import {
   restartApp,
   screen,
   sentBodies,
+  setClock,
   setOnline,
   signIn,
+  START,
   storedText,
   submitCode,
   type,
@@ -41,6 +43,17 @@ describe('signed out', () => {
     device.loadFonts = () => [false, null];
     await restartApp();
     await screen.findByText('How healthy is your mortgage?');
+  });
+
+  test('the privacy text can be read, and says what this server does', async () => {
+    await control('reset', { now: START, environment: { OPERATOR_CONTACT: 'Drift AB, drift@example.com' } });
+    await openApp();
+    await press('How your data is used');
+    await screen.findByText('Drift AB, drift@example.com');
+    expect(screen.getByText(/^Feedback and offer requests are only stored/)).toBeOnTheScreen();
+    expect(screen.getByText('This server sends no email.')).toBeOnTheScreen();
+    await press('Back');
+    await waitFor(() => expect(currentPath()).toBe('/welcome'));
   });
 
   test('a bad address is refused beside its field, and stays', async () => {
@@ -82,21 +95,38 @@ describe('signing in', () => {
     await waitFor(() => expect(sentBodies).toContain('{"email":"a@example.com","code":"012345"}'));
   });
 
-  test("a wrong code shows the server's message, and a new one can be asked for", async () => {
+  test("a wrong code shows the server's message, and it can be asked for again", async () => {
     await openApp();
     await paste('Email address', 'a@example.com');
     await press('Send code');
-    await screen.findByText(/printed in the terminal/);
+    await screen.findByText(/code is printed in the terminal/);
     const { code } = await control('code', { email: 'a@example.com' });
     await paste('One-time code', code === '000000' ? '000001' : '000000');
     await press('Sign in');
     expect(await screen.findByRole('alert')).toHaveTextContent(/code/i);
 
-    await press('Send a new code');
-    await screen.findByText('A new code is on its way');
+    await press('Send the code again');
+    await screen.findByText('The code is printed in the terminal again');
     await paste('One-time code', (await control('code', { email: 'a@example.com' })).code);
     await press('Sign in');
     await waitFor(() => expect(currentPath()).toBe('/connect'));
+  });
+
+  test('the code screen comes back after a restart, for as long as the code lasts', async () => {
+    await openApp();
+    await paste('Email address', 'a@example.com');
+    await press('Send code');
+    await screen.findByLabelText('One-time code');
+    await restartApp();
+    await screen.findByLabelText('One-time code');
+    await press('Back');
+    await waitFor(() => expect(currentPath()).toBe('/welcome'));
+    expect(screen.getByLabelText('Email address')).toHaveDisplayValue('a@example.com');
+
+    await setClock('2027-01-06T09:15:00Z');
+    await restartApp();
+    expect(await screen.findByLabelText('Email address')).toHaveDisplayValue('');
+    await waitFor(async () => expect(await storedText()).not.toContain('a@example.com'));
   });
 });
 
@@ -109,8 +139,16 @@ describe('a session that ends', () => {
     await control('end-sessions');
     await press('Save');
 
-    await screen.findByText('How healthy is your mortgage?');
+    await screen.findByText('You were signed out');
+    await screen.findByText(/nothing was saved or deleted/);
     await waitFor(async () => expect(await storedText()).not.toMatch(new RegExp(`1234567|${user.token}`)));
+  });
+
+  test('one that ended while the app was closed is told at launch', async () => {
+    await signIn();
+    await control('end-sessions');
+    await openApp();
+    await screen.findByText(/^Your session has ended/);
   });
 
   test('a late answer for one user never reaches the next, on screen or in storage', async () => {
@@ -123,7 +161,7 @@ describe('a session that ends', () => {
     await closeApp();
     const releaseAnswer = holdNextAnswer('/overview');
     await openApp('/profile');
-    await press(/^Sign out/);
+    await press(/^Sign out(?! everywhere)/);
     await submitCode('b@example.com');
     await screen.findByText('SBAB');
     releaseAnswer();

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { signInSchema } from '@mortgage-review/core/schemas';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useFailureText, useServerInfo } from '@/shared/lib/api';
@@ -17,8 +18,8 @@ export function CodeScreen() {
   const failureText = useFailureText();
   const dispatch = useStoreDispatch();
   const isPrinted = useServerInfo().data?.codeIsPrinted;
-  // A reload forgets the address. The code is still good, so the screen asks for both.
-  const email = useStoreSelector(({ session }) => session.codeSentTo);
+  // The code may have been asked for on another device, so with no address here the screen asks for both.
+  const [email] = useState(useStoreSelector(({ awaitedCode }) => awaitedCode?.email));
   const [verifyCode] = useVerifyCodeMutation();
   const [requestCode, resending] = useRequestCodeMutation();
 
@@ -35,7 +36,7 @@ export function CodeScreen() {
     const { error } = await requestCode({ email: form.getValues('email') });
     if (error) return showToast(failureText(error), 'error');
     form.resetField('code');
-    showToast(t('code.resent'));
+    showToast(t(isPrinted ? 'code.reprinted' : 'code.resent'));
   }
 
   return (

@@ -3,6 +3,7 @@ import { Image, StyleSheet, View } from 'react-native';
 import { APP_NAME } from '@/shared/lib/i18n';
 import { DetailScreen, Loading, radius, space, Text } from '@/shared/ui';
 
+import { Farewell } from './Farewell';
 import { Steps } from './Steps';
 import { useAuthTexts } from './texts';
 
@@ -16,6 +17,7 @@ export function WelcomeIntro() {
           {APP_NAME}
         </Text>
       </View>
+      <Farewell />
       <View style={styles.words}>
         <Text variant="display" heading={1} maxFontSizeMultiplier={1.5}>
           {t('welcome.headline')}

@@ -1,11 +1,17 @@
 import type { BankConnection, Loan } from '@mortgage-review/core';
 
 import { api } from '@/shared/lib/api';
+import { codeSent } from '@/shared/lib/session';
 
 export const { useRequestCodeMutation, useVerifyCodeMutation } = api.injectEndpoints({
   endpoints: (build) => ({
     requestCode: build.mutation<void, { email: string }>({
       query: (body) => ({ url: '/auth/code', method: 'POST', body }),
+      onQueryStarted: ({ email }, { dispatch, queryFulfilled }) =>
+        queryFulfilled.then(
+          () => void dispatch(codeSent({ email, sentAt: Date.now() })),
+          () => undefined,
+        ),
     }),
     verifyCode: build.mutation<{ token: string; isNewcomer: boolean }, { email: string; code: string }>({
       async queryFn(body, _call, _options, send) {

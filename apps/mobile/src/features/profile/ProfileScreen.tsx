@@ -2,20 +2,29 @@ import { AlertSettings } from '@/features/alerts';
 import { ConnectedBanks } from '@/features/connect';
 import { HouseholdCard } from '@/features/household';
 import { useCommonTexts } from '@/shared/lib/i18n';
-import { TabScreen } from '@/shared/ui';
+import { Card, Rows, TabScreen } from '@/shared/ui';
 
-import { AccountCard } from './AccountCard';
+import { DeleteAccountRow, DownloadRow, SignOutEverywhereRow, SignOutRow } from './account-rows';
 import { AppCard } from './AppCard';
+import { useProfileTexts } from './texts';
 
 export function ProfileScreen() {
-  const t = useCommonTexts();
+  const t = useProfileTexts();
+  const common = useCommonTexts();
   return (
-    <TabScreen title={t('tabs.profile')}>
+    <TabScreen title={common('tabs.profile')}>
       <HouseholdCard />
       <ConnectedBanks />
       <AlertSettings />
       <AppCard />
-      <AccountCard />
+      <Card title={t('account')}>
+        <Rows>
+          <DownloadRow />
+          <SignOutRow />
+          <SignOutEverywhereRow />
+          <DeleteAccountRow />
+        </Rows>
+      </Card>
     </TabScreen>
   );
 }

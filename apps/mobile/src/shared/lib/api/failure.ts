@@ -19,6 +19,12 @@ export function isUnreachable(error: unknown): boolean {
   return typeof status === 'number' ? status > 500 && !refusalOf(error) : NO_ANSWER.includes(status ?? '');
 }
 
+/** The same call may well succeed later. */
+export function isTemporary(error: unknown): boolean {
+  const { status } = partsOf(error);
+  return isUnreachable(error) || (typeof status === 'number' && (status >= 500 || status === 429));
+}
+
 /** Gives a function that words any failed call for the user. */
 export function useFailureText(): (error: unknown) => string {
   const t = useCommonTexts();

@@ -1,15 +1,19 @@
 export { apiUrl } from './address';
-export { answerForgotten, answerKey, answersSlice } from './answers';
-export { ALL_TAGS, api, MORTGAGE_TAGS, useUpdateProfileMutation } from './api';
-export { isUnreachable, refusalOf, useFailureText } from './failure';
+export { answerForgotten, answerKey, type Answers, answersSlice } from './answers';
+export { api } from './api';
+export { isTemporary, isUnreachable, refusalOf, useFailureText } from './failure';
 export {
   type Answer,
+  refetchShown,
   useAnswer,
-  useLastUpdated,
   useOffline,
   useOverview,
   useProfile,
   useServerInfo,
 } from './hooks';
+export { keepAnswers, showAsSaved } from './keep-answers';
 export { type Before, pagesOf, usePages } from './pages';
 export { offlineChanged, offlineSlice } from './reachability';
+export { useStaleSince } from './staleness';
+export { ALL_TAGS, MORTGAGE_TAGS } from './tags';
+export { useUpdateProfileMutation } from './update-profile';

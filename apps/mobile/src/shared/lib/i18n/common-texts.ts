@@ -19,8 +19,10 @@ const en = {
     title: 'You are offline',
     lastUpdated: 'Last updated {{moment}}.',
     waiting: 'We keep trying to reach the server.',
-    nothingSaved: 'This has not been saved on this device. It appears once the server can be reached.',
+    nothingSaved:
+      'This has not been saved on this device, or is out of date. It appears once the server can be reached.',
   },
+  stale: { title: 'This could not be updated', retry: 'Try again to update' },
   failure: {
     title: 'That could not be loaded',
     unreachable: 'The server could not be reached. Check your connection and try again.',
@@ -52,8 +54,10 @@ const sv: typeof en = {
     title: 'Du är offline',
     lastUpdated: 'Senast uppdaterad {{moment}}.',
     waiting: 'Vi fortsätter att försöka nå servern.',
-    nothingSaved: 'Det här finns inte sparat på enheten. Det visas när servern går att nå igen.',
+    nothingSaved:
+      'Det här finns inte sparat på enheten, eller är inaktuellt. Det visas när servern går att nå igen.',
   },
+  stale: { title: 'Det gick inte att uppdatera', retry: 'Försök igen att uppdatera' },
   failure: {
     title: 'Det gick inte att hämta',
     unreachable: 'Det gick inte att nå servern. Kontrollera anslutningen och försök igen.',

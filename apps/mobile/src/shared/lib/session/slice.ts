@@ -1,11 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
+/**
+ * Why a session ended, when Welcome must say so. `interrupted` is `expired` met by a save or a deletion, which was
+ * then not made.
+ */
+export type Farewell = 'expired' | 'interrupted' | 'signedOutEverywhere' | 'deleted' | 'probablyDeleted';
+
 interface Session {
   token: string | null;
   /** A sign-in with nothing to score goes on to Connect Bank. */
   isNewcomer: boolean;
-  /** Kept here and not in the page's address, which browsers and proxies record. */
-  codeSentTo?: string;
+  farewell?: Farewell;
 }
 
 const signedOut: Session = { token: null, isNewcomer: false };
@@ -14,15 +19,15 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState: signedOut,
   reducers: {
-    codeSent(session, { payload: email }: PayloadAction<string>) {
-      session.codeSentTo = email;
-    },
     sessionStarted: (_, { payload }: PayloadAction<{ token: string; isNewcomer: boolean }>) => payload,
-    sessionEnded: () => signedOut,
+    sessionEnded: (_, { payload: farewell }: PayloadAction<Farewell | undefined>) => ({
+      ...signedOut,
+      farewell,
+    }),
     newcomerGuided(session) {
       session.isNewcomer = false;
     },
   },
 });
 
-export const { codeSent, sessionStarted, sessionEnded, newcomerGuided } = sessionSlice.actions;
+export const { sessionStarted, sessionEnded, newcomerGuided } = sessionSlice.actions;

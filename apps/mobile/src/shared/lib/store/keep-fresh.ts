@@ -1,31 +1,51 @@
 import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
-import { ALL_TAGS, api, offlineChanged } from '../api';
+import { ALL_TAGS, api, isTemporary, offlineChanged, refetchShown } from '../api';
 import { onLanguageChange } from '../i18n';
 import type { Store } from './open';
+import type { StoreState } from './reducer';
 
-const RETRY_MS = 4000;
+const PAUSE_MS = { first: 2000, longest: 30_000 };
 
-/** Fetches again when the network, the server or the user comes back. Returns a function that stops it. */
-export function keepFresh({ dispatch, getState, subscribe }: Store): () => void {
+/** A query keeps its error until it succeeds, or until it is dropped because no screen shows it. */
+const isInTrouble = ({ offline, api: { queries } }: StoreState) =>
+  offline || Object.values(queries).some((query) => isTemporary(query?.error));
+
+/** Tries again, with pauses that double, for as long as anything fails. */
+function retryWhileInTrouble({ dispatch, getState, subscribe }: Store): () => void {
+  let pause = PAUSE_MS.first;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
   function retry() {
-    const { offline, session } = getState();
-    if (!offline || AppState.currentState === 'background') return;
-    dispatch(api.util.prefetch(session.token ? 'getOverview' : 'getInfo', undefined, { force: true }));
+    timer = undefined;
+    pause = Math.min(2 * pause, PAUSE_MS.longest);
+    if (AppState.currentState !== 'background') dispatch(refetchShown());
   }
 
-  let wasOffline = getState().offline;
-  const stopWatching = subscribe(() => {
-    const isBack = wasOffline && !getState().offline;
-    wasOffline = getState().offline;
-    if (isBack) dispatch(api.internalActions.onOnline());
+  const unsubscribe = subscribe(() => {
+    if (isInTrouble(getState())) {
+      timer ??= setTimeout(retry, pause);
+    } else {
+      clearTimeout(timer);
+      timer = undefined;
+      pause = PAUSE_MS.first;
+    }
   });
 
-  const timer = setInterval(retry, RETRY_MS);
+  return () => {
+    unsubscribe();
+    clearTimeout(timer);
+  };
+}
+
+/** Fetches again when the network, the server or the user comes back. Returns a function that stops it. */
+export function keepFresh(store: Store): () => void {
+  const { dispatch, getState } = store;
+  const stopRetrying = retryWhileInTrouble(store);
   const network = addNetworkStateListener(({ isConnected }) => {
     if (isConnected === false) dispatch(offlineChanged(true));
-    else retry();
+    else if (isInTrouble(getState())) dispatch(refetchShown());
   });
   const foreground = AppState.addEventListener('change', (state) => {
     if (state === 'active') dispatch(api.internalActions.onFocus());
@@ -34,8 +54,7 @@ export function keepFresh({ dispatch, getState, subscribe }: Store): () => void 
   const stopListening = onLanguageChange(() => dispatch(api.util.invalidateTags([...ALL_TAGS])));
 
   return () => {
-    stopWatching();
-    clearInterval(timer);
+    stopRetrying();
     network.remove();
     foreground.remove();
     stopListening();

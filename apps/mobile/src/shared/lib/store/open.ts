@@ -1,8 +1,9 @@
 import { configureStore, createListenerMiddleware } from '@reduxjs/toolkit';
 import { type Persistor, persistReducer, persistStore } from 'redux-persist';
 
-import { api } from '../api';
-import { readToken, sessionEnded, sessionStarted, writeToken } from '../session';
+import { api, keepAnswers } from '../api';
+import { forgetSavedFiles } from '../files';
+import { codeSent, hasLapsed, readToken, sessionEnded, sessionStarted, writeToken } from '../session';
 import { cacheConfig } from './cache';
 import { rootReducer } from './reducer';
 
@@ -15,6 +16,7 @@ export async function openStore() {
     middleware: (defaults) =>
       defaults({ serializableCheck: false, immutableCheck: false }).concat(
         api.middleware,
+        keepAnswers,
         listeners.middleware,
       ),
   });
@@ -25,7 +27,9 @@ export async function openStore() {
       const persistor = persistStore(store, null, () => resolve(persistor));
     }),
   ]);
+  const { awaitedCode } = store.getState();
   store.dispatch(token ? sessionStarted({ token, isNewcomer: false }) : sessionEnded());
+  if (!token && awaitedCode && !hasLapsed(awaitedCode)) store.dispatch(codeSent(awaitedCode));
 
   listeners.startListening({
     actionCreator: sessionStarted,
@@ -39,7 +43,7 @@ export async function openStore() {
     actionCreator: sessionEnded,
     async effect() {
       store.dispatch(api.util.resetApiState());
-      await Promise.all([writeToken(null), cache.flush()]);
+      await Promise.all([writeToken(null), cache.flush(), forgetSavedFiles()]);
     },
   });
 

@@ -1,11 +1,11 @@
 import { combineSlices, type UnknownAction } from '@reduxjs/toolkit';
 
 import { answersSlice, api, offlineSlice } from '../api';
-import { sessionEnded, sessionSlice } from '../session';
+import { awaitedCodeSlice, lostDeletionSlice, sessionEnded, sessionSlice } from '../session';
 import { signingSlice } from './signing';
 
 /** Kept on the device between launches, until the session ends. */
-export const KEPT_SLICES = [answersSlice, signingSlice] as const;
+export const KEPT_SLICES = [answersSlice, signingSlice, awaitedCodeSlice, lostDeletionSlice] as const;
 
 const slices = combineSlices(api, sessionSlice, offlineSlice, ...KEPT_SLICES);
 

@@ -8,15 +8,16 @@ import { useAnnounced } from './use-announced';
 interface Props {
   text: string;
   title?: string;
-  /** An error is read out as soon as it appears. */
   mood?: Mood;
+  /** Read out as soon as it appears, as an error always is. */
+  announced?: boolean;
   /** Buttons, below the text. */
   children?: ReactNode;
 }
 
-export function Notice({ text, title, mood = 'neutral', children }: Props) {
+export function Notice({ text, title, mood = 'neutral', announced = mood === 'error', children }: Props) {
   const { tone, ground, accent } = MOODS[mood];
-  useAnnounced(mood === 'error' ? text : undefined);
+  useAnnounced(announced ? text : undefined);
   return (
     <View style={[styles.notice, { backgroundColor: ground, borderLeftColor: accent }]}>
       {title !== undefined && (
@@ -24,11 +25,7 @@ export function Notice({ text, title, mood = 'neutral', children }: Props) {
           {title}
         </Text>
       )}
-      <Text
-        variant="caption"
-        tone="text"
-        {...(mood === 'error' && { role: 'alert', 'aria-live': 'assertive' })}
-      >
+      <Text variant="caption" tone="text" {...(announced && { role: 'alert', 'aria-live': 'assertive' })}>
         {text}
       </Text>
       {children && <View style={styles.actions}>{children}</View>}

@@ -1,0 +1,1 @@
+export { forgetSavedFiles, saveJsonFile } from './save';
