@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCommonTexts } from '@/shared/lib/i18n';
 
 import { Button } from '../components/Button';
+import { Notice } from '../components/Notice';
 import { ToastDock } from '../components/toast';
 import { colors, space } from '../theme';
 import { DetailHeader, type DetailHeaderProps, TabHeader, type TabHeaderProps } from './headers';
@@ -92,7 +93,7 @@ interface ListProps<Item> extends Pick<
   'data' | 'renderItem' | 'keyExtractor' | 'ListEmptyComponent'
 > {
   /** Given while there are more items to fetch. They load as the end comes near, or by a button. */
-  more?: { load: () => void; busy: boolean; label?: string; disabled?: boolean };
+  more?: { load: () => void; busy: boolean; label?: string; disabled?: boolean; error?: string };
 }
 
 /** A detail screen for a list that can grow long, of which only what is near is drawn. Its children come first. */
@@ -105,19 +106,22 @@ export function ListScreen<Item>({
   ...props
 }: DetailProps & ListProps<Item>) {
   const t = useCommonTexts();
+  // Until the user scrolls, one screenful is enough.
+  const [hasScrolled, setHasScrolled] = useState(false);
   return (
     <DetailFrame
       {...props}
       body={(bottomInset) => (
         <FlatList
           automaticallyAdjustKeyboardInsets
-          initialNumToRender={8}
+          initialNumToRender={6}
           maxToRenderPerBatch={6}
-          windowSize={5}
+          windowSize={hasScrolled ? 5 : 1}
+          onScroll={() => setHasScrolled(true)}
           {...scrolling(props, bottomInset)}
           {...{ data, renderItem, keyExtractor, ListEmptyComponent }}
-          onEndReached={() => more && !more.busy && !more.disabled && more.load()}
-          ListHeaderComponentStyle={styles.listHead}
+          onEndReached={() => more && !more.busy && !more.disabled && !more.error && more.load()}
+          ListHeaderComponentStyle={styles.listEnd}
           ListHeaderComponent={
             <>
               <StatusStrips />
@@ -126,13 +130,16 @@ export function ListScreen<Item>({
           }
           ListFooterComponent={
             more && (
-              <Button
-                variant="outline"
-                label={more.label ?? t('showMore')}
-                busy={more.busy}
-                disabled={more.disabled}
-                onPress={more.load}
-              />
+              <View style={styles.listEnd}>
+                {more.error !== undefined && <Notice mood="error" text={more.error} />}
+                <Button
+                  variant="outline"
+                  label={more.label ?? t('showMore')}
+                  busy={more.busy}
+                  disabled={more.disabled}
+                  onPress={more.load}
+                />
+              </View>
             )
           }
         />
@@ -144,5 +151,5 @@ export function ListScreen<Item>({
 const styles = StyleSheet.create({
   scroller: { flex: 1, outlineOffset: -2 },
   pinned: { zIndex: 1, paddingTop: space.xs, paddingBottom: space.md },
-  listHead: { gap: space.lg },
+  listEnd: { gap: space.lg },
 });
