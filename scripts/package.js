@@ -10,7 +10,7 @@ const HOME = resolve(process.env.BUILD_DIR || ROOT);
 const DIST = join(HOME, 'dist');
 export const BIN = join(DIST, 'cli.js');
 
-const NOT_SOURCE = /^(node_modules|test|__tests__|dist|ios|android|\.expo)$/;
+const NOT_SOURCE = /^(node_modules|test|__tests__|dist|ios|android|\.expo|expo-env\.d\.ts)$/;
 const SHARED_SOURCES = ['package-lock.json', 'scripts', 'packages/core'];
 
 function sourcesIn(path) {

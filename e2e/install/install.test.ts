@@ -2,15 +2,26 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { existsSync, readdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 
 import { scratchFolder } from '../../apps/server/test/support/database';
+import sqlite from '../../node_modules/better-sqlite3/package.json';
 import manifest from '../../package.json';
 import { ROOT } from '../../scripts/run.js';
 import { startServer } from '../support/server';
 
-const env = { ...process.env, BUILD_DIR: '' };
+/** Offers the checkout's SQLite binary to its installer, which might otherwise compile it three times. */
+function prebuiltSqlite(): string {
+  const folder = scratchFolder({ after });
+  const name = `better-sqlite3-v${sqlite.version}-node-v${process.versions.modules}-${process.platform}-${process.arch}`;
+  execFileSync('tar', ['-czf', join(folder, `${name}.tar.gz`), 'build/Release/better_sqlite3.node'], {
+    cwd: join(ROOT, 'node_modules/better-sqlite3'),
+  });
+  return folder;
+}
+
+const env = { ...process.env, BUILD_DIR: '', npm_config_better_sqlite3_local_prebuilds: prebuiltSqlite() };
 const run = (cwd, command, ...args) =>
   execFileSync(command, args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
 
