@@ -2,7 +2,7 @@ import { pickBenchmark, reviewMortgage } from '@mortgage-review/core';
 
 import { linkWithPlan } from '@/shared/lib/review';
 
-import { openApp, screen } from './support';
+import { openApp, press, screen } from './support';
 import { findScore, signInAs } from './support/households';
 import { comeBackOn, save } from './support/parts';
 
@@ -49,3 +49,15 @@ test.each(PROMISES.flatMap(([name, day, rules]) => rules.map((rule) => [rule, na
     expect((await user.call('GET', '/overview')).score.total).toBe(total + points);
   },
 );
+
+test('the steps together are carried from Advice through What if, and saved', async () => {
+  const user = await signInAs('three steps together, at two lenders');
+  await openApp('/advice');
+  await screen.findByText(/39.*77/);
+  await press(/Try them/);
+  await press('Enter as my figures');
+  await screen.findByText(/your score goes from 39 to 77/);
+  await screen.findByText('Rate from 3.30 % to 2.72 %', { exact: false });
+  expect(await save(user)).toHaveLength(3);
+  await findScore(77);
+});
