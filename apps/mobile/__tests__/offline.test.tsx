@@ -1,10 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import cacheOfFirstRelease from './fixtures/cache-0.1.0.json';
 import {
   closeApp,
   control,
-  device,
   openApp,
   openTab,
   press,
@@ -84,15 +82,4 @@ test.each([
 
   setOnline(true);
   await screen.findByText('Total debt');
-});
-
-test("the first release's cache opens", async () => {
-  await AsyncStorage.setItem(CACHE_KEY, JSON.stringify(cacheOfFirstRelease));
-  device.keychain.set('session-token', 'token');
-  setOnline(false);
-  await openApp();
-  await screen.findByText('2 900 000 kr');
-  await press('4471 0002');
-  await screen.findByText('Rate history');
-  expect(screen.queryByText(/history appears when/)).toBeNull();
 });

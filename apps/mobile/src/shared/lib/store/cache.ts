@@ -1,12 +1,19 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createMigrate, createTransform, type MigrationManifest, type PersistConfig } from 'redux-persist';
 
+import type { Answers } from '../api';
+import { answersOfVersion2 } from './migrations/version-2';
 import { KEPT_SLICES, type StoreState } from './reducer';
 
-/** Raise this, and add a migration below, whenever a kept slice or an API answer changes shape. */
-const VERSION = 1;
+/** Raise this, and add a migration below, whenever cache-schema.ts changes shape. A test holds you to it. */
+const VERSION = 2;
 
-const MIGRATIONS: MigrationManifest = {};
+const MIGRATIONS: MigrationManifest = {
+  2: (stored) => {
+    const { answers = {} } = stored as { answers?: Answers };
+    return stored && { ...stored, answers: answersOfVersion2(answers) };
+  },
+};
 
 const KEPT_KEYS = KEPT_SLICES.map(({ reducerPath }) => reducerPath);
 
