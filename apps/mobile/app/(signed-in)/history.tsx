@@ -1,3 +1,6 @@
-import { later } from '@/shell/later';
+import { Redirect } from 'expo-router';
 
-export default later('HistoryScreen');
+/** Keeps earlier links and bookmarks working. */
+export default function HistoryLink() {
+  return <Redirect href="/over-time?view=so-far" />;
+}

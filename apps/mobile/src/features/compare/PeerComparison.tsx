@@ -15,7 +15,8 @@ import Users from 'lucide-react-native/icons/users';
 
 import { useLanguage } from '@/shared/lib/i18n';
 import { useBandText } from '@/shared/lib/review';
-import { BeforeAfterTable, Blank, Button, Card, Loaded, Text } from '@/shared/ui';
+import { BeforeAfterTable, Blank, Button, Card, Loaded, Notice, Text } from '@/shared/ui';
+import { EstimateMark } from '@/shared/ui/review';
 
 import { type Peers, useComparison } from './api';
 import { Histogram } from './Histogram';
@@ -26,7 +27,14 @@ interface Props {
   propertyValue: number;
 }
 
-function verdictFor(percentile: number) {
+/** The percentile is the server's, for the rate that it saw. Once that has moved, only the median is compared with. */
+function verdictFor({ percentile, weightedRate, p50 }: Peers, rate: number) {
+  const gap = (other: number) => Math.round(rate * 100) - Math.round(other * 100);
+  if (gap(weightedRate) !== 0) {
+    if (gap(p50) === 0) return 'middle';
+    return gap(p50) < 0 ? 'belowMedian' : 'aboveMedian';
+  }
+  if (percentile === 50) return 'middle';
   if (percentile === 0) return 'lowest';
   if (percentile === 100) return 'highest';
   return percentile < 50 ? 'less' : 'more';
@@ -35,6 +43,7 @@ function verdictFor(percentile: number) {
 function Figures({ peers, band, review: own }: Props & { peers: Peers; band: string }) {
   const t = useCompareTexts();
   const language = useLanguage();
+  const { basis } = own.benchmark;
   const households = sumOf(peers.histogram, ({ count }) => count);
   const share = formatPercent(Math.max(peers.percentile, 100 - peers.percentile), language);
 
@@ -47,11 +56,13 @@ function Figures({ peers, band, review: own }: Props & { peers: Peers; band: str
     <>
       <Card raised>
         <Text variant="cardTitle" heading={2}>
-          {t(`verdict.${verdictFor(peers.percentile)}`, { share })}
+          {t(`verdict.${verdictFor(peers, own.weightedRate)}`, { share })}
         </Text>
         <Histogram peers={peers} households={households} rate={own.weightedRate} />
         <Text variant="caption">{t('axis')}</Text>
+        <EstimateMark parts={own.parts} />
       </Card>
+      {basis !== 'peers' && <Notice text={`${t('basis.unfit')} ${t(`basis.${basis}`)}`} />}
       <BeforeAfterTable
         before={t('median')}
         after={t('you')}
@@ -75,6 +86,8 @@ function Figures({ peers, band, review: own }: Props & { peers: Peers; band: str
 export function PeerComparison(props: Props) {
   const t = useCompareTexts();
   const band = useBandText(props.propertyValue);
+  const { basis } = props.review.benchmark;
+  const scoredAgainst = basis === 'peers' ? '' : ` ${t(`basis.${basis}`)}`;
   const otherLenders = (
     <Button variant="outline" label={t('otherLenders')} onPress={() => router.push('/switch')} />
   );
@@ -90,7 +103,7 @@ export function PeerComparison(props: Props) {
           <Blank
             icon={Users}
             title={t('thin.title')}
-            message={t('thin.message', { fewest: FEWEST_PEERS, band })}
+            message={t('thin.message', { fewest: FEWEST_PEERS, band }) + scoredAgainst}
           >
             {otherLenders}
           </Blank>

@@ -1,20 +1,24 @@
-import { formatDay, type ScoreSnapshot, stockholmDay } from '@mortgage-review/core';
+import { formatDay, PAGE_SIZE, type ScoreSnapshot, stockholmDay } from '@mortgage-review/core';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import { Card, Text } from '@/shared/ui';
+import { Card } from '@/shared/ui';
 import { LineChart } from '@/shared/ui/charts';
 
-import { useHistoryTexts } from './texts';
+import { useOverTimeTexts } from './texts';
 
 /** The room after the last change, so that today's score is a line and not a point. */
 const TAIL = 0.08;
 
+/** Draws the newest page only, so that it stays as it is while older ones load. */
 export function ScoreChart({ snapshots }: { snapshots: ScoreSnapshot[] }) {
-  const t = useHistoryTexts();
+  const t = useOverTimeTexts();
   const language = useLanguage();
-  const moments = snapshots.map(({ computedAt, total }) => ({ at: Date.parse(computedAt), total })).reverse();
+  const moments = snapshots
+    .slice(0, PAGE_SIZE)
+    .map(({ computedAt, total }) => ({ at: Date.parse(computedAt), total }))
+    .reverse();
   const [first, last] = [moments[0], moments.at(-1)];
-  if (!first || !last || first === last) return <Text variant="caption">{t('onlyOne')}</Text>;
+  if (!first || !last) return null;
 
   const span = last.at - first.at;
   const xOf = (index: number) => {
@@ -31,12 +35,15 @@ export function ScoreChart({ snapshots }: { snapshots: ScoreSnapshot[] }) {
   const extremes = { lowest: Math.min(...totals), highest: Math.max(...totals) };
 
   return (
-    <Card raised title={t('chart')}>
+    <Card
+      raised
+      title={moments.length < PAGE_SIZE ? t('history.title') : t('history.latest', { number: PAGE_SIZE })}
+    >
       <LineChart
         lines={[{ points }]}
         yLabels={['100', '50', '0']}
-        xLabels={[from, to]}
-        summary={t('summary', { from, to, first: first.total, last: last.total, ...extremes })}
+        xLabels={from === to ? [from] : [from, to]}
+        summary={t('history.summary', { from, to, first: first.total, last: last.total, ...extremes })}
       />
     </Card>
   );

@@ -3,6 +3,9 @@ export const en = {
   verdict: {
     lowest: 'Your rate is among the lowest of similar households',
     less: 'You pay less than about {{share}} of similar households',
+    middle: 'You pay about as much as similar households',
+    belowMedian: 'You pay less than most similar households',
+    aboveMedian: 'You pay more than most similar households',
     more: 'You pay more than about {{share}} of similar households',
     highest: 'Your rate is among the highest of similar households',
   },
@@ -18,6 +21,11 @@ export const en = {
   unknown: 'Unknown',
   group: {
     note: 'Based on {{households}} households whose homes are worth {{band}}. The median is the household in the middle. Updated {{day}}.',
+  },
+  basis: {
+    unfit: 'These households pay too alike, or too far from the market, to set your score.',
+    everyone: 'Your score compares your rate with all households instead.',
+    market: 'Your score compares your rate with the market’s averages instead.',
   },
   otherLenders: 'See other lenders',
   noLoans: {

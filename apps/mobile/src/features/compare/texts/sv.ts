@@ -5,6 +5,9 @@ export const sv: typeof en = {
   verdict: {
     lowest: 'Din ränta hör till de lägsta bland liknande hushåll',
     less: 'Du har lägre ränta än ungefär {{share}} av liknande hushåll',
+    middle: 'Du har ungefär samma ränta som liknande hushåll',
+    belowMedian: 'Du har lägre ränta än de flesta liknande hushåll',
+    aboveMedian: 'Du har högre ränta än de flesta liknande hushåll',
     more: 'Du har högre ränta än ungefär {{share}} av liknande hushåll',
     highest: 'Din ränta hör till de högsta bland liknande hushåll',
   },
@@ -20,6 +23,11 @@ export const sv: typeof en = {
   unknown: 'Okänd',
   group: {
     note: 'Bygger på {{households}} hushåll med bostäder värda {{band}}. Medianen är hushållet i mitten. Uppdaterat {{day}}.',
+  },
+  basis: {
+    unfit: 'De här hushållens räntor är för lika, eller för långt från marknadens, för att styra din poäng.',
+    everyone: 'Din poäng jämför i stället din ränta med alla hushålls.',
+    market: 'Din poäng jämför i stället din ränta med marknadens snitträntor.',
   },
   otherLenders: 'Se andra långivare',
   noLoans: {

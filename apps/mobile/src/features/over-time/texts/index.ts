@@ -3,4 +3,4 @@ import { defineTexts } from '@/shared/lib/i18n';
 import { en } from './en';
 import { sv } from './sv';
 
-export const useHistoryTexts = defineTexts('history', { en, sv });
+export const useOverTimeTexts = defineTexts('overTime', { en, sv });

@@ -6,9 +6,14 @@ import { shallowEqual } from 'react-redux';
 import { Text } from '../components/Text';
 import { colors, space, textStyle } from '../theme';
 
+/** Both from 0 to 1, with the origin at the bottom left. */
+interface Point {
+  x: number;
+  y: number;
+}
+
 export interface Line {
-  /** Both from 0 to 1, with the origin at the bottom left. */
-  points: readonly { x: number; y: number }[];
+  points: readonly Point[];
   /** The line to compare with the main one: teal and dashed, with no fill. */
   alternative?: boolean;
 }
@@ -20,6 +25,9 @@ interface Props {
   /** Evenly spaced, from the left. */
   xLabels: readonly string[];
   summary: string;
+  /** Points to ring. */
+  markers?: readonly Point[];
+  height?: number;
 }
 
 // The drawing stretches to its box, so it needs no measuring pass. The margin keeps line ends whole.
@@ -28,7 +36,7 @@ const stroke = { fill: 'none', vectorEffect: 'non-scaling-stroke', strokeLinejoi
 
 const pathOf = ({ points }: Line) => `M${points.map(({ x, y }) => `${x * 100} ${100 - y * 100}`).join('L')}`;
 
-// What if redraws the chart on every frame of a drag, so the parts that stay the same are skipped.
+// A drag in What if changes one curve, so the other parts are not drawn again.
 const Curve = memo(function Curve({ path, alternative }: { path: string; alternative?: boolean }) {
   if (alternative)
     return <Path d={path} {...stroke} stroke={colors.teal} strokeWidth={3} strokeDasharray="7 4" />;
@@ -46,9 +54,9 @@ const Rules = memo(function Rules({ count }: { count: number }) {
 });
 
 const Axis = memo(
-  function Axis({ labels, style }: { labels: readonly string[]; style: ViewStyle }) {
+  function Axis({ labels, style, height }: { labels: readonly string[]; style: ViewStyle; height?: number }) {
     return (
-      <View style={style}>
+      <View style={[style, { height }]}>
         {labels.map((text, at) => (
           <Text key={at} style={styles.label}>
             {text}
@@ -60,24 +68,36 @@ const Axis = memo(
   (before, after) => shallowEqual(before.labels, after.labels),
 );
 
-export function LineChart({ lines, yLabels, xLabels, summary }: Props) {
+// The drawing's stretch would make a circle oval, so a marker is a view laid over it.
+function Marker({ x, y }: Point) {
+  return (
+    <View style={[styles.marker, { left: `${(x * 100 + 1) / 1.02}%`, bottom: `${(y * 100 + 2) / 1.04}%` }]} />
+  );
+}
+
+export function LineChart({ lines, yLabels, xLabels, summary, markers, height = 128 }: Props) {
   return (
     <View accessible role="img" aria-label={summary} style={styles.chart}>
-      <Axis labels={yLabels} style={styles.yLabels} />
+      <Axis labels={yLabels} style={styles.yLabels} height={height + 2 * LABEL_OVERHANG} />
       <View style={styles.plot}>
-        <Svg viewBox={VIEW_BOX} preserveAspectRatio="none" width="100%" height={PLOT_HEIGHT}>
-          <Rules count={yLabels.length} />
-          {lines.map((line, at) => (
-            <Curve key={at} path={pathOf(line)} alternative={line.alternative} />
+        <View>
+          <Svg viewBox={VIEW_BOX} preserveAspectRatio="none" width="100%" height={height}>
+            <Rules count={yLabels.length} />
+            {lines.map((line, at) => (
+              <Curve key={at} path={pathOf(line)} alternative={line.alternative} />
+            ))}
+          </Svg>
+          {markers?.map((point, at) => (
+            <Marker key={at} {...point} />
           ))}
-        </Svg>
+        </View>
         <Axis labels={xLabels} style={styles.xLabels} />
       </View>
     </View>
   );
 }
 
-const PLOT_HEIGHT = 128;
+const MARKER_SIZE = 10;
 const LABEL_OVERHANG = 6;
 
 const styles = StyleSheet.create({
@@ -85,9 +105,18 @@ const styles = StyleSheet.create({
   yLabels: {
     alignItems: 'flex-end',
     justifyContent: 'space-between',
-    height: PLOT_HEIGHT + 2 * LABEL_OVERHANG,
   },
   plot: { flex: 1, gap: space.xs, paddingTop: LABEL_OVERHANG },
   xLabels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: space.sm },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    margin: -MARKER_SIZE / 2,
+    borderRadius: MARKER_SIZE / 2,
+    borderWidth: 2,
+    borderColor: colors.navy,
+    backgroundColor: colors.card,
+  },
   label: { ...textStyle(11, 16, 'regular'), color: colors.secondary },
 });

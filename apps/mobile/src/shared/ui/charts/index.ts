@@ -3,3 +3,4 @@ export { Meter } from './Meter';
 export { RepaymentChart } from './RepaymentChart';
 export { ScoreRing } from './ScoreRing';
 export { colorOfPoints } from './strength';
+export { roundScale } from './scale';

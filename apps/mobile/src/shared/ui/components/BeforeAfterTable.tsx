@@ -33,7 +33,7 @@ export function BeforeAfterTable({ before, after, rows }: Props) {
   );
 }
 
-// What if redraws the table on every frame of a drag, so rows that stay the same are skipped.
+// A drag in What if changes a few rows, so the others are not drawn again.
 const Head = memo(function Head({ before, after }: Omit<Props, 'rows'>) {
   return (
     <View aria-hidden style={[styles.row, styles.head]}>

@@ -1,0 +1,38 @@
+import { forecastMortgage, formatMonth, formatRate, isFixed } from '@mortgage-review/core';
+import { useMemo } from 'react';
+
+import { useLanguage } from '@/shared/lib/i18n';
+import type { ReviewContext } from '@/shared/lib/review';
+import { Notice } from '@/shared/ui';
+
+import { Events } from './Events';
+import { Outlook } from './Outlook';
+import { RateRises } from './RateRises';
+import { useOverTimeTexts } from './texts';
+
+export function Ahead({ context }: { context: ReviewContext }) {
+  const t = useOverTimeTexts();
+  const language = useLanguage();
+  const { facts, review, marketDates } = context;
+  const forecast = useMemo(() => forecastMortgage(facts), [facts]);
+  if (!forecast) return null;
+
+  const assumptions = [
+    t('assumes.nothingChanges'),
+    review.parts.some(isFixed) &&
+      t('assumes.bindings', {
+        rate: formatRate(facts.market.floating, language),
+        month: formatMonth(marketDates.floating, language),
+      }),
+    t(review.amortizationUnknown ? 'assumes.costWithUnknown' : 'assumes.cost'),
+  ];
+
+  return (
+    <>
+      <Outlook forecast={forecast} review={review} income={facts.household.monthlyIncome} />
+      <Events forecast={forecast} today={facts.today} />
+      <RateRises forecast={forecast} income={facts.household.monthlyIncome} />
+      <Notice title={t('assumes.title')} text={assumptions.filter(Boolean).join(' ')} />
+    </>
+  );
+}
