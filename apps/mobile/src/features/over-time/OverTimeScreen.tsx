@@ -18,8 +18,8 @@ export function OverTimeScreen() {
   const t = useOverTimeTexts();
   const isAhead = useLocalSearchParams().view !== 'so-far';
   const review = useReview();
-  const history = useSnapshots({ skip: isAhead });
-  const snapshots = (!isAhead && history.data) || [];
+  const history = useSnapshots();
+  const snapshots = isAhead ? [] : history.rows;
 
   return (
     <ListScreen
@@ -40,7 +40,7 @@ export function OverTimeScreen() {
       renderItem={({ item, index }) => <HistoryEntry snapshot={item} previous={snapshots[index + 1]} />}
       ListEmptyComponent={
         isAhead ? null : (
-          <Loaded answer={history}>
+          <Loaded answer={history.newest}>
             {() => <Blank icon={ChartLine} title={t('empty.title')} message={t('empty.message')} />}
           </Loaded>
         )

@@ -1,8 +1,9 @@
 import { clamp } from '@mortgage-review/core';
-import { memo, useState } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { scalable, space, Text, TextField } from '@/shared/ui';
+import { scalable, space, Text } from '@/shared/ui';
+import { LiveField } from '@/shared/ui/forms/LiveField';
 import { Spread } from '@/shared/ui/review';
 
 import type { LeverSpec } from './lever-specs';
@@ -23,44 +24,12 @@ interface Props {
   onMove: MoveLever;
 }
 
-interface Typing {
-  text: string;
-  /** Stays in use for as long as the text is no usable figure. */
-  before: number | undefined;
-  isFinished?: boolean;
-}
-
 /** A slider and a typed field for the same figure. */
 export const Lever = memo(function Lever({ spec, moved, shown, note, onMove }: Props) {
   const t = useWhatIfTexts();
-  const [typing, setTyping] = useState<Typing>();
-  const { name, label, unit, min, max, step, lowest, highest, format, parse } = spec;
-  const withUnit = (figure: number) => `${format(figure)}\u00a0${unit}`;
+  const { name, label, unit, min, max, step, format } = spec;
   const position = clamp(moved ?? shown ?? (min + max) / 2, min, max);
-
-  function usable(text: string) {
-    const figure = parse(text);
-    return figure !== null && figure >= lowest && figure <= highest ? figure : undefined;
-  }
-
-  function type(text: string) {
-    const before = typing ? typing.before : moved;
-    setTyping({ text, before });
-    onMove(name, usable(text) ?? before);
-  }
-
-  function finishTyping() {
-    const isWrong = typing && typing.text.trim() !== '' && usable(typing.text) === undefined;
-    setTyping(isWrong ? { ...typing, isFinished: true } : undefined);
-  }
-
-  function slide(figure: number) {
-    setTyping(undefined);
-    onMove(name, figure);
-  }
-
-  // More typing can mend "3 5", so only a figure that is too large is wrong at once.
-  const hasError = typing && (typing.isFinished || (parse(typing.text) ?? 0) > highest);
+  const move = (figure: number | undefined) => onMove(name, figure);
 
   return (
     <View>
@@ -69,26 +38,15 @@ export const Lever = memo(function Lever({ spec, moved, shown, note, onMove }: P
           {label}
         </Text>
         <View style={styles.field}>
-          <TextField
-            label={label}
-            hideLabel
-            unit={unit}
-            inputMode="decimal"
-            selectTextOnFocus
-            value={typing?.text ?? (shown === null ? '' : format(shown))}
-            error={hasError ? t('outOfRange', { min: format(lowest), max: withUnit(highest) }) : undefined}
-            onChangeText={type}
-            onBlur={finishTyping}
-            style={styles.figure}
-          />
+          <LiveField rules={spec} own={moved} shown={shown} onChange={move} />
         </View>
       </Spread>
       <Slider
         label={t('slider', { name: label })}
-        valueText={withUnit(position)}
+        valueText={`${format(position)}\u00a0${unit}`}
         value={position}
         {...{ min, max, step }}
-        onChange={slide}
+        onChange={move}
       />
       {note !== undefined && <Text variant="caption">{note}</Text>}
     </View>
@@ -98,5 +56,4 @@ export const Lever = memo(function Lever({ spec, moved, shown, note, onMove }: P
 const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', paddingVertical: space.xs },
   field: { flexGrow: 1, flexBasis: scalable(132), maxWidth: '100%' },
-  figure: { textAlign: 'right' },
 });

@@ -1,10 +1,10 @@
 import type { Plan } from '@mortgage-review/core';
-import { router } from 'expo-router';
+import { router, Stack } from 'expo-router';
 import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 
 import { linkWithPlan, type ReviewContext, useLinkedPlan, useReview } from '@/shared/lib/review';
-import { Button, Card, DetailScreen } from '@/shared/ui';
-import { Disclaimer, WithReview } from '@/shared/ui/review';
+import { Button, Card, DetailScreen, Text } from '@/shared/ui';
+import { Disclaimer, EstimateMark, WithReview } from '@/shared/ui/review';
 
 import { Lever, type MoveLever } from './Lever';
 import { useLeverNotes } from './lever-notes';
@@ -19,6 +19,9 @@ interface Props {
   onReset: () => void;
 }
 
+// From iOS 26 a swipe anywhere goes back, so a drag that missed a slider would leave the screen.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false };
+
 function Trying({ context, start, onReset }: Props) {
   const t = useWhatIfTexts();
   const [moved, setMoved] = useState<Trial['moved']>({});
@@ -30,6 +33,8 @@ function Trying({ context, start, onReset }: Props) {
 
   return (
     <DetailScreen title={t('title')} leave="close" pinned={<Summary context={context} outcome={outcome} />}>
+      <Stack.Screen options={EDGE_SWIPE_ONLY} />
+      <EstimateMark parts={context.review.parts} scored />
       <Card>
         {specs.map((spec) => (
           <Lever
@@ -44,6 +49,9 @@ function Trying({ context, start, onReset }: Props) {
       </Card>
       <Comparison context={context} outcome={outcome} />
       <Curves context={context} outcome={outcome} />
+      <Text variant="caption" centered>
+        {t('carryHint')}
+      </Text>
       <Button
         label={t('carry')}
         disabled={!outcome.changesLoans}

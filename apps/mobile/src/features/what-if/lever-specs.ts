@@ -3,23 +3,17 @@ import { useMemo } from 'react';
 
 import { useLanguage } from '@/shared/lib/i18n';
 import { type ReviewContext, useReviewTexts } from '@/shared/lib/review';
+import type { FigureRules } from '@/shared/ui/forms/LiveField';
 
 import { useWhatIfTexts } from './texts';
 import type { LeverName } from './trial';
 
-export interface LeverSpec {
+export interface LeverSpec extends FigureRules {
   name: LeverName;
-  label: string;
-  unit: string;
-  /** The slider's span. */
+  /** The slider's span. A typed figure may lie outside it. */
   min: number;
   max: number;
   step: number;
-  /** What can be typed, which may lie outside the slider's span. */
-  lowest: number;
-  highest: number;
-  format: (value: number) => string;
-  parse: (text: string) => number | null;
 }
 
 const roundUpTo = (step: number, value: number) => Math.ceil(value / step) * step;

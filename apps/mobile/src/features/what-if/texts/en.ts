@@ -6,7 +6,6 @@ export const en = {
   floatingRate: 'Floating rate',
   oneOffPayment: 'One-off payment',
   slider: '{{name}}, slider',
-  outOfRange: 'Enter a figure from {{min}} to {{max}}.',
   note: {
     matched: 'What you pay above the market’s average is lowered to it: {{rate}} in {{month}}.',
     nothingFloats: 'Nothing floats, so this has no effect until less is fixed.',
@@ -33,5 +32,6 @@ export const en = {
     sameInterest: 'The same interest a year.',
   },
   curves: 'Debt over time',
+  carryHint: 'Once the bank has agreed, this fills in Check your figures for you to save.',
   reset: 'Reset',
 };

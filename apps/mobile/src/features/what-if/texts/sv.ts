@@ -8,7 +8,6 @@ export const sv: typeof en = {
   floatingRate: 'Rörlig ränta',
   oneOffPayment: 'Extra inbetalning',
   slider: '{{name}}, reglage',
-  outOfRange: 'Ange ett tal från {{min}} till {{max}}.',
   note: {
     matched: 'Det du betalar över snitträntan sänks till den: {{rate}} i {{month}}.',
     nothingFloats: 'Inget är rörligt, så det här märks först när mindre är bundet.',
@@ -35,5 +34,6 @@ export const sv: typeof en = {
     sameInterest: 'Samma ränta om året.',
   },
   curves: 'Skulden över tid',
+  carryHint: 'När banken har sagt ja fylls det här i under Stäm av, där du sparar det.',
   reset: 'Återställ',
 };
