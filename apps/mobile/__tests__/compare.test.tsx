@@ -1,6 +1,17 @@
 import { layOutHistogram } from '@/features/compare/histogram-layout';
 
-import { control, currentPath, openApp, press, screen, signIn, waitFor } from './support';
+import {
+  control,
+  currentPath,
+  openApp,
+  press,
+  restartApp,
+  screen,
+  setClock,
+  setOnline,
+  signIn,
+  waitFor,
+} from './support';
 
 async function openCompare({ peers = 30, rate = 2.7, propertyValue = 3_500_000 } = {}) {
   const user = await signIn();
@@ -14,6 +25,7 @@ test('acceptance 11: a group of fewer than 30 other households says so', async (
   await openCompare({ peers: 29 });
   await screen.findByText('Not enough data for your group');
   expect(screen.getByText(/30 other households with homes worth 3 to 4 million kr/)).toBeOnTheScreen();
+  expect(screen.getByText(/compares your rate with the market’s averages/)).toBeOnTheScreen();
   expect(screen.queryByRole('img')).toBeNull();
 });
 
@@ -34,6 +46,32 @@ test.each([
 ])('a rate of %s reads "%s"', async (rate, verdict) => {
   await openCompare({ rate });
   expect(await screen.findByText(verdict)).toBeOnTheScreen();
+});
+
+test('a rate that has moved offline is not given the percentile of the old one', async () => {
+  const user = await signIn();
+  await control('peers', { count: 30 });
+  await user.addLoan({ rate: 1.5, rateType: 'fixed', bindingEnd: '2027-01-20' });
+  await user.setProfile({ propertyValue: 3_500_000 });
+  await openApp('/compare');
+  await screen.findByText(/among the lowest/);
+
+  setOnline(false);
+  await setClock('2027-01-21T09:00:00Z');
+  await restartApp('/compare');
+  await screen.findByText('You pay more than most similar households');
+  expect(screen.getByRole('button', { name: 'Estimated rate' })).toBeOnTheScreen();
+});
+
+test('a group that does not set the score says what does', async () => {
+  const user = await signIn();
+  await control('peers', { rates: Array(30).fill(5) });
+  await user.addLoan({});
+  await user.setProfile({ propertyValue: 3_500_000 });
+  await openApp('/compare');
+  expect(
+    await screen.findByText(/to set your score. Your score compares your rate with the market/),
+  ).toBeOnTheScreen();
 });
 
 test('with no property value it asks for one', async () => {

@@ -6,6 +6,7 @@ export * from './explanation';
 export * from './facts';
 export { type Ending, lastDayOfTerms } from './forecast/endings';
 export * from './forecast/forecast';
+export * from './forecast/outlook';
 export * from './history/cause';
 export * from './history/snapshot';
 export * from './lenders';

@@ -4,4 +4,3 @@ export * from './offers';
 export * from './switch-request';
 export * from './shares';
 export * from './terms';
-export * from '../forecast/outlook';

@@ -38,7 +38,7 @@ export const en = {
   },
   rates: {
     title: 'What each term costs',
-    hint: 'Has your bank made an offer? Type its rates over the averages.',
+    hint: 'Has your bank made an offer? Type its rates over the averages, the floating one too.',
     field: 'Rate: {{term}}',
     average: 'Average in {{month}}',
     offered: 'Your offer. The average is {{average}}',
@@ -50,7 +50,7 @@ export const en = {
       'Interest only, before tax relief. The averages are for new and renegotiated loans, from Statistics Sweden for the Riksbank.',
   },
   outlasts:
-    'Your other bindings are over on {{day}}. Fixing for {{term}} or more runs past that and would delay a move, since the parts change lender only together.',
+    'The rest of your mortgage is free to move after {{day}}. Fixing for {{term}} or more runs past that and would delay a move, since the parts change lender only together.',
   why: 'How the limit is worked out',
   drift: 'Trend since {{month}}',
   cappedDrift: 'Trend since {{month}}, capped from {{trend}}',

@@ -39,7 +39,7 @@ export const sv: typeof en = {
   },
   rates: {
     title: 'Vad varje bindningstid kostar',
-    hint: 'Har du fått ett erbjudande? Skriv in bankens räntor i stället för snitträntorna.',
+    hint: 'Har du fått ett erbjudande? Skriv in bankens räntor i stället för snitträntorna, även den rörliga.',
     field: 'Ränta: {{term}}',
     average: 'Snitt i {{month}}',
     offered: 'Ditt erbjudande. Snittet är {{average}}',
@@ -51,7 +51,7 @@ export const sv: typeof en = {
       'Bara ränta, före ränteavdrag. Snitträntorna gäller nya och omförhandlade lån och kommer från SCB, på uppdrag av Riksbanken.',
   },
   outlasts:
-    'Dina andra bindningstider är slut den {{day}}. Binder du på {{term}} eller mer dröjer det längre innan du kan flytta bolånet, eftersom delarna bara kan flyttas tillsammans.',
+    'Resten av bolånet kan flyttas fritt efter {{day}}. Binder du på {{term}} eller mer skjuter du upp en flytt, eftersom delarna bara kan flyttas tillsammans.',
   why: 'Så räknas gränsen ut',
   drift: 'Trend sedan {{month}}',
   cappedDrift: 'Trend sedan {{month}}, begränsad från {{trend}}',

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 import { shallowEqual } from 'react-redux';
 
 import { Text } from '../components/Text';
-import { colors, space, textStyle } from '../theme';
+import { colors, scalable, space, textStyle } from '../theme';
 
 /** Both from 0 to 1, with the origin at the bottom left. */
 interface Point {
@@ -103,6 +103,8 @@ const LABEL_OVERHANG = 6;
 const styles = StyleSheet.create({
   chart: { flexDirection: 'row', gap: space.sm },
   yLabels: {
+    // Wide enough for most labels, so that charts above each other line up.
+    minWidth: scalable(38),
     alignItems: 'flex-end',
     justifyContent: 'space-between',
   },
