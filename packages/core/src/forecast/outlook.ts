@@ -1,7 +1,12 @@
-import { monthStartAfter } from '../day';
+import { daysAfter, daysBetween, monthStartAfter } from '../day';
+import type { MortgageFacts } from '../facts';
+import { timelineOf } from '../loans/on-day';
+import { scoreOf } from '../score/figures';
+import { subScoreMoves } from '../score/points';
+import { SCORE_RULES } from '../score/rules';
+import type { Day } from '../types';
 import type { Ending } from './endings';
 import { type Forecast, FORECAST_MONTHS, type ForecastEvent, type ForecastMonth } from './forecast';
-import type { Day } from '../types';
 
 export const isEnding = (event: ForecastEvent): event is Ending => 'changes' in event;
 
@@ -45,4 +50,20 @@ export function turnsOf({ months, events }: Forecast): Turn[] {
     }
     return turns;
   });
+}
+
+/** The sub-scores that an ending moves. */
+export function movesOfEnding({ date }: Ending, facts: MortgageFacts) {
+  const timeline = timelineOf(facts);
+  return subScoreMoves(scoreOf(timeline(date), facts), scoreOf(timeline(daysAfter(date, 1), date), facts));
+}
+
+/** A floating rate still counts as stated, but the market has moved since and the forecast lets it follow. */
+export function awaitsReset({ today, loans, market }: MortgageFacts): boolean {
+  return loans.some(
+    ({ rateType, rateDate, marketThen }) =>
+      rateType === 'floating' &&
+      daysBetween(rateDate, today) <= SCORE_RULES.statedRateHoldsDays &&
+      (marketThen ?? market.floating) !== market.floating,
+  );
 }

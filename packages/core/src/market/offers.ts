@@ -5,9 +5,10 @@ import { balanceOf, floats, interestSaved, isFixed, type Part } from '../loans/p
 import { withAllAt } from '../loans/steps';
 import type { Offer } from '../schemas';
 import type { Day, MarketRate } from '../types';
-import { WHOLE_MARKET } from './latest';
+import { ratesAreOld, WHOLE_MARKET } from './latest';
 
 const OFFER_FRESH_FOR_MONTHS = 12;
+const MONTHS_BETWEEN_RESETS = 3;
 
 /** Each named lender's latest floating average, if it is recent enough to offer. */
 export function lenderAverages(rates: readonly MarketRate[], today: Day): MarketRate[] {
@@ -21,6 +22,10 @@ export function lenderAverages(rates: readonly MarketRate[], today: Day): Market
     ({ date }) => calendarMonthsApart(date, today) <= OFFER_FRESH_FOR_MONTHS,
   );
 }
+
+/** A lender's average is old, or so far behind the market's that a floating rate has been reset since. */
+export const isDatedAverage = (month: Day, today: Day, marketMonth: Day): boolean =>
+  ratesAreOld(month, today) || calendarMonthsApart(month, marketMonth) >= MONTHS_BETWEEN_RESETS;
 
 /** Parts move together, so a switch takes every loan that is not at that lender already. */
 export const partsToMove = (parts: readonly Part[], lender: string): Part[] =>

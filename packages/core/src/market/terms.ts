@@ -1,7 +1,7 @@
 import { monthsAfter } from '../day';
 import { TERM_DAYS } from '../loans/market-rate';
 import { balanceOf, type Part } from '../loans/part';
-import { monthlyInterestAt } from '../score/totals';
+import { monthlyInterestAt, monthlyInterestOf, totalsOf } from '../score/totals';
 import { type Day, FIXED_TERMS, type FixedTerm, type Market, type Term } from '../types';
 
 const TERM_MONTHS: Record<FixedTerm, number> = { '1y': 12, '3y': 36, '5y': 60 };
@@ -10,6 +10,7 @@ const TERM_MONTHS: Record<FixedTerm, number> = { '1y': 12, '3y': 36, '5y': 60 };
 export interface Stake {
   parts: Part[];
   amount: number;
+  monthlyInterest: number;
   /** None of it can be fixed anew for more than three months. */
   isFarOff: boolean;
   /** The last of the household's other bindings, and the shortest term that would end after it. */
@@ -36,6 +37,7 @@ export function stakeOf(all: readonly Part[], today: Day, loanId?: string): Stak
   return {
     parts,
     amount: balanceOf(parts),
+    monthlyInterest: monthlyInterestOf(totalsOf(parts)),
     isFarOff: parts.every(({ daysLeft }) => daysLeft > TERM_DAYS.floating),
     outlasts: day && from ? { day, from } : null,
   };

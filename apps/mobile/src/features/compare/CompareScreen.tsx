@@ -1,37 +1,29 @@
 import { router } from 'expo-router';
-import ChartColumn from 'lucide-react-native/icons/chart-column';
 import House from 'lucide-react-native/icons/house';
 
 import { type ReviewContext, useReview } from '@/shared/lib/review';
-import { Blank, Button, Loaded, TabScreen } from '@/shared/ui';
+import { Blank, Button, TabScreen } from '@/shared/ui';
+import { WithReview } from '@/shared/ui/review';
 
 import { PeerComparison } from './PeerComparison';
 import { useCompareTexts } from './texts';
 
-const MISSING = {
-  noLoans: { icon: ChartColumn, path: '/loans/new' },
-  noValue: { icon: House, path: '/household?focus=propertyValue' },
-};
-
 export function CompareScreen() {
   const t = useCompareTexts();
 
-  const askFor = (fact: keyof typeof MISSING) => (
-    <Blank icon={MISSING[fact].icon} title={t(`${fact}.title`)} message={t(`${fact}.message`)}>
-      <Button label={t(`${fact}.action`)} onPress={() => router.push(MISSING[fact].path)} />
-    </Blank>
-  );
-
-  function content(context: ReviewContext | null) {
-    if (!context) return askFor('noLoans');
-    const { propertyValue } = context.facts.household;
-    if (propertyValue === null) return askFor('noValue');
-    return <PeerComparison review={context.review} propertyValue={propertyValue} />;
+  function content({ facts, review }: ReviewContext) {
+    const { propertyValue } = facts.household;
+    if (propertyValue !== null) return <PeerComparison review={review} propertyValue={propertyValue} />;
+    return (
+      <Blank icon={House} title={t('noValue.title')} message={t('noValue.message')}>
+        <Button label={t('noValue.action')} onPress={() => router.push('/household?focus=propertyValue')} />
+      </Blank>
+    );
   }
 
   return (
     <TabScreen title={t('title')}>
-      <Loaded answer={useReview()}>{content}</Loaded>
+      <WithReview answer={useReview()}>{content}</WithReview>
     </TabScreen>
   );
 }

@@ -30,7 +30,7 @@ export function Ahead({ context }: { context: ReviewContext }) {
   return (
     <>
       <Outlook forecast={forecast} review={review} income={facts.household.monthlyIncome} />
-      <Events forecast={forecast} today={facts.today} />
+      <Events forecast={forecast} facts={facts} />
       <RateRises forecast={forecast} income={facts.household.monthlyIncome} />
       <Notice title={t('assumes.title')} text={assumptions.filter(Boolean).join(' ')} />
     </>

@@ -1,4 +1,5 @@
 import {
+  awaitsReset,
   type Day,
   type Ending,
   type Forecast,
@@ -10,6 +11,8 @@ import {
   formatPercent,
   isEnding,
   meanRateOf,
+  type MortgageFacts,
+  movesOfEnding,
   paidOffIn,
   type Part,
   withSign,
@@ -17,6 +20,7 @@ import {
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/shared/lib/i18n';
+import { useReviewTexts } from '@/shared/lib/review';
 import { Card, colors, space, Text, type Tone } from '@/shared/ui';
 import { FirstFew, Spread } from '@/shared/ui/review';
 
@@ -52,26 +56,32 @@ function StopRow({ stop: { when, what, detail, effect }, isLast }: { stop: Stop;
   );
 }
 
-function useStopOf(today: Day): (event: ForecastEvent) => Stop {
+function useStopOf(facts: MortgageFacts): (event: ForecastEvent | { paidOff: Day }) => Stop {
   const t = useOverTimeTexts();
   const language = useLanguage();
+  const shared = useReviewTexts();
   const rateOf = (parts: Part[]) => formatMeanRate(meanRateOf(parts) ?? 0, language);
 
-  function endingStop({ date, kind, amount, changes, costPerMonth, score }: Ending): Stop {
+  function endingStop(event: Ending): Stop {
+    const { date, kind, amount, changes, costPerMonth, score } = event;
     const ending = changes.filter(({ ends }) => ends).map((change) => change.before);
     const bindings = ending.filter(({ fixedUntil }) => fixedUntil !== null);
     const before = rateOf(changes.map((change) => change.before));
     const after = rateOf(changes.map((change) => change.after));
     const isMixed = bindings.length > 0 && bindings.length < ending.length;
     const toneOfChange = costPerMonth > 0 ? 'warning' : 'good';
+    const rates = t(before === after ? 'events.sameRate' : 'events.newRate', {
+      amount: formatKronor(amount),
+      before,
+      after,
+    });
+    const moves = movesOfEnding(event, facts)
+      .map(({ category, points }) => `${shared(`category.${category}`)}\u00a0${withSign(points)}`)
+      .join(', ');
     return {
-      when: date === today ? t('today') : formatDay(date, language),
+      when: date === facts.today ? t('today') : formatDay(date, language),
       what: isMixed ? t('events.both') : t(`events.${kind}.${ending.length > 1 ? 'many' : 'one'}`),
-      detail: t(before === after ? 'events.sameRate' : 'events.newRate', {
-        amount: formatKronor(amount),
-        before,
-        after,
-      }),
+      detail: moves ? `${rates}\n${t('events.moves', { moves })}` : rates,
       effect: {
         cost: costPerMonth === 0 ? t('events.sameCost') : withSign(costPerMonth, formatKronor),
         tone: costPerMonth === 0 ? 'secondary' : toneOfChange,
@@ -80,34 +90,34 @@ function useStopOf(today: Day): (event: ForecastEvent) => Stop {
     };
   }
 
-  return (event) =>
-    isEnding(event)
-      ? endingStop(event)
-      : {
-          when: formatMonth(event.date, language),
-          what: t('events.ltv', { share: formatPercent(event.ltv, language) }),
-        };
+  return (event) => {
+    if ('paidOff' in event) return { when: formatMonth(event.paidOff, language), what: t('events.paidOff') };
+    if (isEnding(event)) return endingStop(event);
+    return {
+      when: formatMonth(event.date, language),
+      what: t('events.ltv', { share: formatPercent(event.ltv, language) }),
+    };
+  };
 }
 
 /** What happens by itself, down a line. */
-export function Events({ forecast, today }: { forecast: Forecast; today: Day }) {
+export function Events({ forecast, facts }: { forecast: Forecast; facts: MortgageFacts }) {
   const t = useOverTimeTexts();
-  const language = useLanguage();
-  const stopOf = useStopOf(today);
+  const stopOf = useStopOf(facts);
   const paidOff = paidOffIn(forecast);
-  const stops = forecast.events.map(stopOf);
-  if (paidOff) stops.push({ when: formatMonth(paidOff, language), what: t('events.paidOff') });
+  const events = [...forecast.events, ...(paidOff ? [{ paidOff }] : [])];
 
   return (
     <Card title={t('events.title')}>
-      {stops.length === 0 ? (
+      {awaitsReset(facts) && <Text tone="secondary">{t('events.reset')}</Text>}
+      {events.length === 0 ? (
         <Text tone="secondary">{t('events.none')}</Text>
       ) : (
-        <FirstFew items={stops}>
+        <FirstFew items={events}>
           {(shown) => (
             <View>
-              {shown.map((stop, at) => (
-                <StopRow key={at} stop={stop} isLast={at === shown.length - 1} />
+              {shown.map((event, at) => (
+                <StopRow key={at} stop={stopOf(event)} isLast={at === shown.length - 1} />
               ))}
             </View>
           )}

@@ -86,26 +86,34 @@ export function Outlook({ forecast, review, income }: Props) {
   if (!now || !telling) return null;
 
   const figures = ({ monthlyCost, score }: ForecastMonth) => ({ cost: formatKronor(monthlyCost), score });
-  const isPayoff = paidOff !== null && telling === forecast.months.at(-1);
-  const share = !isPayoff && incomeShare(telling.monthlyCost);
+  const share = incomeShare(telling.monthlyCost);
+  const ofIncome = share && t('outlook.share', { share });
+  const today = t('outlook.today', figures(now));
+
+  function words(month: ForecastMonth) {
+    if (paidOff && month === forecast.months.at(-1))
+      return [
+        t('outlook.leadToPayoff'),
+        t('outlook.payoff', { month: formatMonth(paidOff, language) }),
+        today,
+      ];
+    const then = t('outlook.figures', figures(month));
+    if (month.monthlyCost === review.monthlyCost && month.score === review.score.total)
+      return [t('outlook.leadToSame'), then, ofIncome];
+    return [
+      t('outlook.lead', { month: formatMonth(month.date, language) }),
+      then,
+      [ofIncome, today].filter(Boolean).join(' '),
+    ];
+  }
+  const [lead, headline, aside] = words(telling);
 
   return (
     <Card raised testID="outlook">
       <View accessible>
-        <Text variant="caption">
-          {isPayoff
-            ? t('outlook.leadToPayoff')
-            : t('outlook.lead', { month: formatMonth(telling.date, language) })}
-        </Text>
-        <Text variant="figure">
-          {isPayoff
-            ? t('outlook.payoff', { month: formatMonth(paidOff, language) })
-            : t('outlook.figures', figures(telling))}
-        </Text>
-        <Text variant="caption">
-          {share && `${t('outlook.share', { share })} `}
-          {t('outlook.today', figures(now))}
-        </Text>
+        <Text variant="caption">{lead}</Text>
+        <Text variant="figure">{headline}</Text>
+        {aside && <Text variant="caption">{aside}</Text>}
       </View>
       <EstimateMark parts={review.parts} scored />
       <Chart forecast={forecast} of="monthlyCost" />

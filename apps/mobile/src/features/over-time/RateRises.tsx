@@ -40,6 +40,10 @@ export function RateRises({ forecast, income }: { forecast: Forecast; income: nu
   const risen = costIfRatesRise?.some((cost) => cost !== inAYear?.monthlyCost) ? costIfRatesRise : [];
   const stressRate = formatPercent(SCORE_RULES.stressRate, language);
 
+  // A household that pays more than that already learns nothing from the test.
+  const isStress = costAtStressRate > (months[0]?.monthlyCost ?? 0);
+  if (!inAYear && !isStress) return null;
+
   return (
     <Card title={t('rises.title')}>
       {inAYear && (
@@ -69,10 +73,12 @@ export function RateRises({ forecast, income }: { forecast: Forecast; income: nu
           </Rows>
         </View>
       )}
-      <View>
-        <Text variant="caption">{t('rises.stressLead', { rate: stressRate })}</Text>
-        <CostRow label={t('rises.stress', { rate: stressRate })} cost={costAtStressRate} income={income} />
-      </View>
+      {isStress && (
+        <View>
+          <Text variant="caption">{t('rises.stressLead', { rate: stressRate })}</Text>
+          <CostRow label={t('rises.stress', { rate: stressRate })} cost={costAtStressRate} income={income} />
+        </View>
+      )}
       {income === null && (
         <SmallLink
           icon={ChevronRight}

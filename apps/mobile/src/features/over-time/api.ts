@@ -1,12 +1,11 @@
 import type { ScoreSnapshot } from '@mortgage-review/core';
 
-import { api, useAnswer } from '@/shared/lib/api';
-import { type Before, pagesOf, usePages } from '@/shared/lib/api/pages';
+import { api, type Before, pagesOf, useAnswer, usePages } from '@/shared/lib/api';
 
-const { getScores, scorePages } = api.injectEndpoints({
+const { getScores, getScorePages } = api.injectEndpoints({
   endpoints: (build) => ({
     getScores: build.query<ScoreSnapshot[], void>({ query: () => '/scores', providesTags: ['Scores'] }),
-    scorePages: build.infiniteQuery<ScoreSnapshot[], void, Before>({
+    getScorePages: build.infiniteQuery<ScoreSnapshot[], void, Before>({
       ...pagesOf('/scores'),
       providesTags: ['Scores'],
     }),
@@ -16,5 +15,5 @@ const { getScores, scorePages } = api.injectEndpoints({
 /** The snapshots loaded so far, newest first. */
 export function useSnapshots() {
   const newest = useAnswer(getScores);
-  return { newest, ...usePages(newest, scorePages) };
+  return { newest, ...usePages(newest, getScorePages) };
 }

@@ -4,6 +4,7 @@ import {
   formatDay,
   formatKronor,
   formatMeanRate,
+  formatRate,
   isFixed,
   meanRateOf,
   type Part,
@@ -32,7 +33,7 @@ export function StakeCard({ stake, loans }: { stake: Stake; loans: readonly Stat
     const subject = isOnePartOfMany ? partTitle(first.loan, loans, language) : t('stake.it');
     const values = {
       what: groups.length > 1 ? formatKronor(balanceOf(group)) : subject,
-      rate: formatMeanRate(meanRateOf(group) ?? 0, language),
+      rate: (group.length > 1 ? formatMeanRate : formatRate)(meanRateOf(group) ?? 0, language),
     };
     if (first?.fixedUntil) return t('stake.fixed', { ...values, day: formatDay(first.fixedUntil, language) });
     return t(group.length > 1 ? 'stake.floatsOnAverage' : 'stake.floats', values);
@@ -44,6 +45,7 @@ export function StakeCard({ stake, loans }: { stake: Stake; loans: readonly Stat
       <FirstFew items={groups}>
         {(shown) => <Text tone="secondary">{shown.map(line).join('\n')}</Text>}
       </FirstFew>
+      <Text tone="secondary">{t('stake.interest', { amount: formatKronor(stake.monthlyInterest) })}</Text>
       {isFarOff && <Text tone="secondary">{t('stake.farOff')}</Text>}
       <EstimateMark parts={parts} />
     </Card>

@@ -22,11 +22,13 @@ interface Props {
   offer: Offer;
   parts: readonly Part[];
   isBest: boolean;
+  /** The average is old enough for the lender's rate to have moved. */
+  isDated: boolean;
   /** The latest request to this lender. */
   request: SwitchRequest | undefined;
 }
 
-export function OfferCard({ offer, parts, isBest, request }: Props) {
+export function OfferCard({ offer, parts, isBest, isDated, request }: Props) {
   const t = useSwitchTexts();
   const language = useLanguage();
   const { lender, rate, date, savingPerYear } = offer;
@@ -35,7 +37,9 @@ export function OfferCard({ offer, parts, isBest, request }: Props) {
   const isFree = fixed.debt === 0;
   const firstKind = isBest && isFree ? 'best' : 'other';
   const yearly = (saving: number) =>
-    t(saving < 0 ? 'saving.more' : 'saving.less', { amount: formatKronor(Math.abs(saving)) });
+    saving === 0
+      ? t('saving.none')
+      : t(saving < 0 ? 'saving.more' : 'saving.less', { amount: formatKronor(Math.abs(saving)) });
 
   return (
     <Card raised={isBest && isFree} testID={`offer-${lender}`}>
@@ -46,7 +50,9 @@ export function OfferCard({ offer, parts, isBest, request }: Props) {
           </Text>
           <Text variant="figure">{formatRate(rate, language)}</Text>
         </Spread>
-        <Text variant="caption">{t('average', { month: formatMonth(date, language) })}</Text>
+        <Text variant="caption">
+          {t(isDated ? 'oldAverage' : 'average', { month: formatMonth(date, language) })}
+        </Text>
       </View>
       {!isFree && floating.debt > 0 && (
         <Rows>

@@ -1,17 +1,21 @@
 import {
+  formatLtv,
+  isDatedAverage,
   lenderAverages,
   type MarketRate,
   matchKey,
   type Offer,
   partsToMove,
+  SCORE_RULES,
   switchOffers,
   type SwitchRequest,
   whyNoOffer,
 } from '@mortgage-review/core';
 
 import { useServerInfo } from '@/shared/lib/api';
+import { useLanguage } from '@/shared/lib/i18n';
 import { type ReviewContext, useReview } from '@/shared/lib/review';
-import { Card, DetailScreen, Loaded, Text } from '@/shared/ui';
+import { Card, DetailScreen, Loaded, Notice, Text } from '@/shared/ui';
 import { EstimateMark, FirstFew, WithReview } from '@/shared/ui/review';
 
 import { useAverages, useSwitchRequests } from './api';
@@ -52,10 +56,11 @@ interface Props {
   requests: SwitchRequest[];
 }
 
-function Offers({ context: { facts, review }, published, requests }: Props) {
+function Offers({ context: { facts, review, marketDates }, published, requests }: Props) {
   const t = useSwitchTexts();
   const hasTeam = useServerInfo().data?.hasTeam;
-  const { parts } = review;
+  const language = useLanguage();
+  const { parts, ltv } = review;
   const averages = lenderAverages(published, facts.today);
   const offers = switchOffers(parts, averages);
   const latestTo = ({ lender }: Offer) =>
@@ -72,12 +77,22 @@ function Offers({ context: { facts, review }, published, requests }: Props) {
         <Text tone="secondary">{t('intro')}</Text>
       )}
       {averages.length > 0 && <EstimateMark parts={parts} />}
+      {offers.length > 0 && ltv !== null && ltv > SCORE_RULES.ltv.noPoints && (
+        <Notice mood="warning" text={t('highDebt', { ltv: formatLtv(ltv, language) })} />
+      )}
       <FixedParts parts={offers.length > 0 ? moved : parts} />
       {offers.length > 0 && (
         <Text variant="caption">{t(`who.${hasTeam === undefined ? 'unknown' : holder}`)}</Text>
       )}
       {offers.map((offer, at) => (
-        <OfferCard key={offer.lender} offer={offer} parts={parts} isBest={at === 0} request={onCards[at]} />
+        <OfferCard
+          key={offer.lender}
+          offer={offer}
+          parts={parts}
+          isBest={at === 0}
+          isDated={isDatedAverage(offer.date, facts.today, marketDates.floating)}
+          request={onCards[at]}
+        />
       ))}
       <EarlierRequests requests={requests.filter((request) => !onCards.includes(request))} />
     </>

@@ -40,9 +40,12 @@ export const Summary = memo(function Summary({ context, outcome }: TrialProps) {
   );
 });
 
-function useVerdict({ context, outcome: { parts, figures: after, changesLoans } }: TrialProps): string {
+function useVerdict({
+  context,
+  outcome: { parts, figures: after, changesLoans, changesValue },
+}: TrialProps): string {
   const t = useWhatIfTexts();
-  if (!changesLoans) return t('verdict.untouched');
+  if (!changesLoans && !changesValue) return t('verdict.untouched');
 
   const saved = interestSaved(context.review.parts, parts);
   const direction = saved > 0 ? 'lessInterest' : 'moreInterest';
@@ -112,14 +115,13 @@ export const Curves = memo(function Curves({ context, outcome }: TrialProps) {
   const t = useWhatIfTexts();
   const after = outcome.figures;
   const { review, facts } = context;
-  const debtFreeText = useDebtFreeText(facts.today);
 
   return (
     <Card title={t('curves')}>
       <RepaymentChart today={facts.today} standing={review} alternative={after} />
       <Spread>
-        <CurveKey text={`${t('today')}: ${debtFreeText(review)}`} line={styles.todayLine} />
-        <CurveKey text={`${t('title')}: ${debtFreeText(after)}`} line={styles.trialLine} />
+        <CurveKey text={t('today')} line={styles.todayLine} />
+        <CurveKey text={t('title')} line={styles.trialLine} />
       </Spread>
     </Card>
   );

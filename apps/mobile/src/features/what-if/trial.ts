@@ -30,6 +30,7 @@ export interface Outcome {
   positions: Record<LeverName, number | null>;
   /** The plan changes the loans, so there is something to agree with the bank. */
   changesLoans: boolean;
+  changesValue: boolean;
 }
 
 function planOf({ review }: ReviewContext, { start, moved }: Trial): Plan {
@@ -41,6 +42,13 @@ function planOf({ review }: ReviewContext, { start, moved }: Trial): Plan {
     pay: oneOffPayment,
     amortize: amortization === undefined ? start.amortize : amortization - review.monthlyAmortization,
   };
+}
+
+/** One part's own rate, or the mean of several to two decimals. */
+function floatingRateOf(parts: readonly Part[]): number | null {
+  const floating = parts.filter(floats);
+  const mean = meanRateOf(floating);
+  return mean !== null && floating.length > 1 ? Math.round(mean * 100) / 100 : mean;
 }
 
 export function outcomeOf(context: ReviewContext, trial: Trial): Outcome {
@@ -60,14 +68,18 @@ export function outcomeOf(context: ReviewContext, trial: Trial): Outcome {
   });
 
   const fixedDebt = review.fixedDebt + (plan.fix ?? 0) - (plan.float ?? 0);
-  const floatingRate = meanRateOf(onNewTerms.filter(floats)) ?? meanRateOf(review.parts.filter(floats));
   return {
     plan,
     parts,
     figures,
     changesLoans: plan.floatingRate !== undefined || Object.values(plan).some(Boolean),
+    changesValue: propertyValue !== facts.household.propertyValue,
     positions: {
-      floatingRate: plan.floatingRate ?? Number((floatingRate ?? facts.market.floating).toFixed(3)),
+      floatingRate:
+        plan.floatingRate ??
+        floatingRateOf(onNewTerms) ??
+        floatingRateOf(review.parts) ??
+        facts.market.floating,
       amortization: Math.max(0, review.monthlyAmortization + (amortize ?? 0)),
       oneOffPayment: pay ?? 0,
       fixedShare: trial.moved.fixedShare ?? fixedShareOf({ fixedDebt, totalDebt: review.totalDebt }),

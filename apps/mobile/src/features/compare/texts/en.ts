@@ -28,11 +28,6 @@ export const en = {
     market: 'Your score compares your rate with the market’s averages instead.',
   },
   otherLenders: 'See other lenders',
-  noLoans: {
-    title: 'Nothing to compare yet',
-    message: 'Add your mortgage to see how your rate stands against similar households.',
-    action: 'Add a loan',
-  },
   noValue: {
     title: 'What is your home worth?',
     message: 'We compare you with households whose homes are worth about as much as yours.',

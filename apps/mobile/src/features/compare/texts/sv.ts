@@ -30,11 +30,6 @@ export const sv: typeof en = {
     market: 'Din poäng jämför i stället din ränta med marknadens snitträntor.',
   },
   otherLenders: 'Se andra långivare',
-  noLoans: {
-    title: 'Inget att jämföra än',
-    message: 'Lägg till ditt bolån för att se hur din ränta står sig mot liknande hushåll.',
-    action: 'Lägg till lån',
-  },
   noValue: {
     title: 'Vad är din bostad värd?',
     message: 'Vi jämför dig med hushåll vars bostäder är värda ungefär lika mycket som din.',

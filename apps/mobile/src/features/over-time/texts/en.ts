@@ -8,6 +8,7 @@ export const en = {
     figures: '{{cost}} a month, and score {{score}}',
     share: 'That is {{share}}.',
     today: 'Today you pay {{cost}} and score {{score}}.',
+    leadToSame: 'If you do nothing, you go on paying',
     leadToPayoff: 'If you do nothing, the debt is',
     payoff: 'paid off in {{month}}',
   },
@@ -25,6 +26,9 @@ export const en = {
     sameRate: '{{amount}} stays at about {{after}}',
     sameCost: 'No change',
     score: 'score {{score}}',
+    moves: 'Points: {{moves}}',
+    reset:
+      'The market has moved since your floating rate was stated. We expect your rate to follow within three months.',
     ltv: 'Debt down to {{share}} of the value',
     paidOff: 'The last payment',
     none: 'No binding or discount ends in the next five years.',

@@ -10,6 +10,7 @@ export const sv: typeof en = {
     figures: '{{cost}} i månaden och får {{score}}\u00a0poäng',
     share: 'Det är {{share}}.',
     today: 'I dag betalar du {{cost}} och har {{score}}\u00a0poäng.',
+    leadToSame: 'Om du inte gör något betalar du även i fortsättningen',
     leadToPayoff: 'Om du inte gör något är skulden',
     payoff: 'betald i {{month}}',
   },
@@ -28,6 +29,9 @@ export const sv: typeof en = {
     sameRate: '{{amount}} ligger kvar på cirka {{after}}',
     sameCost: 'Oförändrad',
     score: '{{score}} poäng',
+    moves: 'Poäng: {{moves}}',
+    reset:
+      'Marknadsräntan har ändrats sedan din rörliga ränta angavs. Vi räknar med att din följer efter inom tre månader.',
     ltv: 'Skulden är nere på {{share}} av värdet',
     paidOff: 'Sista betalningen',
     none: 'Ingen bindningstid eller ränterabatt tar slut de närmaste fem åren.',

@@ -22,7 +22,8 @@ export const en = {
     floats: '{{what}} floats at {{rate}}.',
     floatsOnAverage: '{{what}} floats, at {{rate}} on average.',
     fixed: '{{what}} is fixed at {{rate}} until {{day}}.',
-    farOff: 'There is nothing to choose until then, and rates will have moved. These are today’s.',
+    interest: 'Its interest today is {{amount}} a month.',
+    farOff: 'There is nothing to choose until the binding ends, and the rates below will have moved by then.',
   },
   margin: {
     under:

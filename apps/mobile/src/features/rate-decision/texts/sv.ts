@@ -23,7 +23,9 @@ export const sv: typeof en = {
     floats: '{{what}} har rörlig ränta på {{rate}}.',
     floatsOnAverage: '{{what}} har rörlig ränta på i snitt {{rate}}.',
     fixed: '{{what}} har bunden ränta på {{rate}} till {{day}}.',
-    farOff: 'Före dess finns inget att välja, och räntorna hinner ändras. Här visas dagens.',
+    interest: 'Räntan kostar i dag {{amount}} i månaden.',
+    farOff:
+      'Det finns inget att välja förrän bindningstiden går ut, och räntorna nedan hinner ändras till dess.',
   },
   margin: {
     under:

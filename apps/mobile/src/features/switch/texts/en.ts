@@ -3,7 +3,10 @@ export const en = {
   intro:
     'These are the lenders’ published average floating rates, not promises. Savings are before tax relief.',
   average: 'Average in {{month}}',
+  oldAverage: 'Average in {{month}}. It may have moved since.',
+  highDebt: 'With a debt of {{ltv}} of your home’s value, another lender may say no.',
   saving: {
+    none: 'No change',
     free: 'On {{debt}}, free to move',
     beforeFee: 'On {{debt}}, before the fee',
     floating: '{{debt}} floating, free to move',
@@ -15,7 +18,8 @@ export const en = {
     title: 'When fixed parts are free to move',
     part: '{{balance}} at {{rate}}: after {{day}}',
     pays: 'Moving it sooner pays only if the bank’s fee is under {{fee}}.',
-    neverPays: 'Moving it sooner does not pay: the market is no cheaper for the time that is left.',
+    neverPays:
+      'Moving it sooner does not pay: fixing for the time that is left costs no less today. Floating may cost less now, but can rise.',
     fee: 'The parts on one home move only together. Leaving a binding early can cost a fee, which your bank must tell you if you ask.',
   },
   request: 'Request offer',

@@ -5,7 +5,10 @@ export const sv: typeof en = {
   intro:
     'Det här är långivarnas publicerade rörliga snitträntor, inte löften. Besparingen är före ränteavdrag.',
   average: 'Snittränta i {{month}}',
+  oldAverage: 'Snittränta i {{month}}. Den kan ha ändrats sedan dess.',
+  highDebt: 'Med en belåningsgrad på {{ltv}} kan en annan långivare säga nej.',
   saving: {
+    none: 'Oförändrat',
     free: 'På {{debt}}, fritt att flytta',
     beforeFee: 'På {{debt}}, före avgiften',
     floating: '{{debt}} rörligt, fritt att flytta',
@@ -17,7 +20,8 @@ export const sv: typeof en = {
     title: 'Då kan bundna delar flyttas fritt',
     part: '{{balance}} till {{rate}}: efter {{day}}',
     pays: 'Att flytta den tidigare lönar sig bara om bankens avgift är under {{fee}}.',
-    neverPays: 'Att flytta den tidigare lönar sig inte: marknaden är inte billigare för tiden som är kvar.',
+    neverPays:
+      'Att flytta den tidigare lönar sig inte: att binda för tiden som är kvar kostar inte mindre i dag. Rörligt kan vara billigare nu, men kan stiga.',
     fee: 'Delarna på en bostad kan bara flyttas tillsammans. Att lösa ett bundet lån i förtid kan kosta en avgift (ränteskillnads\u00adersättning), som banken måste ange om du frågar.',
   },
   request: 'Be om erbjudande',
