@@ -218,6 +218,18 @@ describe('nothing is lost or doubled', () => {
     ]);
   });
 
+  test('what was saved is shown, also when nothing can be fetched after it', async () => {
+    const user = await openInJuly();
+    await first.fill({ Balance: '1 350 000' });
+    await press('Add a part');
+    await fourth.fill(figures('150000', '3', '0'));
+    await control('fault', { method: 'GET', path: '/overview', status: 503 });
+    await save(user);
+    await screen.findByText('4 000 000 kr');
+    await screen.findByText('Part 4');
+    expect(screen.queryByText(/estimated/i)).toBeNull();
+  });
+
   test('fresh data brings in a new part and fills what was not typed', async () => {
     const user = await signInWithThreeParts();
     await openApp('/check-in');

@@ -122,6 +122,15 @@ describe('nothing is lost or doubled', () => {
     expect(await save(user)).toMatchObject([{ rate: 4, balance: 1_900_000 }]);
   });
 
+  test('a saved rate is shown, also when nothing can be fetched after it', async () => {
+    const user = await editLoan();
+    await type('Interest rate', '3,2');
+    await control('fault', { method: 'GET', path: '/overview', status: 503 });
+    await save(user);
+    await screen.findAllByText('3.20 %');
+    expect(screen.queryByText('4.00 %')).toBeNull();
+  });
+
   test('a save that cannot be sent says so and keeps the typing', async () => {
     const user = await editLoan();
     await type('Interest rate', '3,2');

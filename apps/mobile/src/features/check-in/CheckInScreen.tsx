@@ -2,7 +2,6 @@ import type { CheckIn } from '@mortgage-review/core';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useRef, useState } from 'react';
 
-import { useOverview } from '@/shared/lib/api';
 import { goBack } from '@/shared/lib/navigation';
 import { useLinkedPlan } from '@/shared/lib/review';
 import { showToast } from '@/shared/ui';
@@ -44,7 +43,6 @@ function CheckInForm({ liveFacts, addsPart }: { liveFacts: Facts; addsPart: bool
     purpose === 'check' && !form.formState.isDirty && !hasRemoval && rows.every((row) => row.stored);
 
   const [checkIn] = useCheckInMutation();
-  const { refetch } = useOverview();
   const request = useRef<CheckIn>(undefined);
   const submission = useSubmit(
     form,
@@ -56,9 +54,7 @@ function CheckInForm({ liveFacts, addsPart }: { liveFacts: Facts; addsPart: bool
         confirms: purpose !== 'add',
       });
       setSentFacts(facts);
-      await checkIn(request.current).unwrap();
-      // The next screen then opens on the new score, not on the old one or on "No loans yet".
-      await refetch();
+      await checkIn({ request: request.current, facts }).unwrap();
       showToast(t(onlyConfirms ? 'confirmed' : 'saved'));
       guard.leave(purpose === 'check' || purpose === 'bank' ? goBack : () => router.dismissTo('/'));
     },

@@ -2,24 +2,21 @@ import { formatKronor } from '@mortgage-review/core';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
-import { answerForgotten, answerKey, useFailureText } from '@/shared/lib/api';
-import { useStoreDispatch } from '@/shared/lib/store';
+import { useFailureText } from '@/shared/lib/api';
 import { Button, ConfirmDialog, showToast } from '@/shared/ui';
 
-import { loansApi, useRemoveLoanMutation } from './api';
+import { useRemoveLoanMutation } from './api';
 import { useLoanTexts } from './texts';
 import type { LoanToday } from './use-loans-today';
 
 export function RemoveLoan({ loan, part, loans, onRemoved }: LoanToday & { onRemoved: () => void }) {
   const t = useLoanTexts();
   const failureText = useFailureText();
-  const dispatch = useStoreDispatch();
   const [asking, setAsking] = useState(false);
   const [removeLoan, { isLoading, error, reset }] = useRemoveLoanMutation();
 
   async function remove() {
     if ((await removeLoan(loan.id)).error) return;
-    dispatch(answerForgotten(answerKey(loansApi.endpoints.getLoan.name, loan.id)));
     setAsking(false);
     showToast(t('remove.done'));
     onRemoved();

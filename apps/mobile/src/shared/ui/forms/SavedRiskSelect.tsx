@@ -9,8 +9,7 @@ export function SavedRiskSelect({ hint }: { hint: string }) {
   const overview = useOverview();
   const [save, saving] = useUpdateProfileMutation();
   const failureText = useFailureText();
-  const isSettling = saving.isLoading || (saving.isSuccess && overview.isFetching);
-  const picked = isSettling ? saving.originalArgs?.riskTolerance : undefined;
+  const picked = saving.isLoading ? saving.originalArgs?.riskTolerance : undefined;
 
   async function pick(riskTolerance: RiskTolerance) {
     const { error } = await save({ riskTolerance });

@@ -37,5 +37,6 @@ export function changeOf(draft: PartDraft, values: PartValues, wasTyped: WasType
 export function statementFor(draft: PartDraft, values: PartValues, wasTyped: WasTyped): LoanChange {
   const change = changeOf(draft, values, wasTyped);
   if (isFromBank(draft)) return change;
-  return { ...toSend(draft, { ...values, monthlyAmortization: undefined }), ...change };
+  const { monthlyAmortization: _sentOnlyIfChanged, ...stated } = values;
+  return { ...toSend(draft, stated), ...change };
 }
