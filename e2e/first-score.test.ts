@@ -80,6 +80,17 @@ test('a loan is edited by keyboard from a link, with its date intact in Chicago'
   assert.deepEqual([balance, rate, bindingEnd, lender], [2_950_000, 3.125, '2037-03-07', 'Nordax']);
 });
 
+test('a loan is deleted from its editor with no question about the typing', async (t) => {
+  const { page } = await product.openSignedIn(t, { loans: [{}] });
+  await button(page, /1001/).last().click();
+  await button(page, 'Edit').click();
+  await field(page, 'Balance').fill('500');
+  await button(page, 'Delete loan').click();
+  await button(page, 'Delete').click();
+  await page.getByText('No loans yet').waitFor();
+  await page.waitForURL(`${product.url}/`);
+});
+
 test("the browser's Back asks before typing is lost", async (t) => {
   const { page } = await product.openSignedIn(t);
   await button(page, 'Add a loan').click();

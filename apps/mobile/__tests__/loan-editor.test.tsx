@@ -1,4 +1,15 @@
-import { choose, fireEvent, openApp, paste, press, screen, setOnline, signIn, type } from './support';
+import {
+  choose,
+  control,
+  fireEvent,
+  openApp,
+  paste,
+  press,
+  screen,
+  setOnline,
+  signIn,
+  type,
+} from './support';
 import { connectBank } from './support/bank';
 import { comeBackOn, save, signInWithThreeParts } from './support/parts';
 

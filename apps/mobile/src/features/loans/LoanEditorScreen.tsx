@@ -1,5 +1,5 @@
 import { type Part, partTitle } from '@mortgage-review/core';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 
 import { useLanguage } from '@/shared/lib/i18n';
@@ -53,7 +53,7 @@ function LoanEditor(shown: LoanToday & { part: Part }) {
         <PartFields control={form.control} draft={draft} focus={focus} onSubmit={submission.submit} />
       </FieldCard>
       {isFromBank && <StatedFacts loan={loan} />}
-      <RemoveLoan {...shown} onRemoved={() => guard.leave(() => router.dismissTo('/'))} />
+      <RemoveLoan {...shown} />
       {guard.dialog}
     </FormScreen>
   );

@@ -54,7 +54,7 @@ export function LoanPage(shown: LoanToday) {
       {part && <TermsToday {...shown} part={part} />}
       <StatedFacts loan={loan} />
       <RateHistory loanId={loan.id} />
-      <RemoveLoan {...shown} onRemoved={() => router.dismissTo('/')} />
+      <RemoveLoan {...shown} />
     </DetailScreen>
   );
 }

@@ -1,4 +1,5 @@
 import { formatKronor } from '@mortgage-review/core';
+import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 
@@ -9,7 +10,7 @@ import { useRemoveLoanMutation } from './api';
 import { useLoanTexts } from './texts';
 import type { LoanToday } from './use-loans-today';
 
-export function RemoveLoan({ loan, part, loans, onRemoved }: LoanToday & { onRemoved: () => void }) {
+export function RemoveLoan({ loan, part, loans }: LoanToday) {
   const t = useLoanTexts();
   const failureText = useFailureText();
   const [asking, setAsking] = useState(false);
@@ -19,7 +20,7 @@ export function RemoveLoan({ loan, part, loans, onRemoved }: LoanToday & { onRem
     if ((await removeLoan(loan.id)).error) return;
     setAsking(false);
     showToast(t('remove.done'));
-    onRemoved();
+    router.dismissTo('/');
   }
 
   const lines = [t(loan.source === 'bank' ? 'remove.bankMessage' : 'remove.message')];
