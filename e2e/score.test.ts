@@ -40,13 +40,16 @@ async function activate(page, name) {
   await page.keyboard.press('Enter');
 }
 
-test('by keyboard from Overview to the rate's sum, and from its card to the promised score in What if', async (t) => {
+test('by keyboard from Overview to a sum, and from a card to the promised score in What if', async (t) => {
   const { page } = await product.openSignedIn(t, household);
   const before = await shownScore(page);
 
   await activate(page, /^Interest rate \d+/);
   await activate(page, 'How it is worked out');
-  await page.getByRole('dialog').getByText(/^25 × .* →/).waitFor();
+  await page
+    .getByRole('dialog')
+    .getByText(/^25 × .* →/)
+    .waitFor();
   await page.keyboard.press('Escape');
   await activate(page, 'Back');
   const card = page.getByTestId('advice-rate.negotiate').filter({ visible: true });
@@ -81,7 +84,10 @@ test("a card's details and letter are accessible, and the letter can be copied",
   const { page } = await product.openSignedIn(t, { ...MARCH, path: '/advice' });
   await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
   await activate(page, /starts to float/);
-  await page.getByRole('dialog').getByText(/22\s750\skr more a year/).waitFor();
+  await page
+    .getByRole('dialog')
+    .getByText(/22\s750\skr more a year/)
+    .waitFor();
   await assertAccessible(page);
   await page.keyboard.press('Escape');
 
@@ -89,17 +95,13 @@ test("a card's details and letter are accessible, and the letter can be copied",
   await activate(page, /^Copy text/);
   await page.getByRole('button', { name: /^Copied/ }).waitFor();
   await assertAccessible(page);
-  assert.match(await page.evaluate(() => navigator.clipboard.readText()), /^Hello,.*3\s900\s000\skr with you/s);
+  assert.match(
+    await page.evaluate(() => navigator.clipboard.readText()),
+    /^Hello,.*3\s900\s000\skr with you/s,
+  );
 });
 
-const PATHS = [
-  '/',
-  '/advice',
-  '/score/rate',
-  '/score/duration',
-  '/score/debt',
-  '/score/amortization',
-];
+const PATHS = ['/', '/advice', '/score/rate', '/score/duration', '/score/debt', '/score/amortization'];
 
 for (const [name, visit] of Object.entries({
   'in English': household,
