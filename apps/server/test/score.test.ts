@@ -3,7 +3,7 @@ import { test } from 'node:test';
 
 import { DAY, HOUR } from '../src/base/support/time';
 import { startApi } from './support/api';
-import { causes } from './support/calendar';
+import { causes, startOverTime } from './support/calendar';
 import { assertRefused, SWEDISH } from './support/client';
 import { addHouseholds, ratesFrom } from './support/households';
 
@@ -124,4 +124,38 @@ test('a hidden card stays hidden through a payment, and returns with a new rate'
   await user.put(`/loans/${id}`, { rate: 4.2 });
   assert.equal(await isHidden(), false);
   assertRefused(await user.call('PUT', '/advice/rate.locked', { dismissed: true }), 404);
+});
+
+test('a repeated overview has the new time, and follows every change at once', async (t) => {
+  const { api, user, goTo, setMarket } = await startOverTime(t);
+  const { id } = await user.addLoan({ rate: 2.8 });
+  const first = await user.get('/overview');
+  api.advance(1234);
+  const repeated = await user.call('GET', '/overview');
+  assert.deepEqual(repeated.body, { ...first, generatedAt: '2027-01-06T09:00:01.234Z' });
+  assert.equal(repeated.headers['content-type'], 'application/json; charset=utf-8');
+  assert.notDeepEqual((await user.with(SWEDISH).get('/overview')).advice, first.advice);
+
+  for (const [change, read, expected] of [
+    [() => user.put(`/loans/${id}`, { name: 'Huset' }), ({ loans }) => loans[0].name, 'Huset'],
+    [() => user.put('/profile', { borrowers: 2 }), ({ household }) => household.borrowers, 2],
+    [
+      () => user.put('/advice/rate.negotiate', { dismissed: true }),
+      ({ advice }) => advice[0].dismissed,
+      true,
+    ],
+    [() => setMarket({ '2027-01-01': { '5y': 4 } }), ({ market }) => market['5y'], 4],
+    [() => goTo('2027-02-01'), ({ totalDebt }) => totalDebt, 1_997_000],
+    [
+      () => addHouseholds(api.services, ratesFrom(2.5, 30)).then(api.runJobs),
+      ({ benchmark }) => benchmark.basis,
+      'everyone',
+    ],
+  ]) {
+    await user.get('/overview');
+    await change();
+    assert.equal(read(await user.get('/overview')), expected);
+  }
+  await user.post('/auth/sign-out');
+  assertRefused(await user.call('GET', '/overview'), 401);
 });

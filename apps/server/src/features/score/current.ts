@@ -2,68 +2,98 @@ import { HOUSEHOLD_FIELD_NAMES } from '@mortgage-review/core';
 import type { FastifyRequest } from 'fastify';
 import { sql } from 'kysely';
 
-import { acceptSession, tokenHashOf } from '../auth/sessions';
+import { rowsAsJson } from '../../base/database/json';
 import { preparedQuery } from '../../base/database/prepared';
+import type { UserRow } from '../../base/database/tables';
 import { ignoreOutage } from '../../base/database/unavailable';
+import type { Services } from '../../base/services';
+import { acceptSession, tokenHashOf } from '../auth/sessions';
 import { SHOWN_COLUMNS, type ShownColumns } from '../loans/loan';
 import { countsInScore } from '../loans/queries';
-import type { Services } from '../../base/services';
 import { noteLanguage } from '../users/language';
 import { isBehind } from './baseline';
 import { catchUp } from './change-mortgage';
 import { reviewHousehold } from './review';
 
+const USER_COLUMNS = [...HOUSEHOLD_FIELD_NAMES, 'dismissals', 'baseline'] as const;
+
+/** All that is stored behind one user's overview. The household and the loans are still JSON. */
+export interface StoredFacts {
+  userId: string;
+  build: string | null;
+  household: string;
+  loans: string;
+}
+
 /**
- * Makes the reader of a request's mortgage as it stands now. One query brings the session, the household, the
- * loans and which benchmark build is the latest, so nothing here can be stale when several servers share a database.
+ * One query brings the session, the household, the loans and which benchmark build is the latest, so nothing here
+ * can be stale when several servers share a database.
  */
-export function currentMortgageReader(services: Services) {
-  const { db, settings, rates } = services;
-  const readRows = preparedQuery(db, (tokenHash) =>
+export function storedFactsReader(services: Services): (request: FastifyRequest) => Promise<StoredFacts> {
+  const { db, settings } = services;
+  const readRow = preparedQuery(db, (tokenHash) =>
     db
       .selectFrom('sessions')
       .innerJoin('users', 'users.id', 'sessions.userId')
-      .leftJoin('loans', (join) =>
-        join.onRef('loans.userId', '=', 'sessions.userId').on(countsInScore(settings)),
-      )
-      .select([
-        'sessions.userId',
+      .select(({ selectFrom, ref }) => [
+        'userId',
         'expiresAt',
-        ...HOUSEHOLD_FIELD_NAMES,
         'language',
-        'dismissals',
-        'baseline',
+        sql<string | null>`(select build from benchmarks)`.as('build'),
+        rowsAsJson(
+          settings.database,
+          db.selectNoFrom(USER_COLUMNS.map((column) => ref(column).as(column))),
+        ).as('household'),
+        rowsAsJson(
+          settings.database,
+          selectFrom('loans')
+            .select(SHOWN_COLUMNS)
+            .whereRef('loans.userId', '=', 'users.id')
+            .where(countsInScore(settings))
+            .orderBy('position'),
+        ).as('loans'),
       ])
-      .select(sql<string | null>`(select build from benchmarks)`.as('build'))
-      .select(SHOWN_COLUMNS.map((column) => `loans.${column}` as const))
-      .where('tokenHash', '=', tokenHash)
-      .orderBy('loans.position'),
+      .where('tokenHash', '=', tokenHash),
   );
 
-  return async (request: FastifyRequest) => {
+  return async (request) => {
     const tokenHash = tokenHashOf(request);
-    const rows = await readRows(tokenHash);
-    const user = await acceptSession(services, tokenHash, rows[0]);
-    const loans = user.id === null ? [] : (rows as ShownColumns[]);
-
-    const now = services.now();
-    const marketDay = rates.at(now);
-    const benchmarks = await services.benchmarks.ofBuild(db, user.build);
-    const peerRates = benchmarks.ratesFor(user.userId);
-    const reviewed = reviewHousehold({ user, loans }, marketDay, peerRates);
-    if (isBehind(user, reviewed)) await catchUp(services, user.userId).catch(ignoreOutage);
-    await noteLanguage(db, user.userId, request, user.language);
-    return {
-      userId: user.userId,
-      dismissals: user.dismissals,
-      loans,
-      now,
-      marketDay,
-      benchmarks,
-      peerRates,
-      ...reviewed,
-    };
+    const stored = await acceptSession(services, tokenHash, (await readRow(tokenHash))[0]);
+    await noteLanguage(db, stored.userId, request, stored.language);
+    return stored;
   };
 }
 
-export type CurrentMortgage = Awaited<ReturnType<ReturnType<typeof currentMortgageReader>>>;
+/** The mortgage as it stands now. What time has done to it is recorded in passing. */
+export async function currentMortgage(services: Services, stored: StoredFacts) {
+  const { userId } = stored;
+  const [user]: [Pick<UserRow, (typeof USER_COLUMNS)[number]>] = JSON.parse(stored.household);
+  const loans: ShownColumns[] = JSON.parse(stored.loans);
+
+  const marketDay = services.rates.at(services.now());
+  const benchmarks = await services.benchmarks.ofBuild(services.db, stored.build);
+  const peerRates = benchmarks.ratesFor(userId);
+  const { facts, review } = reviewHousehold({ user, loans }, marketDay, peerRates);
+  const wasBehind = isBehind(user, { facts, review });
+  if (wasBehind) await catchUp(services, userId).catch(ignoreOutage);
+  return {
+    userId,
+    dismissals: user.dismissals,
+    loans,
+    marketDay,
+    benchmarks,
+    peerRates,
+    facts,
+    review,
+    wasBehind,
+  };
+}
+
+export type CurrentMortgage = Awaited<ReturnType<typeof currentMortgage>>;
+
+export function currentMortgageReader(
+  services: Services,
+): (request: FastifyRequest) => Promise<CurrentMortgage> {
+  const readStored = storedFactsReader(services);
+  return async (request) => currentMortgage(services, await readStored(request));
+}

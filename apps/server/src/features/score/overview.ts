@@ -6,7 +6,6 @@ import {
   toThousandths,
 } from '@mortgage-review/core';
 
-import { isoTime } from '../../base/support/time';
 import { presentLoans } from '../loans/loan';
 import type { CurrentMortgage } from './current';
 import { readDismissals } from './dismissals';
@@ -37,11 +36,11 @@ function presentAdvice(
   }));
 }
 
-export function presentOverview(current: CurrentMortgage, language: Language): Overview {
+export function presentOverview(current: CurrentMortgage, language: Language, generatedAt: string): Overview {
   const { today, market, marketDates, decisions } = current.marketDay;
   const { facts, review } = current;
   return {
-    generatedAt: isoTime(current.now),
+    generatedAt,
     today,
     household: facts.household,
     loans: presentLoans(current.loans, current.marketDay, review?.parts ?? []),

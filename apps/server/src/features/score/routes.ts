@@ -1,34 +1,12 @@
-import {
-  adviceIdSchema,
-  dismissalSchema,
-  overviewSchema,
-  scoreSnapshotSchema,
-} from '@mortgage-review/core/schemas';
+import { adviceIdSchema, dismissalSchema, scoreSnapshotSchema } from '@mortgage-review/core/schemas';
 import * as z from 'zod';
 
-import { languageOf } from '../../base/http/language';
 import { found } from '../../base/http/refusals';
 import { answers, answersNothing, type Api, pageQuery } from '../../base/http/routes';
 import type { Services } from '../../base/services';
 import { currentMortgageReader } from './current';
 import { setDismissal } from './dismissals';
-import { presentOverview } from './overview';
 import { listSnapshots } from './snapshots';
-
-/** Apart from the other routes, since it checks the session in its own query. */
-export function overviewRoute(api: Api, services: Services): void {
-  const readCurrent = currentMortgageReader(services);
-  api.get(
-    '/overview',
-    {
-      schema: {
-        summary: 'The score, its figures, the advice and the loans',
-        response: answers(overviewSchema),
-      },
-    },
-    async (request) => presentOverview(await readCurrent(request), languageOf(request)),
-  );
-}
 
 export function scoreRoutes(api: Api, services: Services): void {
   const readCurrent = currentMortgageReader(services);
