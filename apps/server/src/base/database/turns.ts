@@ -14,10 +14,12 @@ export function transactionInTurn<Result>(
   key: string,
   work: (trx: Db) => Promise<Result>,
 ): Promise<Result> {
-  const run = () => db.transaction().execute(work);
   // An outage fails the whole line at once, or each would wait out a timeout of its own.
   const before = lastInLine.get(key)?.catch(ignoreUnlessOutage);
-  const result = before ? before.then(() => letRequestsIn()).then(run) : run();
+  const result = Promise.resolve(before)
+    // SQLite answers at once, so without this no line would form, and others would wait for all of it.
+    .then(() => letRequestsIn())
+    .then(() => db.transaction().execute(work));
   lastInLine.set(key, result);
   return result.finally(() => lastInLine.get(key) === result && lastInLine.delete(key));
 }

@@ -47,7 +47,7 @@ function readLines(bytes: Buffer): [header: Line, lines: Line[]] {
     if (header) return [header, (parse(bytes, options) as unknown as Line[]).slice(top.indexOf(header))];
   }
   throw new Error(
-    `line 1: there is no header with the columns ${COLUMNS.join(', ')} (or långivare, bindningstid, ränta, datum), in a file saved as UTF-8`,
+    `line 1: there is no header with the columns ${COLUMNS.join(', ')} (or långivare, bindningstid, ränta, datum), saved as UTF-8, and it is not JSON-stat`,
   );
 }
 
@@ -76,7 +76,7 @@ function rowReader(header: Line): (line: Line) => ReadRow {
         `one of ${TERMS.join(', ')} (or rörlig, 1 år, 3 år, 5 år, saved as UTF-8)`,
       ),
       rate: cell('rate', parseRate, `${EXPECTED_RATE}, with at most three decimals`),
-      date: cell('date', readDate, 'one month or day with its whole year, such as 2026-09 or 1 Sep 2026'),
+      date: cell('date', readDate, 'a month or day that has one reading, such as 2026-09 or 1 Sep 2026'),
     };
   };
 }
