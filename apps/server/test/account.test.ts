@@ -3,20 +3,15 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 
 import { START, startApi } from './support/api';
-import { startWithBank } from './support/bank';
 import { assertRefused } from './support/client';
 import { dump } from './support/database';
+import { startWithFullAccount } from './support/full-account';
 
 /** These hold nothing that can be traced to an account. */
 const NOBODYS = /^(kysely_.*|jobs|benchmarks|revocations|server_key|sign_in_.*)$/;
 
 test("an export has every row of the user's, none of another's, and no secret", async (t) => {
-  const { api, user, connect } = await startWithBank(t, { catchMail: true });
-  await connect([{ number: '1', bindingEnd: '2027-02-01' }]);
-  await user.addLoan({ rate: 3.125 });
-  await user.post('/connections', { bankCode: 'avanza' });
-  await user.post('/switch-requests', { targetLender: 'Nordea' });
-  await user.post('/feedback', { text: 'Hej' });
+  const { api, user } = await startWithFullAccount(t);
   const stored = await dump(api.db);
 
   const other = await api.signIn('b@example.com');

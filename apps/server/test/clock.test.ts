@@ -12,7 +12,7 @@ test('after the clock has jumped a year and come back, every queue goes on', asy
   await api.runJobs();
   api.advance(YEAR);
   const [user, leaving] = [await api.signIn(), await api.signIn('b@example.com')];
-  await connect([{ number: '1', rate: 4 }], user);
+  await connect([{ number: '1', rate: 4, bindingEnd: '2028-02-01' }], user);
   await connect([{ number: '1', rate: 4 }], leaving);
   await api.runJobs();
   await user.post('/connections', { bankCode: 'avanza' });
@@ -24,12 +24,23 @@ test('after the clock has jumped a year and come back, every queue goes on', asy
     await api.guest.call('POST', '/auth/verify', { email: 'a@example.com', code: '000000' });
   const queuesBeyond = async (instant) =>
     Object.entries(await dump(api.db))
-      .flatMap(([table, rows]) => (rows.some(({ dueAt }) => dueAt > instant) ? table : []))
+      .flatMap(([table, rows]) =>
+        rows.some((row) => Object.entries(row).some(([column, at]) => /dueAt$/i.test(column) && at > instant))
+          ? table
+          : [],
+      )
       .sort();
 
   api.advance(-YEAR);
   const soon = api.services.now() + 2 * DAY;
-  assert.deepEqual(await queuesBeyond(soon), ['connections', 'jobs', 'outbox', 'revocations', 'signings']);
+  assert.deepEqual(await queuesBeyond(soon), [
+    'connections',
+    'jobs',
+    'notifications',
+    'outbox',
+    'revocations',
+    'signings',
+  ]);
   bank.setLoans([{ number: '1', rate: 3.8 }]);
   await api.runJobs();
 

@@ -8,10 +8,9 @@ import Sqlite from 'better-sqlite3';
 import { addSampleHouseholds } from '../src/features/samples/sample-households';
 import { DAY, MINUTE } from '../src/base/support/time';
 import { startApi } from './support/api';
-import { startWithBank } from './support/bank';
 import { assertRefused } from './support/client';
 import { atEnd, dump, scratchFolder } from './support/database';
-import { addHouseholds, ratesFrom } from './support/households';
+import { startWithFullAccount } from './support/full-account';
 
 const filledTables = async (db) =>
   Object.entries(await dump(db))
@@ -21,16 +20,7 @@ const filledTables = async (db) =>
     .sort();
 
 test('deletion leaves only the sign-in counters and consents to revoke, and those not for long', async (t) => {
-  const { api, bank, user, connect } = await startWithBank(t, { catchMail: true });
-  const { id, email } = await user.get('/profile');
-  await connect([{ number: '1', bindingEnd: '2027-02-01' }]);
-  await addHouseholds(api.services, ratesFrom(3, 29));
-  await api.runJobs();
-  await api.db.deleteFrom('users').where('id', '!=', id).execute();
-  await user.post('/connections', { bankCode: 'avanza' });
-  await user.post('/switch-requests', { targetLender: 'Nordea' });
-  await user.post('/feedback', { text: 'Hej' });
-  await api.guest.post('/auth/code', { email });
+  const { api, bank, user, id, email } = await startWithFullAccount(t);
   const tables = Object.keys(await dump(api.db)).filter(
     (name) => !/^(kysely|jobs|server_key|benchmarks|revocations)/.test(name),
   );

@@ -35,6 +35,11 @@ export async function replanAfterClockSetBack({ db, now: read, clockWatch }: Ser
       .set({ dueAt: now })
       .where('dueAt', '>', now + furthest)
       .execute();
+  await db
+    .updateTable('notifications')
+    .set({ mailDueAt: now })
+    .where('mailDueAt', '>', now + DAY + 5 * MINUTE)
+    .execute();
   for (const [table, furthest] of entriesOf(FURTHEST_EXPIRY))
     await db
       .deleteFrom(table)
