@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 
+import { DAY } from '../src/base/support/time';
 import { openConsent } from '../src/features/bank/connections/consent';
-import released from './fixtures/0.1.0.json';
+import first from './fixtures/0.1.0.json';
+import second from './fixtures/0.2.0.json';
 import { startOnRelease } from './support/released';
 
 /** A later release may add fields. */
@@ -14,24 +16,33 @@ const cutTo = (expected, actual) =>
       )
     : actual;
 
+const RELEASES = [
+  { release: '0.1.0', ...first, alerts: ['sync_failed', 'rate_change', 'consider_fixed'], mailsToUser: 0 },
+  { release: '0.2.0', ...second, mailsToUser: 1 },
+];
+
 // The fixtures are never regenerated: they are what operators already have on disk.
-test('a database from release 0.1.0 opens with everything in it', async (t) => {
-  const api = await startOnRelease(t, '0.1.0');
-  const user = await api.signIn();
+for (const { release, start, answers, alerts, consentId, mailsToUser } of RELEASES)
+  test(`a database from release ${release} opens with everything in it`, async (t) => {
+    const api = await startOnRelease(t, release, { start });
+    const user = await api.signIn();
 
-  for (const [path, expected] of Object.entries(released.answers))
-    assert.deepEqual(cutTo(expected, await user.get(path)), expected);
-  assert.deepEqual(
-    (await user.get('/notifications')).map(({ type }) => type),
-    ['sync_failed', 'rate_change', 'consider_fixed'],
-  );
-  assert.deepEqual(
-    (await user.get('/overview')).advice.filter(({ dismissed }) => dismissed).map(({ id }) => id),
-    ['rate.negotiate'],
-  );
+    for (const [path, expected] of Object.entries(answers))
+      assert.deepEqual(cutTo(expected, await user.get(path)), expected);
+    assert.deepEqual(
+      (await user.get('/notifications')).map(({ type }) => type),
+      alerts,
+    );
+    assert.deepEqual(
+      (await user.get('/overview')).advice.filter(({ dismissed }) => dismissed).map(({ id }) => id),
+      ['rate.negotiate'],
+    );
 
-  const connection = await api.db.selectFrom('connections').selectAll().executeTakeFirst();
-  assert.equal(openConsent(api.services, connection).consentId, released.consentId);
-  await api.runJobs();
-  assert.equal(api.mail.filter(({ to }) => to === 'team@example.com').length, 2);
-});
+    const connection = await api.db.selectFrom('connections').selectAll().executeTakeFirst();
+    assert.equal(openConsent(api.services, connection).consentId, consentId);
+    api.mail.length = 0;
+    api.advance(DAY);
+    await api.runJobs();
+    const mailsTo = (address) => api.mail.filter(({ to }) => to === address).length;
+    assert.deepEqual([mailsTo('team@example.com'), mailsTo('a@example.com')], [2, mailsToUser]);
+  });
