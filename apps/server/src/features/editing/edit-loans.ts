@@ -1,26 +1,23 @@
 import {
   type CheckIn,
   generatedLoanNumber,
-  givenLoanNumber,
-  isUnnamedLender,
-  knownLenderName,
   LIMITS,
   type LoanChange,
-  matchKey,
   UNNAMED_LENDER,
 } from '@mortgage-review/core';
 import { loanFieldsSchema, newLoanSchema, problem, withRelatedRules } from '@mortgage-review/core/schemas';
 
 import type { Db, LoanRow } from '../../base/database/tables';
 import { found, invalidInput } from '../../base/http/refusals';
-import { amortizationOf, isTyped, loanKey, NEW_LOAN, partOf, partsOf } from '../loans/loan';
+import { amortizationOf, isTyped, NEW_LOAN, partOf, partsOf } from '../loans/loan';
 import { insertLoan, recordTypedRate, removeLoan, updateLoan } from '../loans/queries';
 import { settleLoans } from '../loans/settle';
 import type { LockedHousehold } from '../score/change-mortgage';
 import { fieldsSetByBank, layOver, type LoanToday } from './lay-over';
+import { findRepeatedNumber, withOneSpelling } from './lenders-and-numbers';
 import { loanRefusal } from './refusals';
 
-export interface Issue {
+interface Issue {
   path: readonly PropertyKey[];
   message: string;
 }
@@ -28,6 +25,7 @@ export interface Issue {
 /** A refused field's key in the answer, from its loan's place in the request. */
 type FieldKey = (index: number, field: string) => string;
 
+type Changes = CheckIn['loans'];
 type Outcome = { loan: LoanRow; issues?: undefined } | { issues: readonly Issue[] };
 
 function changedLoan(standing: LoanToday, change: LoanChange): Outcome {
@@ -37,6 +35,7 @@ function changedLoan(standing: LoanToday, change: LoanChange): Outcome {
     return { issues: [{ path: ['monthlyAmortization'], message: problem('amortization.required') }] };
 
   const loan = layOver(standing, change);
+  // A last payment may exceed the balance that is left alone, or that is today's.
   const balance = loan.balance === stored.balance && !change.balance ? stored.balance : (part?.balance ?? 0);
   const schema = withRelatedRules(loanFieldsSchema, { balance, monthlyAmortization: amortizationOf(stored) });
   const { error } = schema.safeParse({
@@ -55,43 +54,6 @@ function newLoan({ user, marketDay, now }: LockedHousehold, id: string, change: 
   return { loan: layOver({ loan, part: undefined, marketDay }, change) };
 }
 
-/** Lenders are compared as exact text, so each has one spelling: the known one, else the one that the user has. */
-function spellingOf(lender: string, spelled: readonly LoanRow[]): string {
-  if (isUnnamedLender(lender)) return UNNAMED_LENDER;
-  const used = spelled.find((loan) => matchKey(loan.lender) === matchKey(lender));
-  return knownLenderName(lender) ?? used?.lender ?? lender;
-}
-
-function withOneSpelling(edited: LoanRow[], untouched: LoanRow[], open: LoanRow[]): LoanRow[] {
-  const keepsLender = (loan: LoanRow) =>
-    open.some(({ id, lender }) => id === loan.id && lender === loan.lender);
-  const spelled = [...untouched, ...edited.filter(keepsLender)];
-  return edited.map((loan) => {
-    if (keepsLender(loan)) return loan;
-    const respelled = { ...loan, lender: spellingOf(loan.lender, spelled) };
-    spelled.push(respelled);
-    return respelled;
-  });
-}
-
-function refuseRepeatedNumbers(
-  edited: LoanRow[],
-  untouched: LoanRow[],
-  open: LoanRow[],
-  keyOf: FieldKey,
-): void {
-  const keepsKey = (loan: LoanRow) =>
-    open.some((stored) => stored.id === loan.id && loanKey(stored) === loanKey(loan));
-  const renumbered = edited.filter((loan) => givenLoanNumber(loan) && !keepsKey(loan));
-  if (renumbered.length === 0) return;
-  const taken = new Set([...untouched, ...edited.filter((loan) => !renumbered.includes(loan))].map(loanKey));
-  for (const loan of renumbered) {
-    if (taken.has(loanKey(loan)))
-      throw loanRefusal('repeated_loan_number', keyOf(edited.indexOf(loan), 'loanNumber'));
-    taken.add(loanKey(loan));
-  }
-}
-
 async function store(trx: Db, loan: LoanRow, stored: LoanRow | undefined, now: number): Promise<void> {
   // Not found when the id is another user's, or a closed loan's.
   if (!stored) return void found(await insertLoan(trx, loan));
@@ -103,6 +65,20 @@ async function store(trx: Db, loan: LoanRow, stored: LoanRow | undefined, now: n
 const remove = (trx: Db, loan: LoanRow, now: number) =>
   isTyped(loan) ? removeLoan(trx, loan.id) : updateLoan(trx, loan, { state: 'deleted' }, now);
 
+/** The open loans, once a change of money has had them settled. */
+async function settledFor(
+  trx: Db,
+  { loans, marketDay, now }: LockedHousehold,
+  changes: Changes,
+  removes: boolean,
+) {
+  const movesMoney = changes.some((change) => 'balance' in change || 'monthlyAmortization' in change);
+  if (!movesMoney && !removes) return loans;
+  const typedIds = loans.filter(isTyped).map(({ id }) => id);
+  const restated = typedIds.filter((id) => changes.some((change) => change.id === id && change.balance));
+  return settleLoans(trx, loans, restated, marketDay, now);
+}
+
 /** Changes, adds and removes loans. A refusal also tells of `otherIssues`, and the caller's transaction undoes the rest. */
 export async function editLoans(
   trx: Db,
@@ -113,53 +89,33 @@ export async function editLoans(
 ): Promise<void> {
   const { loans: before, marketDay, now } = household;
   const removed = before.filter(({ id }) => removedIds.includes(id));
-  const movesMoney = changes.some((change) => 'balance' in change || 'monthlyAmortization' in change);
-  const restated = before.filter(
-    (loan) => isTyped(loan) && changes.some(({ id, balance }) => id === loan.id && balance),
-  );
-  const open =
-    movesMoney || removed.length > 0
-      ? await settleLoans(
-          trx,
-          before,
-          restated.map(({ id }) => id),
-          marketDay,
-          now,
-        )
-      : before;
+  const open = await settledFor(trx, household, changes, removed.length > 0);
+  const stored = new Map([...before, ...open].map((loan) => [loan.id, loan]));
 
   const parts = partsOf(before, marketDay);
   const issues: Issue[] = [];
   const loans: LoanRow[] = [];
-  changes.forEach(({ id, ...change }, index) => {
-    const loan = [...open, ...before].find((candidate) => candidate.id === id);
+  for (const [index, { id, ...change }] of changes.entries()) {
+    const loan = stored.get(id);
     const standing = loan && { loan, part: partOf(loan, parts), marketDay };
     const banks = standing ? fieldsSetByBank(standing, change) : [];
     if (banks.length > 0) throw loanRefusal('set_by_bank', ...banks.map((field) => keyOf(index, field)));
 
     const outcome = standing ? changedLoan(standing, change) : newLoan(household, id, change);
     if (!outcome.issues) loans.push(outcome.loan);
-    else
-      issues.push(
-        ...outcome.issues.map(({ path, message }) => ({ path: [keyOf(index, String(path[0]))], message })),
-      );
-  });
+    for (const { path, message } of outcome.issues ?? [])
+      issues.push({ path: [keyOf(index, String(path[0]))], message });
+  }
   if (issues.length + otherIssues.length > 0) throw invalidInput([...issues, ...otherIssues]);
 
-  const untouched = open.filter(
-    ({ id }) => !removedIds.includes(id) && !loans.some((loan) => loan.id === id),
-  );
-  const edited = withOneSpelling(loans, untouched, before);
+  const touched = new Set([...removedIds, ...changes.map(({ id }) => id)]);
+  const untouched = open.filter(({ id }) => !touched.has(id));
+  const edited = withOneSpelling({ edited: loans, untouched, before });
   if (untouched.length + edited.length > Math.max(LIMITS.openLoans, before.length))
     throw loanRefusal('loan_limit');
-  refuseRepeatedNumbers(edited, untouched, before, keyOf);
+  const repeatedAt = findRepeatedNumber({ edited, untouched, before });
+  if (repeatedAt >= 0) throw loanRefusal('repeated_loan_number', keyOf(repeatedAt, 'loanNumber'));
 
   for (const loan of removed) await remove(trx, loan, now);
-  for (const loan of edited)
-    await store(
-      trx,
-      loan,
-      [...open, ...before].find(({ id }) => id === loan.id),
-      now,
-    );
+  for (const loan of edited) await store(trx, loan, stored.get(loan.id), now);
 }
