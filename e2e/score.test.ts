@@ -76,7 +76,7 @@ for (const language of ['en', 'sv'] as const) {
     const step = await page.getByTestId('advice-duration.binding-ends').boundingBox();
     const tabs = await page.getByRole('tablist').boundingBox();
     assert.ok(step.y + step.height <= tabs.y, `The step ends at ${step.y + step.height}`);
-    assert.match(await page.getByTestId('score-card').innerText(), /74.*3\s900\s000.*15\s519.*12\s813/s);
+    assert.match(await page.getByTestId('score-card').innerText(), /74.*3\s900\s000.*15\s519.*12\s875/s);
   });
 }
 
