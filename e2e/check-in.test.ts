@@ -67,7 +67,8 @@ test('three typed parts keep themselves current past a binding and a discount, a
   await button(later.page, /Part 2.*3\.89.%, estimated/).waitFor();
   assert.ok((await marks.count()) > 1);
 
-  await button(later.page, /^Check your figures.*Last checked on 6.January/).click();
+  await button(later.page, /^Check your figures/).click();
+  await later.page.getByText(/^Last checked on 6.January/).waitFor();
   await part(later.page, 2)
     .getByRole('radiogroup', { name: /^The binding ended on 1.March/ })
     .waitFor();

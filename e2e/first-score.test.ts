@@ -132,7 +132,7 @@ test('signing out in one tab signs out the other', async (t) => {
   const other = await page.context().newPage();
   await other.goto('/');
   await other.getByText('Total debt').waitFor();
-  await button(page, /^Sign out/).click();
+  await button(page, /^Sign out .*@/).click();
   await field(other, 'Email address').waitFor();
 });
 

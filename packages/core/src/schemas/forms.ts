@@ -2,7 +2,6 @@ import * as z from 'zod';
 
 import { round } from '../arithmetic';
 import type { LoanFields } from '../facts';
-import { knownLenderName } from '../lenders';
 import { parseAmount } from '../text/parse';
 import { type Day, RATE_TYPES, type RateType, RISK_TOLERANCES } from '../types';
 import type { Problem } from '../wording/problems';
@@ -53,7 +52,6 @@ export function monthlyPaymentIn(text: Pick<PartText, 'monthlyAmortization' | 'p
 const tidied = ({ period, ...text }: PartText) => ({
   ...text,
   ...(text.rateType === 'fixed' ? { discount: '', discountEnd: '' } : { bindingEnd: '' }),
-  lender: knownLenderName(text.lender) ?? text.lender,
   monthlyAmortization: String(monthlyPaymentIn({ ...text, period }) ?? text.monthlyAmortization),
 });
 

@@ -28,7 +28,8 @@ function sectionsToCheck(row: Row, purpose: Purpose): Section[] {
   if (isFromBank(row)) return hasNewOverride || stored.part.paymentUnknown ? ['payment'] : [];
   if (hasEstimate(row)) sections.push('figures');
   if (stored.part.estimate === 'binding-ended') sections.push('terms');
-  if (stored.values.monthlyAmortization !== stored.loan.monthlyAmortization) sections.push('payment');
+  if (stored.part.paymentUnknown || stored.part.payment !== stored.loan.monthlyAmortization)
+    sections.push('payment');
   return sections;
 }
 

@@ -1,7 +1,6 @@
 import type { PartText } from '@mortgage-review/core';
 import { useController } from 'react-hook-form';
 
-import { useErrorText } from '../forms';
 import type { PartDraft } from './draft';
 import { usePartTexts } from './texts';
 import type { PartsControl } from './use-parts-form';
@@ -28,14 +27,10 @@ export function useTextFields({ control, draft, focus, onSubmit }: PartProps) {
 }
 
 /** Binds a choice to one of the part's fields. A pick counts as typing, so that it is always saved. */
-export function useChoice<Field extends 'rateType' | 'period' | 'lender'>(
-  { control, draft }: PartProps,
-  name: Field,
-) {
-  const { field, fieldState } = useController({ control, name: `parts.${draft.id}.${name as 'lender'}` });
+export function useChoice<Field extends 'rateType' | 'period'>({ control, draft }: PartProps, name: Field) {
+  const { field } = useController({ control, name: `parts.${draft.id}.${name as 'rateType' | 'period'}` });
   return {
     value: field.value as PartText[Field],
-    error: useErrorText(fieldState.error),
     onChange(value: PartText[Field]) {
       field.onChange(value);
       field.onBlur();
