@@ -136,6 +136,8 @@ describe('splitting and removing', () => {
     await first.press('Split off');
     await first.text(/less than the balance/);
     await first.fill({ 'Amount for the new part': '400 000' });
+    await press('These are right');
+    await screen.findByText('Finish or cancel the split first.');
     await first.press('Split off');
     await fourth.choose('Rate type', 'Fixed');
     await fourth.fill({ 'Binding ends': '2029-01-06' });

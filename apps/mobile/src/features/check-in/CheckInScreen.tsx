@@ -64,7 +64,9 @@ function CheckInForm({ liveFacts, addsPart }: { liveFacts: Facts; addsPart: bool
   return (
     <FormScreen
       title={t(purpose === 'first' || purpose === 'add' ? `title.${purpose}` : 'title.check')}
-      submission={submission}
+      submission={
+        list.splitting ? { ...submission, submit: () => showToast(t('split.pending'), 'error') } : submission
+      }
       submitLabel={onlyConfirms ? t('confirm') : undefined}
     >
       <Intro purpose={purpose} rows={rows} points={list.points} />

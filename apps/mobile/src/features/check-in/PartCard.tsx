@@ -44,15 +44,15 @@ interface Props {
   /** A first mortgage's one part, which cannot be removed. */
   isOnly: boolean;
   canSplit: boolean;
+  isSplitting: boolean;
 }
 
 export const PartCard = memo(function PartCard(props: Props) {
-  const { control, row, title, purpose, actions, splitFrom, isOnly, canSplit } = props;
+  const { control, row, title, purpose, actions, splitFrom, isOnly, canSplit, isSplitting } = props;
   const { id, stored, planned } = row;
   const t = useCheckInTexts();
   const lines = usePartLines();
   const [isOpen, setIsOpen] = useState(false);
-  const [isSplitting, setIsSplitting] = useState(false);
 
   // What has been typed or is wrong is never out of sight.
   const { errors, touchedFields } = useFormState({ control, name: `parts.${id}` });
@@ -67,25 +67,22 @@ export const PartCard = memo(function PartCard(props: Props) {
     return shows('figures') ? undefined : lines.summary(stored.part);
   }
 
-  function split(amount: number) {
-    setIsSplitting(false);
-    actions.split(id, amount);
-  }
-
   const isBlank = !stored && row.text.balance === '';
+  // The caret brings a part that the user has just added into view.
+  const focus = !stored && !planned && !isOnly ? (isBlank ? 'balance' : 'rate') : undefined;
   const offersSplit = isOpen && isTyped && canSplit;
   const offersRemoval = isTyped && !isOnly && (isOpen || isBlank);
   return (
     <OpenableCard title={title} summary={summary()} isOpen={isOpen} onToggle={() => setIsOpen(!isOpen)}>
       {planned && <Notice text={lines.change(planned, splitFrom)} />}
-      <PartFields
-        control={control}
-        draft={row}
-        shows={shows}
-        focus={isBlank && !isOnly ? 'balance' : undefined}
-      />
+      <PartFields control={control} draft={row} shows={shows} focus={focus} />
       {isSplitting && (
-        <SplitForm control={control} id={id} onSplit={split} onCancel={() => setIsSplitting(false)} />
+        <SplitForm
+          control={control}
+          id={id}
+          onSplit={(amount) => actions.split(id, amount)}
+          onCancel={() => actions.askToSplit(undefined)}
+        />
       )}
       {!isSplitting && (offersSplit || offersRemoval) && (
         <ButtonRow>
@@ -94,7 +91,7 @@ export const PartCard = memo(function PartCard(props: Props) {
               variant="outline"
               icon={Split}
               label={t('split.action')}
-              onPress={() => setIsSplitting(true)}
+              onPress={() => actions.askToSplit(id)}
             />
           )}
           {offersRemoval && (

@@ -76,6 +76,7 @@ export function PartList({ list, facts, purpose }: Props) {
         splitFrom={planned?.kind === 'split' ? titleOf(planned.fromId) : undefined}
         isOnly={!stored && kept.length === 1}
         canSplit={hasRoom}
+        isSplitting={row === list.splitting}
       />
     );
   }

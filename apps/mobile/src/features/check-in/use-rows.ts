@@ -45,6 +45,7 @@ export function useRows(facts: Facts, { plan, adds, lender }: Start) {
     return [blankPart(lender?.trim() || facts.loans.findLast(({ sample }) => !sample)?.lender)];
   });
   const [removals, setRemovals] = useState<Record<string, Removal | undefined>>({});
+  const [splittingId, setSplittingId] = useState<string>();
 
   const rows = useMemo(() => [...opening.rows, ...added], [opening, added]);
   const kept = useMemo(
@@ -69,8 +70,10 @@ export function useRows(facts: Facts, { plan, adds, lender }: Start) {
         const part = blankPart(last && getValues(`parts.${last.id}.lender`));
         setAdded((before) => [...before, part]);
       },
+      askToSplit: setSplittingId,
       /** The new part has the same terms. The name, the number and the amortization stay behind. */
       split(id: string, amount: number) {
+        setSplittingId(undefined);
         const text = getValues(`parts.${id}`);
         const own = { name: '', loanNumber: '', monthlyAmortization: '0', balance: amountText(amount) };
         const part = newDraft(randomUUID(), { ...text, ...own });
@@ -91,5 +94,6 @@ export function useRows(facts: Facts, { plan, adds, lender }: Start) {
   }, [getValues, setValue, kept]);
 
   const heir = kept.find((row) => !isFromBank(row));
-  return { ...opening, rows, kept, removals, heir, form, actions };
+  const splitting = kept.find(({ id }) => id === splittingId);
+  return { ...opening, rows, kept, splitting, removals, heir, form, actions };
 }

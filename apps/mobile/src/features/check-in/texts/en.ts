@@ -47,6 +47,7 @@ export const en = {
     amount: 'Amount for the new part',
     hint: 'It gets the same terms, which you can then change. The amortization stays here.',
     confirm: 'Split off',
+    pending: 'Finish or cancel the split first.',
   },
   removed: {
     action: 'Remove',

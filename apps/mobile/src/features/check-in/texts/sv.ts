@@ -49,6 +49,7 @@ export const sv: typeof en = {
     amount: 'Belopp för den nya delen',
     hint: 'Den får samma villkor, som du sedan kan ändra. Amorteringen ligger kvar här.',
     confirm: 'Skapa delen',
+    pending: 'Gör klart uppdelningen först, eller avbryt den.',
   },
   removed: {
     action: 'Ta bort',
