@@ -30,11 +30,11 @@ export async function listen(app: FastifyInstance, { host, port, tls }: Settings
 /** Serves requests and runs the jobs. Stopping lets both finish what they have begun, then closes `services`. */
 export async function startServer(services: Services, webRoot: string | null): Promise<RunningServer> {
   const app = await buildApp(services, webRoot);
-  services.rates.keepCurrent();
   await requestDailyJob(services).catch(ignoreOutage);
   // A small database has its benchmarks before the first request. A large one keeps yesterday's until then.
   await waitAtMost(SECOND, services.background.run('The daily job', runDailyJobs(services)));
   const url = await listen(app, services.settings);
+  services.rates.keepCurrent();
   const stopScheduler = startScheduler(services);
   return {
     url,
