@@ -12,6 +12,7 @@ test(
     const alerts = Array.from({ length: 1000 }, (_, at) => ({
       id: crypto.randomUUID(),
       type: 'consider_fixed',
+      estimated: false,
       loanId: null,
       body: `Alert ${at}.`,
       sentAt: '2027-01-06T09:00:00Z',

@@ -13,6 +13,7 @@ import {
   press,
   restartApp,
   screen,
+  setClock,
   setOnline,
   signIn,
   START,
@@ -43,23 +44,23 @@ test('an alert is shown once, with no figures, across launches and background ch
   await Promise.all([pushControls.wake(), pushControls.wake()]);
   expect(device.shown).toHaveLength(1);
 
-  await user.addLoan(ENDING_SOON);
+  const loan = await user.addLoan(ENDING_SOON);
   await returnToApp();
   await untilShown(2);
   act(() => pushControls.tap(device.shown[1]));
-  await waitFor(() => expect(currentPath()).toBe('/rate-decision'));
+  await waitFor(() => expect(currentPath()).toBe(`/rate-decision?loan=${loan.id}`));
 });
 
 test('a closed app is told by the background task, and a tap opens the target from a cold start', async () => {
   device.permission = 'granted';
   const user = await signIn();
-  await user.addLoan(ENDING_SOON);
+  const loan = await user.addLoan(ENDING_SOON);
   await Promise.all([pushControls.wake(), pushControls.wake()]);
   expect(device.shown).toHaveLength(1);
 
   pushControls.tap(device.shown[0]);
   await openApp();
-  await waitFor(() => expect(currentPath()).toBe('/rate-decision'));
+  await waitFor(() => expect(currentPath()).toBe(`/rate-decision?loan=${loan.id}`));
   await press('Back');
   await waitFor(() => expect(currentPath()).toBe('/'));
 });
@@ -135,6 +136,46 @@ test('a toggle is saved, and goes back with a message when it cannot be', async 
   await screen.findByRole('switch', { name: /Binding ends/, checked: true });
 });
 
+test('mail can be turned off', async () => {
+  await control('reset', { now: START, mail: true });
+  const user = await signIn();
+  await openApp('/profile');
+  fireEvent.press(await screen.findByRole('switch', { name: /Reminders by email/, checked: true }));
+  await waitFor(async () =>
+    expect(await user.call('GET', '/profile')).toMatchObject({ notifyByMail: false }),
+  );
+});
+
+test('a server that sends no mail promises none', async () => {
+  const user = await signIn();
+  await openApp('/profile');
+  await screen.findByRole('switch', { name: /Rate changes/, checked: true });
+  await screen.findByText(/this server sends no email/);
+  const toggle = screen.getByRole('switch', { name: /Reminders by email/ });
+  expect(toggle).not.toBeChecked();
+  expect(toggle).toBeDisabled();
+  expect(await user.call('GET', '/profile')).toMatchObject({ notifyByMail: true });
+});
+
+test('a discount that ends opens its loan', async () => {
+  const loan = await (await signIn()).addLoan({ discount: 0.5, discountEnd: '2027-03-07' });
+  await openApp('/alerts');
+  await press(/A discount ends soon/);
+  await waitFor(() => expect(currentPath()).toBe(`/loans/${loan.id}`));
+});
+
+test('an estimated rate change says "probably", and opens the check of figures', async () => {
+  device.permission = 'granted';
+  await (await signIn()).addLoan({ discount: 0.5, discountEnd: '2027-01-20' });
+  await setClock('2027-01-25T09:00:00Z');
+  await control('jobs');
+  await openApp('/alerts');
+  await untilShown(2);
+  expect(device.shown[1]).toMatchObject({ title: 'Your rate has probably changed', path: '/check-in' });
+  await press(/Your rate has probably changed/);
+  await waitFor(() => expect(currentPath()).toBe('/check-in'));
+});
+
 test('an ended session leaves no notification, and nothing about one, for the next user', async () => {
   const user = await signIn();
   await user.addLoan(ENDING_SOON);
@@ -156,6 +197,7 @@ test('a backlog raises five notifications, and the list draws only its top', asy
   const body = Array.from({ length: 100 }, (_, at) => ({
     id: randomUUID(),
     type: 'rate_change',
+    estimated: false,
     loanId: null,
     body: `Alert ${at}`,
     sentAt: START,

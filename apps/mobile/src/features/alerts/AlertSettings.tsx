@@ -1,21 +1,26 @@
+import type { LucideIcon } from 'lucide-react-native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Mail from 'lucide-react-native/icons/mail';
 import Percent from 'lucide-react-native/icons/percent';
 import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 
-import { useFailureText, useProfile, useUpdateProfileMutation } from '@/shared/lib/api';
+import { useFailureText, useProfile, useServerInfo, useUpdateProfileMutation } from '@/shared/lib/api';
 import { Button, Card, Notice, Rows, showToast, SwitchRow } from '@/shared/ui';
 
 import { useAlertTexts } from './texts';
 import { usePushPermission } from './use-push-permission';
 
-const TOGGLES = [
-  { field: 'notifyRateChange', icon: Percent, text: 'rateChange' },
-  { field: 'notifyFixedAdvice', icon: CalendarClock, text: 'fixedAdvice' },
-] as const;
+interface ToggleProps {
+  field: 'notifyRateChange' | 'notifyFixedAdvice' | 'notifyByMail';
+  icon: LucideIcon;
+  label: string;
+  description: string;
+  /** Shows it as off, whatever is stored. */
+  unavailable?: boolean;
+}
 
-function Toggle({ field, icon, text }: (typeof TOGGLES)[number]) {
-  const t = useAlertTexts();
+function Toggle({ field, unavailable, ...row }: ToggleProps) {
   const failureText = useFailureText();
   const profile = useProfile();
   const [updateProfile] = useUpdateProfileMutation();
@@ -32,11 +37,9 @@ function Toggle({ field, icon, text }: (typeof TOGGLES)[number]) {
 
   return (
     <SwitchRow
-      icon={icon}
-      label={t(`settings.${text}`)}
-      description={t(`settings.${text}Hint`)}
-      value={saving ?? profile.data?.[field] ?? false}
-      disabled={!profile.data}
+      {...row}
+      value={!unavailable && (saving ?? profile.data?.[field] ?? false)}
+      disabled={unavailable || !profile.data}
       onChange={save}
     />
   );
@@ -57,12 +60,29 @@ function Denied() {
 export function AlertSettings() {
   const t = useAlertTexts();
   const { permission, register } = usePushPermission();
+  const sendsNoMail = useServerInfo().data?.sendsMail === false;
   return (
     <Card title={t('settings.title')}>
       <Rows>
-        {TOGGLES.map((toggle) => (
-          <Toggle key={toggle.field} {...toggle} />
-        ))}
+        <Toggle
+          field="notifyRateChange"
+          icon={Percent}
+          label={t('settings.rateChange')}
+          description={t('settings.rateChangeHint')}
+        />
+        <Toggle
+          field="notifyFixedAdvice"
+          icon={CalendarClock}
+          label={t('settings.fixedAdvice')}
+          description={t('settings.fixedAdviceHint')}
+        />
+        <Toggle
+          field="notifyByMail"
+          icon={Mail}
+          label={t('settings.mail')}
+          description={t(sendsNoMail ? 'settings.noMail' : 'settings.mailHint')}
+          unavailable={sendsNoMail}
+        />
       </Rows>
       {permission === 'denied' && <Denied />}
       {permission === 'unavailable' && <Notice text={t('settings.unavailable')} />}

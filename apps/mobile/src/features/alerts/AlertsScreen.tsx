@@ -10,7 +10,7 @@ import { formatMoment, useLanguage } from '@/shared/lib/i18n';
 import { Blank, Card, colors, ListScreen, Loaded, space, Tag, Text } from '@/shared/ui';
 
 import { alertsApi, useNewestAlerts } from './api';
-import { targetOf } from './target';
+import { targetOf, titleKeyOf } from './presentation';
 import { useAlertTexts } from './texts';
 import { useReading } from './use-reading';
 
@@ -22,7 +22,7 @@ const AlertCard = memo(function AlertCard({ alert, isNew }: { alert: UserNotific
     <Card style={styles.card} onPress={target ? () => router.navigate(target) : undefined}>
       <View style={styles.words}>
         {isNew && <Tag label={t('unread')} />}
-        <Text variant="cardTitle">{t(`type.${alert.type}`)}</Text>
+        <Text variant="cardTitle">{t(`type.${titleKeyOf(alert)}`)}</Text>
         <Text>{alert.body}</Text>
         <Text variant="caption">{formatMoment(alert.sentAt, language)}</Text>
       </View>

@@ -4,7 +4,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { currentLanguage } from '@/shared/lib/i18n';
 import { push } from '@/shared/lib/push';
 
-import { targetOf } from './target';
+import { targetOf, titleKeyOf } from './presentation';
 import { en } from './texts/en';
 import { sv } from './texts/sv';
 
@@ -34,7 +34,7 @@ export const deliverAlerts = (fetchAlerts: () => Promise<UserNotification[]>): P
     const texts = { en, sv }[currentLanguage()];
     for (const alert of fresh.slice(0, MOST_AT_ONCE).reverse()) {
       const path = targetOf(alert) ?? '/alerts';
-      await push.show({ id: alert.id, title: texts.type[alert.type], body: texts.pushBody, path });
+      await push.show({ id: alert.id, title: texts.type[titleKeyOf(alert)], body: texts.pushBody, path });
     }
 
     // Last, so that what could not be shown is tried again. A repeat replaces the notification with its id.

@@ -5,10 +5,13 @@ export const en = {
   older: 'Show older',
   empty: {
     title: 'No alerts yet',
-    message: 'You hear from us here when a rate changes or a binding is about to end.',
+    message: 'You hear from us here when a rate changes, or a binding or a discount is about to end.',
   },
   type: {
     rate_change: 'Your rate has changed',
+    likely_rate_change: 'Your rate has probably changed',
+    discount_ends: 'A discount ends soon',
+    loan_closed: 'A loan was closed',
     consider_fixed: 'A binding ends soon',
     sync_failed: 'A problem with your bank',
   },
@@ -16,9 +19,12 @@ export const en = {
   settings: {
     title: 'Notifications',
     rateChange: 'Rate changes',
-    rateChangeHint: 'When your bank changes a rate',
+    rateChangeHint: 'When a rate has changed or probably has, and 90 days before a discount ends',
     fixedAdvice: 'Binding ends',
     fixedAdviceHint: '90 days before, so that you can choose fixed or floating',
+    mail: 'Reminders by email',
+    mailHint: 'When an alert is still unread after a day',
+    noMail: 'Not available, since this server sends no email',
     allow: 'Allow notifications',
     enable: 'Enable in settings',
     denied: 'Notifications are turned off for the app on this device. Alerts still appear in the list.',

@@ -7,10 +7,14 @@ export const sv: typeof en = {
   older: 'Visa äldre',
   empty: {
     title: 'Inga notiser än',
-    message: 'Här hör vi av oss när en ränta ändras eller en bindningstid snart går ut.',
+    message:
+      'Här hör vi av oss när en ränta ändras, eller när en bindningstid eller ränterabatt snart går ut.',
   },
   type: {
     rate_change: 'Din ränta har ändrats',
+    likely_rate_change: 'Din ränta har troligen ändrats',
+    discount_ends: 'En ränterabatt går snart ut',
+    loan_closed: 'Ett lån har avslutats',
     consider_fixed: 'En bindningstid går snart ut',
     sync_failed: 'Problem med din bank',
   },
@@ -18,9 +22,13 @@ export const sv: typeof en = {
   settings: {
     title: 'Notiser',
     rateChange: 'Ändrad ränta',
-    rateChangeHint: 'När banken ändrar en ränta',
+    rateChangeHint:
+      'När en ränta har ändrats eller troligen har det, och 90 dagar innan en ränterabatt går ut',
     fixedAdvice: 'Bunden ränta går ut',
     fixedAdviceHint: '90 dagar innan, så att du hinner välja bunden eller rörlig ränta',
+    mail: 'Påminnelser via e-post',
+    mailHint: 'När en notis fortfarande är oläst efter ett dygn',
+    noMail: 'Går inte att välja, eftersom servern inte skickar e-post',
     allow: 'Tillåt notiser',
     enable: 'Aktivera i inställningar',
     denied: 'Notiser är avstängda för appen på den här enheten. De visas ändå i listan.',
