@@ -25,12 +25,9 @@ export const answersSlice = createSlice({
       answers[key] = answer;
       for (const oldest of Object.keys(answers).slice(0, -MOST_ANSWERS)) delete answers[oldest];
     },
-    answerForgotten(answers, { payload: key }: PayloadAction<string>) {
-      delete answers[key];
-    },
     factsChanged: (answers) =>
       Object.fromEntries(Object.entries(answers).filter(([, { derived }]) => !derived)),
   },
 });
 
-export const { answerForgotten, answerKept, factsChanged } = answersSlice.actions;
+export const { answerKept, factsChanged } = answersSlice.actions;

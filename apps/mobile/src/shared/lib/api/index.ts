@@ -1,5 +1,5 @@
 export { apiUrl } from './address';
-export { answerForgotten, answerKey, type Answers, answersSlice } from './answers';
+export { type Answers, answersSlice } from './answers';
 export { api } from './api';
 export { isTemporary, isUnreachable, refusalOf, useFailureText } from './failure';
 export {
@@ -11,7 +11,7 @@ export {
   useProfile,
   useServerInfo,
 } from './hooks';
-export { keepAnswers, showAsSaved } from './keep-answers';
+export { amendAnswer, keepAnswers, showAsSaved } from './keep-answers';
 export { type Before, pagesOf, usePages } from './pages';
 export { offlineChanged, offlineSlice } from './reachability';
 export { useStaleSince } from './staleness';
