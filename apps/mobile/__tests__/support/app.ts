@@ -4,7 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { writeToken } from '@/shared/lib/session';
 
-import { startClock } from './clock';
+import { startClock, untilCacheIsWritten } from './clock';
 import { device } from './device';
 import { dropOpenRequests } from './network';
 import { control, createUser } from './server';
@@ -15,6 +15,8 @@ export const currentPath = () => running.getPathnameWithParams();
 
 /** Launches the app on its real routes, and waits for its first heading. */
 export async function openApp(url = '/') {
+  // On a first run, transforming these can take longer than a screen is waited for.
+  require('@/shell/later-screens');
   const now = Date.now();
   // renderRouter fakes the timers. This puts the real ones back before the app sets its first.
   function WithRealTimers({ children }) {
@@ -30,8 +32,7 @@ export const storedText = async () =>
 
 export async function closeApp() {
   dropOpenRequests();
-  // The cache is written one slice a tick.
-  await act(() => new Promise((resolve) => setTimeout(resolve, 50)));
+  await act(untilCacheIsWritten);
   screen.unmount();
   dropOpenRequests();
 }

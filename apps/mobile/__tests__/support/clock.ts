@@ -22,3 +22,8 @@ export function startClock(now: string | number) {
     ],
   });
 }
+
+/** The cache is written one slice a tick, however long a tick takes on a busy machine. */
+export async function untilCacheIsWritten() {
+  for (let tick = 0; tick < 10; tick++) await new Promise((resolve) => setTimeout(resolve, 1));
+}

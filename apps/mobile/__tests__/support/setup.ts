@@ -2,7 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import { View } from 'react-native';
 
-import { startClock } from './clock';
+import { startClock, untilCacheIsWritten } from './clock';
 import { device as mockDevice, resetDevice } from './device';
 import { deviceFetch, dropOpenRequests, sentBodies } from './network';
 import { control, SERVER_URL, START } from './server';
@@ -46,6 +46,8 @@ afterEach(dropOpenRequests);
 
 beforeEach(async () => {
   startClock(START);
+  // Or the last test's app would write into this one's storage.
+  await untilCacheIsWritten();
   resetDevice();
   sentBodies.length = 0;
   await AsyncStorage.clear();
