@@ -36,7 +36,8 @@ test(
     while (!(await page.getByText('Alert 999.').count())) {
       await page.mouse.wheel(0, 20_000);
       // The button moves as rows are drawn, and is gone once the last page has come.
-      await older.dispatchEvent('click', {}, { timeout: 50 }).catch(() => {});
+      await older.evaluateAll(([button]) => button?.click());
+      await page.waitForTimeout(200);
     }
     assert.ok((await page.getByText(/^Alert \d+\.$/).count()) < 300);
     await eventually(() => alerts.every(({ read }) => read), 'The mark on every alert');

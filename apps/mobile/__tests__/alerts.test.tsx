@@ -151,9 +151,7 @@ test('a server that sends no mail promises none', async () => {
   await openApp('/profile');
   await screen.findByRole('switch', { name: /Rate changes/, checked: true });
   await screen.findByText(/this server sends no email/);
-  const toggle = screen.getByRole('switch', { name: /Reminders by email/ });
-  expect(toggle).not.toBeChecked();
-  expect(toggle).toBeDisabled();
+  expect(screen.queryByRole('switch', { name: /Reminders by email/ })).toBeNull();
   expect(await user.call('GET', '/profile')).toMatchObject({ notifyByMail: true });
 });
 

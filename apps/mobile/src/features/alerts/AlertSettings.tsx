@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { Linking, Platform } from 'react-native';
 
 import { useFailureText, useProfile, useServerInfo, useUpdateProfileMutation } from '@/shared/lib/api';
-import { Button, Card, Notice, Rows, showToast, SwitchRow } from '@/shared/ui';
+import { Button, Card, MenuRow, Notice, Rows, showToast, SwitchRow } from '@/shared/ui';
 
 import { useAlertTexts } from './texts';
 import { usePushPermission } from './use-push-permission';
@@ -16,11 +16,9 @@ interface ToggleProps {
   icon: LucideIcon;
   label: string;
   description: string;
-  /** Shows it as off, whatever is stored. */
-  unavailable?: boolean;
 }
 
-function Toggle({ field, unavailable, ...row }: ToggleProps) {
+function Toggle({ field, ...row }: ToggleProps) {
   const failureText = useFailureText();
   const profile = useProfile();
   const [updateProfile] = useUpdateProfileMutation();
@@ -38,8 +36,8 @@ function Toggle({ field, unavailable, ...row }: ToggleProps) {
   return (
     <SwitchRow
       {...row}
-      value={!unavailable && (saving ?? profile.data?.[field] ?? false)}
-      disabled={unavailable || !profile.data}
+      value={saving ?? profile.data?.[field] ?? false}
+      disabled={!profile.data}
       onChange={save}
     />
   );
@@ -76,13 +74,16 @@ export function AlertSettings() {
           label={t('settings.fixedAdvice')}
           description={t('settings.fixedAdviceHint')}
         />
-        <Toggle
-          field="notifyByMail"
-          icon={Mail}
-          label={t('settings.mail')}
-          description={t(sendsNoMail ? 'settings.noMail' : 'settings.mailHint')}
-          unavailable={sendsNoMail}
-        />
+        {sendsNoMail ? (
+          <MenuRow icon={Mail} label={t('settings.mail')} description={t('settings.noMail')} />
+        ) : (
+          <Toggle
+            field="notifyByMail"
+            icon={Mail}
+            label={t('settings.mail')}
+            description={t('settings.mailHint')}
+          />
+        )}
       </Rows>
       {permission === 'denied' && <Denied />}
       {permission === 'unavailable' && <Notice text={t('settings.unavailable')} />}
