@@ -73,7 +73,7 @@ describe('high risk tolerance', () => {
     'shows what a rise would cost, on %s',
     async (url) => {
       await open(url, {}, { monthlyIncome: 50_000 });
-      expect(screen.queryByText(/^If rates rise 2/)).toBeNull();
+      expect(screen.queryByText(/^You would pay .* more a month, /)).toBeNull();
       await choose('Risk tolerance', 'High');
       await screen.findByText(
         'You would pay 3 333 kr more a month, 13 000 kr in all. That is 26 % of your income before tax.',
