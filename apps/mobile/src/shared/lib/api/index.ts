@@ -11,7 +11,7 @@ export {
   useProfile,
   useServerInfo,
 } from './hooks';
-export { amendAnswer, keepAnswers, showAsSaved } from './keep-answers';
+export { keepAnswers, showAsSaved } from './keep-answers';
 export { type Before, pagesOf, usePages } from './pages';
 export { offlineChanged, offlineSlice } from './reachability';
 export { useStaleSince } from './staleness';

@@ -1,4 +1,4 @@
-import type { Overview, SwitchRequest, User } from '@mortgage-review/core';
+import type { Overview, User } from '@mortgage-review/core';
 import {
   type Dispatch,
   isFulfilled,
@@ -66,7 +66,6 @@ export const keepAnswers: Middleware<object, State> =
 interface Amendable {
   getOverview: Overview;
   getProfile: User;
-  getSwitchRequests: SwitchRequest[];
 }
 
 type AnyDispatch = ThunkDispatch<Pick<State, 'api'>, unknown, UnknownAction>;
@@ -80,7 +79,7 @@ export const amendAnswer =
     if (!kept) return;
     const data = amend(kept.data as Amendable[Key]);
     dispatch(
-      api.util.patchQueryData(key as 'getOverview', undefined, [{ op: 'replace', path: [], value: data }]),
+      api.util.patchQueryData<keyof Amendable>(key, undefined, [{ op: 'replace', path: [], value: data }]),
     );
     droppingDerived(dispatch, state, () => dispatch(answerKept({ ...kept, key, data })));
   };
