@@ -126,7 +126,7 @@ export const en = {
   paceTooSlow: (years: string) => `At your present pace it takes more than ${years} years.`,
   paceNone: 'With no amortization, the debt does not get there by itself.',
   paceUnknown: 'Add your amortization to see when you get there.',
-  payNow: (which: string) => `Paid now, it comes off your dearest floating debt${which}.`,
+  payNow: (which: string) => `Paid now, it cuts the dearest floating debt${which}.`,
   payAnyTime: 'A floating loan can be paid down at any time.',
   ifPaidNow: 'Interest if paid now',
   notEnoughFloats: 'Your floating debt does not cover it, and paying off a fixed part early can cost a fee.',

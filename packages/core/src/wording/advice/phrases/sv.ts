@@ -83,7 +83,7 @@ export const sv: Phrases = {
   mix: (f) => `Din bundna andel är ${f.share}. Med risknivån ${f.tolerance} ger ${f.range} full poäng.`,
   fixMoreTitle: (amount) => `Att binda ${amount} ger jämnare kostnad`,
   fixingBuys: (f) =>
-    `Ett års bindning${f.which} sparar ${f.amount} i månaden per procentenhet som räntan stiger.`,
+    `Ett års bindning${f.which} skyddar mot ${f.amount} i månaden per procentenhet som räntan stiger.`,
   fixingLosesPoints: 'Den högre räntan kostar fler poäng än fördelningen ger.',
   ifYouFix: 'Om du binder',
   fixingPrice: (f) =>
@@ -133,9 +133,9 @@ export const sv: Phrases = {
   exemptions: 'Lån från före juni 2016 är undantagna, och banken kan bevilja ett uppehåll.',
   belowTargetTitle: (amount) => `Amortera ${amount} mer i månaden`,
   belowTarget: (percent) => `Då når du poängens mål på ${percent} om året.`,
-  bankSetsItsOwn: 'Banken bestämmer sitt eget krav.',
+  bankSetsItsOwn: 'Banken sätter sitt eget krav.',
   bankRequires: (amount) => `Bankens eget krav är ${amount}.`,
-  ofWhichIncomeRule: (amount) => `${amount} av målet kommer från den gamla inkomstregeln.`,
+  ofWhichIncomeRule: (amount) => `${amount} av målet är den gamla inkomstregeln.`,
   targetIs: (amount) => `Målet är ${amount} i månaden.`,
   incomeRule: (times) =>
     `Det skärpta kravet vid skuld över ${times} årsinkomster togs bort ur lagen 1 april 2026, men kan finnas kvar i äldre avtal.`,
