@@ -93,6 +93,7 @@ describe('Overview', () => {
     await openApp();
     await findScore(58);
     sees('3.88 %, estimated');
+    await screen.findByText('Last checked on 6 January 2027');
 
     await (await inside('key-figures')).findByText('Estimated rate');
     fireEvent.press((await inside('score-card')).getByRole('button', { name: 'Estimated rate' }));

@@ -6,7 +6,7 @@ import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 
 import { useLanguage } from '@/shared/lib/i18n';
 import { lastChecked, type ReviewContext, useReviewTexts } from '@/shared/lib/review';
-import { MenuRow } from '@/shared/ui';
+import { MenuRow, Text } from '@/shared/ui';
 import { LinksCard } from '@/shared/ui/review';
 
 import { useOverviewTexts } from './texts';
@@ -27,22 +27,28 @@ export function Links({ context: { review, facts }, offersCheck }: Props) {
     description: t(`${name}.description`),
   });
 
+  const age =
+    checked === facts.today ? t('checkedToday') : t('lastChecked', { day: formatDay(checked, language) });
+
   return (
-    <LinksCard>
-      {offersCheck && (
-        <MenuRow
-          icon={ClipboardCheck}
-          label={shared('checkFigures')}
-          description={
-            checked === facts.today
-              ? t('checkedToday')
-              : t('lastChecked', { day: formatDay(checked, language) })
-          }
-          onPress={() => router.push('/check-in')}
-        />
+    <>
+      {!offersCheck && (
+        <Text variant="caption" centered>
+          {age}
+        </Text>
       )}
-      <MenuRow icon={ChartLine} {...words('overTime')} onPress={() => router.push('/over-time')} />
-      <MenuRow icon={SlidersHorizontal} {...words('whatIf')} onPress={() => router.push('/what-if')} />
-    </LinksCard>
+      <LinksCard>
+        {offersCheck && (
+          <MenuRow
+            icon={ClipboardCheck}
+            label={shared('checkFigures')}
+            description={age}
+            onPress={() => router.push('/check-in')}
+          />
+        )}
+        <MenuRow icon={ChartLine} {...words('overTime')} onPress={() => router.push('/over-time')} />
+        <MenuRow icon={SlidersHorizontal} {...words('whatIf')} onPress={() => router.push('/what-if')} />
+      </LinksCard>
+    </>
   );
 }

@@ -15,7 +15,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/shared/lib/i18n';
 import { useReviewTexts } from '@/shared/lib/review';
-import { colors, PRESSED, space, Text, TOUCH_SIZE } from '@/shared/ui';
+import { colors, PRESSED, scalable, space, Text, TOUCH_SIZE } from '@/shared/ui';
 import { colorOfPoints, Meter } from '@/shared/ui/charts';
 
 import { useOverviewTexts } from './texts';
@@ -61,11 +61,13 @@ export function SubScores({ review }: { review: Review }) {
                 {`${shared(`category.${category}`)}\u2002`}
                 <Text variant="caption">{summaries[category]}</Text>
               </Text>
-              <Text variant="strong" tone={isEstimate ? 'warning' : 'navy'}>
-                {`${isEstimate ? '≈\u00a0' : ''}${points} `}
-                <Text variant="caption">{t('outOf', { full: FULL_POINTS })}</Text>
-              </Text>
-              <ChevronRight size={14} color={colors.secondary} />
+              <View style={styles.points}>
+                <Text variant="strong" tone={isEstimate ? 'warning' : 'navy'}>
+                  {`${isEstimate ? '≈\u00a0' : ''}${points} `}
+                  <Text variant="caption">{t('outOf', { full: FULL_POINTS })}</Text>
+                </Text>
+                <ChevronRight size={14} color={colors.secondary} />
+              </View>
             </View>
             <Meter share={points / FULL_POINTS} color={colorOfPoints(points)} />
           </Pressable>
@@ -77,6 +79,8 @@ export function SubScores({ review }: { review: Review }) {
 
 const styles = StyleSheet.create({
   row: { justifyContent: 'center', gap: 2, minHeight: TOUCH_SIZE, paddingVertical: space.xs },
-  line: { flexDirection: 'row', alignItems: 'center', gap: 2 },
-  name: { flex: 1, paddingRight: space.xs },
+  // Large text puts the points on a line of their own.
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.xs },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: scalable(130) },
+  points: { flexDirection: 'row', alignItems: 'center', gap: 2 },
 });

@@ -59,7 +59,7 @@ const styles = StyleSheet.create({
   frame: { alignItems: 'center', justifyContent: 'center' },
   total: { fontFamily: fonts.bold, color: colors.navy },
   grade: {
-    maxWidth: 72,
+    maxWidth: 64,
     fontFamily: fonts.bold,
     fontSize: 12,
     lineHeight: 14,
