@@ -44,7 +44,7 @@ describe('Overview', () => {
       '5 160 kr less a year',
     );
     sees('by 2097', 'Each month: 5 813 kr interest and 3 000 kr amortization.', 'Checked today');
-    expect(screen.getByRole('button', { name: /^Debt 62.5 % of the value 16 \/ 25/ })).toBeOnTheScreen();
+    expect(screen.getByTestId('sub-score-debt')).toHaveTextContent('Debt 62.5 % of the value16 / 25');
     expect(screen.getByRole('img', { name: /From 2 500 000 kr. Debt-free: by 2097/ })).toBeOnTheScreen();
     expect(screen.queryByText(/Two borrowers|Estimated rate|Old average/)).toBeNull();
   });
@@ -76,7 +76,8 @@ describe('Overview', () => {
     await signInAs('one loan, nothing else known');
     await openApp();
     await findScore(48);
-    await press(/^Debt.*value missing.*≈.*12/);
+    expect(screen.getByTestId('sub-score-debt')).toHaveTextContent(/≈ 12 \/ 25$/);
+    fireEvent.press(screen.getByTestId('sub-score-debt'));
     await press("Add home's value");
     await paste(/^Value of the home/, '5 mkr');
     await press('Save');
