@@ -16,4 +16,5 @@ test('the built app opens on a score, from compressed files on its own server on
   assert.deepEqual([...new Set(fetched.map(({ name }) => new URL(name).origin))], [product.url]);
   const script = fetched.find(({ name }) => name.endsWith('.js'));
   assert.ok(script.encodedBodySize < script.decodedBodySize / 2);
+  assert.match(await (await fetch(script.name)).text(), /^\/\/# allFunctionsCalledOnLoad\n/);
 });
