@@ -9,7 +9,7 @@ export function SamplesNotice() {
   const t = useConnectTexts();
   const loans = useOverview().data?.loans ?? [];
   const connections = useConnections().data?.filter(({ sample }) => sample) ?? [];
-  if (!loans.some(({ sample }) => sample)) return null;
+  if (!loans.some(({ sample, connectionId }) => sample && connectionId !== null)) return null;
   const isMixed = loans.some(({ sample }) => !sample);
   return (
     <Notice mood={isMixed ? 'warning' : 'neutral'} text={t(isMixed ? 'samples.mixed' : 'samples.text')}>
