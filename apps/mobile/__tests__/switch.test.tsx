@@ -1,6 +1,17 @@
 import { colors } from '@/shared/ui';
 
-import { control, openApp, press, restartApp, screen, setClock, setOnline, signIn, START } from './support';
+import {
+  control,
+  fireEvent,
+  openApp,
+  press,
+  restartApp,
+  screen,
+  setClock,
+  setOnline,
+  signIn,
+  START,
+} from './support';
 
 async function openSwitch(...loans) {
   const user = await signIn();
@@ -15,6 +26,8 @@ async function pressWhenReady(name: string) {
   await screen.findByRole('button', { name, disabled: false });
   await press(name);
 }
+
+const confirm = async (label: string) => fireEvent.press(await screen.findByLabelText(label));
 
 const fixed = (rate: number, more = {}) => ({ rate, rateType: 'fixed', bindingEnd: '2028-11-01', ...more });
 const findOffer = (lender: string) => screen.findByTestId(`offer-${lender}`);
@@ -107,7 +120,7 @@ test('with no team the request is only saved, says so, and is accepted only afte
   expect(await user.call('GET', '/switch-requests')).toMatchObject([{ status: 'offer_received' }]);
 
   await pressWhenReady('Accept: Swedbank');
-  await press('Accept');
+  await confirm('Accept');
   await screen.findByText('Accepted');
   expect(await findOffer('Swedbank')).toHaveTextContent(/Give your answer to Swedbank.*Check your figures/);
   expect(await user.call('GET', '/switch-requests')).toMatchObject([
@@ -125,7 +138,7 @@ test('a declined request stays on its card, with no earlier failure, also when t
 
   await control('fault', { method: 'GET', path: '/switch-requests', status: 500 });
   await pressWhenReady('Decline: Nordea');
-  await press('Decline');
+  await confirm('Decline');
   await screen.findByText('Declined');
   expect(await findOffer('Nordea')).toHaveTextContent(/Nothing changes/);
   expect(await findOffer('Nordea')).not.toHaveTextContent(/Scripted failure/);
