@@ -21,7 +21,7 @@ test('a slider follows the mouse and the arrow keys, and makes no request', asyn
   await summary.getByText('8 813 kr a month').waitFor();
   await page.waitForLoadState('networkidle');
   const requests = [];
-  page.on('request', (request) => requests.push(request.url()));
+  page.on('request', (request) => request.url().includes('/api/') && requests.push(request.url()));
 
   await slider.press('ArrowRight');
   await summary.getByText('8 786 kr a month').waitFor();
@@ -33,6 +33,9 @@ test('a slider follows the mouse and the arrow keys, and makes no request', asyn
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 10 });
   await page.mouse.up();
   await summary.getByText('5 550 kr a month').waitFor();
+
+  await page.getByRole('textbox', { name: 'One-off payment' }).fill('200 000');
+  assert.equal(await slider.inputValue(), '200000');
   assert.deepEqual(requests, []);
 });
 

@@ -7,24 +7,19 @@ import {
   subScoreOf,
   type Figures,
 } from '@mortgage-review/core';
-import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { type ReviewContext, useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
+import { useDebtFreeText, useReviewTexts } from '@/shared/lib/review';
 import { BeforeAfterTable, Card, colors, space, Text } from '@/shared/ui';
 import { RepaymentChart, ScoreRing } from '@/shared/ui/charts';
 import { PointsTag, Spread } from '@/shared/ui/review';
 
 import { useWhatIfTexts } from './texts';
-import type { Outcome } from './trial';
-
-interface TrialProps {
-  context: ReviewContext;
-  outcome: Outcome;
-}
+import { useTrial } from './TrialContext';
 
 /** The score and the two figures that matter most, which stay in view while a slider moves. */
-export const Summary = memo(function Summary({ context, outcome }: TrialProps) {
+export function Summary() {
+  const { context, outcome } = useTrial();
   const t = useWhatIfTexts();
   const after = outcome.figures;
   const debtFreeText = useDebtFreeText(context.facts.today);
@@ -38,12 +33,11 @@ export const Summary = memo(function Summary({ context, outcome }: TrialProps) {
       </View>
     </Card>
   );
-});
+}
 
-function useVerdict({
-  context,
-  outcome: { parts, figures: after, changesLoans, changesValue },
-}: TrialProps): string {
+function useVerdict(): string {
+  const { context, outcome } = useTrial();
+  const { parts, figures: after, changesLoans, changesValue } = outcome;
   const t = useWhatIfTexts();
   if (!changesLoans && !changesValue) return t('verdict.untouched');
 
@@ -61,11 +55,12 @@ function useVerdict({
   return `${t(`verdict.${keys[years === 1 ? 0 : 1]}`, { years })} ${interest}`;
 }
 
-export const Comparison = memo(function Comparison({ context, outcome }: TrialProps) {
+export function Comparison() {
+  const { context, outcome } = useTrial();
   const t = useWhatIfTexts();
   const shared = useReviewTexts();
   const after = outcome.figures;
-  const verdict = useVerdict({ context, outcome });
+  const verdict = useVerdict();
   const { review, facts } = context;
   const debtFreeText = useDebtFreeText(facts.today);
   const row = (label: string, textOf: (standing: Figures) => string) => ({
@@ -98,9 +93,9 @@ export const Comparison = memo(function Comparison({ context, outcome }: TrialPr
       />
     </>
   );
-});
+}
 
-const CurveKey = memo(function CurveKey({ text, line }: { text: string; line: ViewStyle }) {
+function CurveKey({ text, line }: { text: string; line: ViewStyle }) {
   return (
     <View style={styles.key}>
       <View style={[styles.keyLine, line]} />
@@ -109,23 +104,27 @@ const CurveKey = memo(function CurveKey({ text, line }: { text: string; line: Vi
       </Text>
     </View>
   );
-});
+}
 
-export const Curves = memo(function Curves({ context, outcome }: TrialProps) {
+function Chart() {
+  const { context, outcome } = useTrial();
+  return (
+    <RepaymentChart today={context.facts.today} standing={context.review} alternative={outcome.figures} />
+  );
+}
+
+export function Curves() {
   const t = useWhatIfTexts();
-  const after = outcome.figures;
-  const { review, facts } = context;
-
   return (
     <Card title={t('curves')}>
-      <RepaymentChart today={facts.today} standing={review} alternative={after} />
+      <Chart />
       <Spread>
         <CurveKey text={t('today')} line={styles.todayLine} />
         <CurveKey text={t('title')} line={styles.trialLine} />
       </Spread>
     </Card>
   );
-});
+}
 
 const styles = StyleSheet.create({
   summary: { flexDirection: 'row', alignItems: 'center', gap: space.lg, paddingVertical: space.md },

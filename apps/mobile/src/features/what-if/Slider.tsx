@@ -1,4 +1,5 @@
 import NativeSlider from '@react-native-community/slider';
+import { startTransition } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { colors, TOUCH_SIZE } from '@/shared/ui';
@@ -6,6 +7,8 @@ import { colors, TOUCH_SIZE } from '@/shared/ui';
 import type { SliderProps } from './slider-props';
 
 export function Slider({ label, valueText, value, min, max, step, onChange }: SliderProps) {
+  // The native control reports single-precision numbers, such as 2.7200000286.
+  const onStep = (moved: number) => Math.min(max, Number((Math.round(moved / step) * step).toFixed(3)));
   return (
     <NativeSlider
       accessibilityLabel={label}
@@ -14,8 +17,7 @@ export function Slider({ label, valueText, value, min, max, step, onChange }: Sl
       minimumValue={min}
       maximumValue={max}
       step={step}
-      // The native control reports single-precision numbers, such as 2.7200000286.
-      onValueChange={(moved) => onChange(Math.min(max, Number((Math.round(moved / step) * step).toFixed(3))))}
+      onValueChange={(moved) => startTransition(() => onChange(onStep(moved)))}
       minimumTrackTintColor={colors.teal}
       maximumTrackTintColor={colors.tintStrong}
       thumbTintColor={colors.navy}

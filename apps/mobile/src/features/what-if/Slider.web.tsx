@@ -1,4 +1,4 @@
-import type { CSSProperties } from 'react';
+import { startTransition, useLayoutEffect, useRef, useState } from 'react';
 
 import { colors, TOUCH_SIZE } from '@/shared/ui';
 
@@ -15,23 +15,46 @@ const CSS = `
 .lever::-moz-range-thumb { ${thumb} }
 `;
 
-/** The browser's own slider, since the phone's takes no keyboard on the web. */
+function fillTrack({ style, valueAsNumber, min, max }: HTMLInputElement) {
+  style.setProperty('--filled', `${((valueAsNumber - Number(min)) * 100) / (Number(max) - Number(min))}%`);
+}
+
+/** The browser's own slider, since the phone's takes no keyboard on the web. Like that one, it moves its own thumb. */
 export function Slider({ label, valueText, value, min, max, step, onChange }: SliderProps) {
-  const filled = { '--filled': `${((value - min) * 100) / (max - min)}%` } as CSSProperties;
+  const input = useRef<HTMLInputElement>(null);
+  const [slides, setSlides] = useState(0);
+  const slidesSeen = useRef(0);
+
+  useLayoutEffect(() => {
+    // A value that comes with a new slide is the thumb's own, from a moment ago.
+    const isOwn = slidesSeen.current !== slides;
+    slidesSeen.current = slides;
+    if (isOwn || !input.current) return;
+    input.current.valueAsNumber = value;
+    fillTrack(input.current);
+  }, [value, min, max, slides]);
+
+  function slide(slider: HTMLInputElement) {
+    fillTrack(slider);
+    startTransition(() => {
+      setSlides((count) => count + 1);
+      onChange(slider.valueAsNumber);
+    });
+  }
+
   return (
     <>
       <style href="lever" precedence="default">
         {CSS}
       </style>
       <input
+        ref={input}
         type="range"
         className="lever"
         aria-label={label}
         aria-valuetext={valueText}
-        style={filled}
-        value={value}
         {...{ min, max, step }}
-        onChange={({ target }) => onChange(target.valueAsNumber)}
+        onChange={({ target }) => slide(target)}
       />
     </>
   );

@@ -6,5 +6,6 @@ export interface SliderProps {
   min: number;
   max: number;
   step: number;
+  /** Called in a transition: the thumb needs no render, so React draws the results between frames. */
   onChange: (value: number) => void;
 }

@@ -6,29 +6,27 @@ import { scalable, space, Text } from '@/shared/ui';
 import { LiveField } from '@/shared/ui/forms/LiveField';
 import { Spread } from '@/shared/ui/review';
 
-import type { LeverSpec } from './lever-specs';
+import { useLeverNotes } from './lever-notes';
+import { type LeverSpec, useLeverSpecs } from './lever-specs';
 import { Slider } from './Slider';
 import { useWhatIfTexts } from './texts';
-import type { LeverName } from './trial';
-
-/** With no figure, the lever goes back to where the screen opened. */
-export type MoveLever = (name: LeverName, figure: number | undefined) => void;
+import { type MoveLever, useTrial } from './TrialContext';
 
 interface Props {
   spec: LeverSpec;
   /** What the user has set, if anything. */
   moved: number | undefined;
-  /** Where the lever stands in the results on screen. Null leaves the field empty. */
+  /** Where the lever stands now. Null leaves the field empty. */
   shown: number | null;
   note?: string;
   onMove: MoveLever;
 }
 
 /** A slider and a typed field for the same figure. */
-export const Lever = memo(function Lever({ spec, moved, shown, note, onMove }: Props) {
+const Lever = memo(function Lever({ spec, moved, shown, note, onMove }: Props) {
   const t = useWhatIfTexts();
   const { name, label, unit, min, max, step, format } = spec;
-  const position = clamp(moved ?? shown ?? (min + max) / 2, min, max);
+  const position = clamp(shown ?? (min + max) / 2, min, max);
   const move = (figure: number | undefined) => onMove(name, figure);
 
   return (
@@ -52,6 +50,21 @@ export const Lever = memo(function Lever({ spec, moved, shown, note, onMove }: P
     </View>
   );
 });
+
+export function Levers() {
+  const { context, moved, outcome, move } = useTrial();
+  const notes = useLeverNotes(context, outcome);
+  return useLeverSpecs(context).map((spec) => (
+    <Lever
+      key={spec.name}
+      spec={spec}
+      moved={moved[spec.name]}
+      shown={outcome.positions[spec.name]}
+      note={notes[spec.name]}
+      onMove={move}
+    />
+  ));
+}
 
 const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 1, flexBasis: '40%', paddingVertical: space.xs },
