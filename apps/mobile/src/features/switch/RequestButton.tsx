@@ -1,8 +1,7 @@
-import { useFailureText } from '@/shared/lib/api';
+import { useFailureText, useOffline } from '@/shared/lib/api';
 import { Button, Notice } from '@/shared/ui';
 
-import { switchApi, useSwitchRequests } from './api';
-import { RequestProgress } from './RequestProgress';
+import { useRequestOfferMutation } from './api';
 import { useSwitchTexts } from './texts';
 
 interface Props {
@@ -16,10 +15,8 @@ const VARIANTS = { best: 'primary', other: 'outline', again: 'text' } as const;
 export function RequestButton({ lender, kind }: Props) {
   const t = useSwitchTexts();
   const failureText = useFailureText();
-  const { offline } = useSwitchRequests();
-  const [requestOffer, { data: made, error, isLoading }] = switchApi.useRequestOfferMutation();
-  // The list may be slow to follow, or fail to.
-  if (made) return <RequestProgress request={made} />;
+  const offline = useOffline();
+  const [requestOffer, { error, isLoading }] = useRequestOfferMutation();
 
   const label = t(kind === 'again' ? 'requestAgain' : 'request');
   return (

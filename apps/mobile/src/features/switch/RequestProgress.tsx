@@ -12,28 +12,26 @@ import {
 import { router } from 'expo-router';
 import { useState } from 'react';
 
-import { useFailureText } from '@/shared/lib/api';
+import { useFailureText, useOffline } from '@/shared/lib/api';
 import { useLanguage } from '@/shared/lib/i18n';
 import { useReviewTexts } from '@/shared/lib/review';
 import { Button, ButtonRow, ConfirmDialog, Notice, Tag, Text } from '@/shared/ui';
 
-import { switchApi, useSwitchRequests } from './api';
+import { useRecordProgressMutation } from './api';
 import { useSwitchTexts } from './texts';
 
 type FinalStep = Exclude<SwitchStep, 'offer_received'>;
 
-function Progress({ listed }: { listed: SwitchRequest }) {
+function Progress({ request }: { request: SwitchRequest }) {
   const t = useSwitchTexts();
   const shared = useReviewTexts();
   const language = useLanguage();
   const failureText = useFailureText();
-  const { offline } = useSwitchRequests();
-  const [record, { data: saved, error, isLoading }] = switchApi.useRecordProgressMutation();
+  const offline = useOffline();
+  const [record, { error, isLoading }] = useRecordProgressMutation();
   const [asked, setAsked] = useState<FinalStep>();
-  // The list may be slow to follow, or fail to.
-  if (saved) return <RequestProgress request={saved} />;
 
-  const { id, status, mailedToTeam, targetLender: lender } = listed;
+  const { id, status, mailedToTeam, targetLender: lender } = request;
   const shown = status === 'sent' && !mailedToTeam ? 'saved' : status;
   const days = SWITCH_REQUEST_DAYS;
 
@@ -48,9 +46,9 @@ function Progress({ listed }: { listed: SwitchRequest }) {
       <Text role="status">{t(`next.${shown}`, { lender, days })}</Text>
       <Text variant="caption">
         {t('requests.line', {
-          day: formatDay(stockholmDay(new Date(listed.createdAt)), language),
-          rate: formatRate(listed.offeredRate, language),
-          month: formatMonth(listed.rateDate, language),
+          day: formatDay(stockholmDay(new Date(request.createdAt)), language),
+          rate: formatRate(request.offeredRate, language),
+          month: formatMonth(request.rateDate, language),
         })}
         {isOpenStatus(status) && ` ${t('requests.expiry', { days })}`}
       </Text>
@@ -88,5 +86,5 @@ function Progress({ listed }: { listed: SwitchRequest }) {
 
 /** A request's status, what to do next, and the buttons that record it. A failure lasts only as long as its status. */
 export function RequestProgress({ request }: { request: SwitchRequest }) {
-  return <Progress key={request.id + request.status} listed={request} />;
+  return <Progress key={request.id + request.status} request={request} />;
 }

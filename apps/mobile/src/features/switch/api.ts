@@ -2,7 +2,7 @@ import type { MarketRate, Rates, SwitchProgress, SwitchRequest } from '@mortgage
 
 import { api, useAnswer } from '@/shared/lib/api';
 
-export const switchApi = api.injectEndpoints({
+const queries = api.injectEndpoints({
   endpoints: (build) => ({
     // The offers are worked out on the device, so that they follow today's loans also offline.
     getAverages: build.query<MarketRate[], void>({
@@ -13,16 +13,42 @@ export const switchApi = api.injectEndpoints({
       query: () => '/switch-requests',
       providesTags: ['SwitchRequests'],
     }),
+  }),
+});
+
+const listSaved = (saved: SwitchRequest) =>
+  queries.util.updateQueryData('getSwitchRequests', undefined, (requests) =>
+    requests.some(({ id }) => id === saved.id)
+      ? requests.map((request) => (request.id === saved.id ? saved : request))
+      : [saved, ...requests],
+  );
+
+interface Saving {
+  dispatch: (action: ReturnType<typeof listSaved>) => unknown;
+  queryFulfilled: Promise<{ data: SwitchRequest }>;
+}
+
+/** What was saved shows at once, and stays if the list cannot be fetched again. The card shows a failure. */
+const showSaved = (_sent: unknown, { dispatch, queryFulfilled }: Saving) =>
+  queryFulfilled.then(
+    ({ data }) => void dispatch(listSaved(data)),
+    () => undefined,
+  );
+
+export const { useRequestOfferMutation, useRecordProgressMutation } = queries.injectEndpoints({
+  endpoints: (build) => ({
     requestOffer: build.mutation<SwitchRequest, string>({
       query: (targetLender) => ({ url: '/switch-requests', method: 'POST', body: { targetLender } }),
+      onQueryStarted: showSaved,
       invalidatesTags: ['SwitchRequests'],
     }),
     recordProgress: build.mutation<SwitchRequest, SwitchProgress & { id: string }>({
       query: ({ id, ...body }) => ({ url: `/switch-requests/${id}`, method: 'PUT', body }),
+      onQueryStarted: showSaved,
       invalidatesTags: ['SwitchRequests'],
     }),
   }),
 });
 
-export const useAverages = () => useAnswer(switchApi.endpoints.getAverages);
-export const useSwitchRequests = () => useAnswer(switchApi.endpoints.getSwitchRequests);
+export const useAverages = () => useAnswer(queries.endpoints.getAverages);
+export const useSwitchRequests = () => useAnswer(queries.endpoints.getSwitchRequests);

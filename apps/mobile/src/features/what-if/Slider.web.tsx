@@ -8,7 +8,7 @@ const track = `height: 6px; border-radius: 3px; background: linear-gradient(to r
 const thumb = `appearance: none; box-sizing: border-box; width: 28px; height: 28px; margin-top: -11px; border: 2px solid ${colors.navy}; border-radius: 50%; background: ${colors.card};`;
 
 const CSS = `
-.lever { appearance: none; width: 100%; height: ${TOUCH_SIZE}px; margin: 0; border-radius: 12px; background: none; cursor: pointer; touch-action: pan-y; contain: strict; }
+.lever { display: block; appearance: none; width: 100%; height: ${TOUCH_SIZE}px; margin: 0; border-radius: 12px; background: none; cursor: pointer; touch-action: pan-y; contain: strict; }
 .lever::-webkit-slider-runnable-track { ${track} }
 .lever::-moz-range-track { ${track} }
 .lever::-webkit-slider-thumb { ${thumb} }
@@ -43,7 +43,8 @@ export function Slider({ label, valueText, value, min, max, step, onChange }: Sl
   }
 
   return (
-    <>
+    // A flex item cannot be laid out alone, so without this block a moving thumb would lay out the page.
+    <div>
       <style href="lever" precedence="default">
         {CSS}
       </style>
@@ -56,6 +57,6 @@ export function Slider({ label, valueText, value, min, max, step, onChange }: Sl
         {...{ min, max, step }}
         onChange={({ target }) => slide(target)}
       />
-    </>
+    </div>
   );
 }
