@@ -1,23 +1,9 @@
 import type { MarketRate, Rates, SwitchProgress, SwitchRequest } from '@mortgage-review/core';
 
-import { api, useAnswer } from '@/shared/lib/api';
-
-const queries = api.injectEndpoints({
-  endpoints: (build) => ({
-    // The offers are worked out on the device, so that they follow today's loans also offline.
-    getAverages: build.query<MarketRate[], void>({
-      query: () => '/rates',
-      transformResponse: ({ averages }: Rates) => averages,
-    }),
-    getSwitchRequests: build.query<SwitchRequest[], void>({
-      query: () => '/switch-requests',
-      providesTags: ['SwitchRequests'],
-    }),
-  }),
-});
+import { amendAnswer, api, useAnswer } from '@/shared/lib/api';
 
 const listSaved = (saved: SwitchRequest) =>
-  queries.util.updateQueryData('getSwitchRequests', undefined, (requests) =>
+  amendAnswer('getSwitchRequests', (requests) =>
     requests.some(({ id }) => id === saved.id)
       ? requests.map((request) => (request.id === saved.id ? saved : request))
       : [saved, ...requests],
@@ -35,8 +21,17 @@ const showSaved = (_sent: unknown, { dispatch, queryFulfilled }: Saving) =>
     () => undefined,
   );
 
-export const { useRequestOfferMutation, useRecordProgressMutation } = queries.injectEndpoints({
+const switchApi = api.injectEndpoints({
   endpoints: (build) => ({
+    // The offers are worked out on the device, so that they follow today's loans also offline.
+    getAverages: build.query<MarketRate[], void>({
+      query: () => '/rates',
+      transformResponse: ({ averages }: Rates) => averages,
+    }),
+    getSwitchRequests: build.query<SwitchRequest[], void>({
+      query: () => '/switch-requests',
+      providesTags: ['SwitchRequests'],
+    }),
     requestOffer: build.mutation<SwitchRequest, string>({
       query: (targetLender) => ({ url: '/switch-requests', method: 'POST', body: { targetLender } }),
       onQueryStarted: showSaved,
@@ -50,5 +45,6 @@ export const { useRequestOfferMutation, useRecordProgressMutation } = queries.in
   }),
 });
 
-export const useAverages = () => useAnswer(queries.endpoints.getAverages);
-export const useSwitchRequests = () => useAnswer(queries.endpoints.getSwitchRequests);
+export const { useRequestOfferMutation, useRecordProgressMutation } = switchApi;
+export const useAverages = () => useAnswer(switchApi.endpoints.getAverages);
+export const useSwitchRequests = () => useAnswer(switchApi.endpoints.getSwitchRequests);
