@@ -2,15 +2,16 @@ import { forecastMortgage, formatMonth, formatRate, isFixed } from '@mortgage-re
 import { useMemo } from 'react';
 
 import { useLanguage } from '@/shared/lib/i18n';
-import type { ReviewContext } from '@/shared/lib/review';
+import { type ReviewContext, useReview } from '@/shared/lib/review';
 import { Notice } from '@/shared/ui';
+import { WithReview } from '@/shared/ui/review';
 
 import { Events } from './Events';
 import { Outlook } from './Outlook';
 import { RateRises } from './RateRises';
 import { useOverTimeTexts } from './texts';
 
-export function Ahead({ context }: { context: ReviewContext }) {
+function FiveYears({ context }: { context: ReviewContext }) {
   const t = useOverTimeTexts();
   const language = useLanguage();
   const { facts, review, marketDates } = context;
@@ -35,4 +36,8 @@ export function Ahead({ context }: { context: ReviewContext }) {
       <Notice title={t('assumes.title')} text={assumptions.filter(Boolean).join(' ')} />
     </>
   );
+}
+
+export function Ahead() {
+  return <WithReview answer={useReview()}>{(context) => <FiveYears context={context} />}</WithReview>;
 }

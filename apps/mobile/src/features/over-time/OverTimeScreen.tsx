@@ -1,9 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 
-import { useReview } from '@/shared/lib/review';
 import { Blank, ListScreen, Loaded, Segments } from '@/shared/ui';
-import { WithReview } from '@/shared/ui/review';
 
 import { Ahead } from './Ahead';
 import { useSnapshots } from './api';
@@ -17,7 +15,6 @@ const VIEWS = ['ahead', 'so-far'] as const;
 export function OverTimeScreen() {
   const t = useOverTimeTexts();
   const isAhead = useLocalSearchParams().view !== 'so-far';
-  const review = useReview();
   const history = useSnapshots();
   const snapshots = isAhead ? [] : history.rows;
 
@@ -46,7 +43,7 @@ export function OverTimeScreen() {
         )
       }
     >
-      {isAhead && <WithReview answer={review}>{(context) => <Ahead context={context} />}</WithReview>}
+      {isAhead && <Ahead />}
       {snapshots.length > 1 && <ScoreChart snapshots={snapshots} />}
     </ListScreen>
   );
