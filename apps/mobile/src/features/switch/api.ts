@@ -1,9 +1,23 @@
 import type { MarketRate, Rates, SwitchProgress, SwitchRequest } from '@mortgage-review/core';
 
-import { amendAnswer, api, useAnswer } from '@/shared/lib/api';
+import { api, useAnswer } from '@/shared/lib/api';
+
+const queries = api.injectEndpoints({
+  endpoints: (build) => ({
+    // The offers are worked out on the device, so that they follow today's loans also offline.
+    getAverages: build.query<MarketRate[], void>({
+      query: () => '/rates',
+      transformResponse: ({ averages }: Rates) => averages,
+    }),
+    getSwitchRequests: build.query<SwitchRequest[], void>({
+      query: () => '/switch-requests',
+      providesTags: ['SwitchRequests'],
+    }),
+  }),
+});
 
 const listSaved = (saved: SwitchRequest) =>
-  amendAnswer('getSwitchRequests', (requests) =>
+  queries.util.updateQueryData('getSwitchRequests', undefined, (requests) =>
     requests.some(({ id }) => id === saved.id)
       ? requests.map((request) => (request.id === saved.id ? saved : request))
       : [saved, ...requests],
@@ -21,17 +35,8 @@ const showSaved = (_sent: unknown, { dispatch, queryFulfilled }: Saving) =>
     () => undefined,
   );
 
-const switchApi = api.injectEndpoints({
+export const { useRequestOfferMutation, useRecordProgressMutation } = queries.injectEndpoints({
   endpoints: (build) => ({
-    // The offers are worked out on the device, so that they follow today's loans also offline.
-    getAverages: build.query<MarketRate[], void>({
-      query: () => '/rates',
-      transformResponse: ({ averages }: Rates) => averages,
-    }),
-    getSwitchRequests: build.query<SwitchRequest[], void>({
-      query: () => '/switch-requests',
-      providesTags: ['SwitchRequests'],
-    }),
     requestOffer: build.mutation<SwitchRequest, string>({
       query: (targetLender) => ({ url: '/switch-requests', method: 'POST', body: { targetLender } }),
       onQueryStarted: showSaved,
@@ -45,6 +50,5 @@ const switchApi = api.injectEndpoints({
   }),
 });
 
-export const { useRequestOfferMutation, useRecordProgressMutation } = switchApi;
-export const useAverages = () => useAnswer(switchApi.endpoints.getAverages);
-export const useSwitchRequests = () => useAnswer(switchApi.endpoints.getSwitchRequests);
+export const useAverages = () => useAnswer(queries.endpoints.getAverages);
+export const useSwitchRequests = () => useAnswer(queries.endpoints.getSwitchRequests);
