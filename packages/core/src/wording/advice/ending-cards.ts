@@ -13,6 +13,7 @@ export function endingCard(subject: Subject): Draft {
   const isBinding = ending.kind === 'binding-ends';
   const own = ending.changes.filter(({ ends, before }) => ends && isBinding === (before.fixedUntil !== null));
   const others = ending.changes.filter((change) => !own.includes(change));
+  const othersBalance = formatKronor(balanceOf(others.map((change) => change.before)));
   const before = own.map((change) => change.before);
   const balanceToday = balanceOf(
     review.parts.filter(({ loan }) => before.some((part) => part.loan === loan)),
@@ -41,6 +42,7 @@ export function endingCard(subject: Subject): Draft {
     title: words.title(day),
     body: [
       words.body(figures),
+      others.length > 0 && say.othersFollow(othersBalance),
       say.scoreAfter(String(ending.score)),
       another ? say.anotherEnds(formatDay(another, language)) : false,
     ],
@@ -49,7 +51,7 @@ export function endingCard(subject: Subject): Draft {
       ending.savingPerYear !== 0 && say.thatIs(yearly.value),
       balanceToday !== balanceOf(before) &&
         say.paidDownBy({ now: formatKronor(balanceToday), then: figures.balance }),
-      others.length > 0 && say.othersMoveToo(formatKronor(balanceOf(others.map((change) => change.before)))),
+      others.length > 0 && say.othersMoveToo(othersBalance),
       isBinding ? say.endedBindingRate : say.discountIs([...discounts].join(' / ')),
     ],
   };
