@@ -82,7 +82,7 @@ test('an ending gives its date, the increase and the score after it, and no poin
   );
   assert.match(
     textOf(facts, 'rate.discount-ends', 'sv'),
-    /stiger från 3,14 % till cirka 3,89 %\. 1 300 000 kr till följer med.*\n.*1 679 kr mer i månaden/,
+    /stiger från 3,14 % till cirka 3,89 %\. Ytterligare 1 300 000 kr följer med.*\n.*1 679 kr mer i månaden/,
   );
 });
 

@@ -2,7 +2,7 @@ import { costOverMarket } from '../../advice/rate-rules';
 import { sumOf, toThousandths } from '../../arithmetic';
 import { rateVerdictOf } from '../../explanation/rate';
 import { isUnnamedLender } from '../../lenders';
-import { balanceOf, type Part } from '../../loans/part';
+import { balanceOf, interestUnitsOf, type Part } from '../../loans/part';
 import { strengthOf } from '../../score/points';
 import { formatDay, formatKronor, formatMeanRate, formatRate } from '../../text/format';
 import { endingCard } from './ending-cards';
@@ -112,11 +112,11 @@ export const rateCards: WritersOf<'rate'> = {
     };
   },
   'rate.fine': (subject) => {
-    const { say, cardParts } = subject;
+    const { say, cardParts, facts } = subject;
+    const overMarket =
+      interestUnitsOf(cardParts) / balanceOf(cardParts) - toThousandths(facts.market.floating);
     return {
-      title: cardParts.every((part) => rateVerdictOf(part.rate - part.marketRate) === 'cheap')
-        ? say.beatsAverageTitle
-        : say.nearAverageTitle,
+      title: rateVerdictOf(overMarket) === 'cheap' ? say.beatsAverageTitle : say.nearAverageTitle,
       body: [
         say.youPay({ ...priceOf(cardParts, subject), which: '' }),
         say.floatingAverage(floatingAverageOf(subject)),

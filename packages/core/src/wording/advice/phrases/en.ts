@@ -50,7 +50,7 @@ export const en = {
   thatIs: (change: string) => `That is ${change}, before tax relief.`,
   othersMoveToo: (balance: string) =>
     `The figures include another ${balance} whose rate changes on the same day.`,
-  othersFollow: (balance: string) => `${balance} more follows.`,
+  othersFollow: (balance: string) => `Another ${balance} follows.`,
   anotherEnds: (day: string) => `Another ends on ${day}.`,
   paidDownBy: (f: Figures<'now' | 'then'>) =>
     `Your payments take the balance from ${f.now} to ${f.then} by then.`,

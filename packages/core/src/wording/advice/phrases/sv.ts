@@ -39,7 +39,7 @@ export const sv: Phrases = {
   ifYouDoNothing: 'Om du inget gör',
   thatIs: (change) => `Det är ${change}, före ränteavdrag.`,
   othersMoveToo: (balance) => `I siffrorna ingår ytterligare ${balance} vars ränta ändras samma dag.`,
-  othersFollow: (balance) => `${balance} till följer med.`,
+  othersFollow: (balance) => `Ytterligare ${balance} följer med.`,
   anotherEnds: (day) => `Nästa går ut ${day}.`,
   paidDownBy: (f) => `Till dess har du amorterat ner skulden från ${f.now} till ${f.then}.`,
   endedBindingRate:
