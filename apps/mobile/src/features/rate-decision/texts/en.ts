@@ -1,7 +1,7 @@
 export const en = {
   title: 'Rate Decision',
   kicker: 'Fixed or floating',
-  term: { floating: 'Floating (3 months)', '1y': '1 year', '3y': '3 years', '5y': '5 years' },
+  term: { floating: 'Floating (3 months)', '1y': '1\u00a0year', '3y': '3\u00a0years', '5y': '5\u00a0years' },
   outcome: {
     fixed: 'Fixed for {{term}} comes out ahead',
     floating: 'Floating comes out ahead',

@@ -3,7 +3,7 @@ import type { en } from './en';
 export const sv: typeof en = {
   title: 'Binda eller rörligt?',
   kicker: 'Binda eller rörligt?',
-  term: { floating: 'Rörlig (3 mån)', '1y': '1 år', '3y': '3 år', '5y': '5 år' },
+  term: { floating: 'Rörlig (3 mån)', '1y': '1\u00a0år', '3y': '3\u00a0år', '5y': '5\u00a0år' },
   outcome: {
     fixed: 'Kalkylen pekar mot att binda på {{term}}',
     floating: 'Kalkylen pekar mot rörligt',
