@@ -2,7 +2,7 @@ import { Linking } from 'react-native';
 
 import { pushControls } from './support/push';
 
-import { act, currentPath, openApp, press, screen, setClock, signIn, waitFor } from './support';
+import { act, control, currentPath, openApp, press, screen, setClock, signIn, waitFor } from './support';
 import { bank, connectBank } from './support/bank';
 
 const FIRST = { number: 'A-1', balance: 2_000_000, rate: 4, monthlyAmortization: 3000 };
@@ -120,4 +120,16 @@ test('refreshing works with no bank', async () => {
   await user.addLoan();
   await refresh();
   expect(await screen.findByText('4471 0002')).toBeOnTheScreen();
+});
+
+test('a refresh whose figures could not be fetched is not called updated', async () => {
+  await openWith(FIRST);
+  await control('fault', {
+    path: '/overview',
+    status: 503,
+    body: { code: 'down', message: 'Down for now.' },
+  });
+  await refresh();
+  await screen.findAllByText('Down for now.');
+  expect(screen.queryByText('Updated')).toBeNull();
 });

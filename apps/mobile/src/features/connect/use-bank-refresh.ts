@@ -20,10 +20,12 @@ export function useBankRefresh() {
     if (disabled || refreshing) return;
     setRefreshing(true);
     const { data, error } = await sync();
-    const problems = data?.connections.flatMap(({ message }) => message ?? []) ?? [failureText(error)];
+    const fetched = await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
+    const failure = error ?? fetched.find((answer) => answer.error)?.error;
+    const problems = data?.connections.flatMap(({ message }) => message ?? []) ?? [];
+    if (failure) problems.push(failureText(failure));
     if (problems.length > 0) showToast(problems.join('\n'), 'error');
     else showToast(t('refreshed'));
-    await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
     setRefreshing(false);
   }
 
