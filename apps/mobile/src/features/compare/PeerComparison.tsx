@@ -69,7 +69,9 @@ function Figures({ peers, band, review: own }: Props & { peers: Peers; band: str
         rows={[
           row(t('rate'), peers.p50, own.weightedRate, formatMeanRate),
           row(t('ltv'), peers.medianLtv, own.ltv, formatLtv),
-          row(t('amortization'), peers.medianAmortPct, yearlyAmortizationShare(own), formatPercent),
+          row(t('amortization'), peers.medianAmortPct, yearlyAmortizationShare(own), (share) =>
+            formatPercent(share, language, 0, 2),
+          ),
         ]}
       />
       <Text variant="caption">
