@@ -83,6 +83,7 @@ test('three typed parts keep themselves current past a binding and a discount, a
 test('with 50 parts, a save brings the one that is wrong into view', async (t) => {
   const loans = Array(50).fill({ balance: 100_000, monthlyAmortization: 100 });
   const { page, api } = await product.openSignedIn(t, { loans, width: 320, height: 568, path: '/check-in' });
+  await button(page, /^Show all/).click();
   const wrong = page.getByRole('group', { name: 'SBAB, 1040' });
   await button(wrong, /^More/).click();
   await field(wrong, 'Balance').fill('50');

@@ -2,14 +2,15 @@ import { formatKronor, LIMITS, parseAmount, type PartText, partTitle, sumOf } fr
 import { monthlyPaymentIn } from '@mortgage-review/core/schemas';
 import Plus from 'lucide-react-native/icons/plus';
 import { useDeferredValue } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
 import { useLanguage } from '@/shared/lib/i18n';
 import { Button, space, Text } from '@/shared/ui';
 import type { Facts } from '@/shared/ui/forms/WithFacts';
+import { FirstFew } from '@/shared/ui/review';
 
-import type { Purpose } from './Intro';
+import { hasEstimate, type Purpose } from './Intro';
 import { OpenableCard } from './OpenableCard';
 import type { Row } from './opening';
 import { PartCard } from './PartCard';
@@ -17,7 +18,7 @@ import { RemovedCard } from './RemovedCard';
 import { useCheckInTexts } from './texts';
 import type { useRows } from './use-rows';
 
-/** The rest are drawn right after, so that 50 parts open as fast as three. */
+/** The rest are drawn right after the first paint. */
 const FIRST_SCREENFUL = 6;
 
 interface Props {
@@ -48,6 +49,10 @@ export function PartList({ list, facts, purpose }: Props) {
   const titleOf = useTitles(facts, kept, texts);
   const plannedFirst = [...rows.filter((row) => row.planned), ...rows.filter((row) => !row.planned)];
   const drawn = useDeferredValue(Infinity, FIRST_SCREENFUL);
+  // Only a part with nothing to check can wait behind the button, and none once a save has been refused.
+  const { submitCount } = useFormState({ control: form.control });
+  const canWait = (row: Row) =>
+    submitCount === 0 && row.stored && !row.planned && (purpose === 'add' || !hasEstimate(row));
   const hasRoom = kept.length < LIMITS.openLoans;
   const debt = sumOf(kept, ({ id }) => Math.max(0, parseAmount(texts[id]?.balance ?? '') ?? 0));
 
@@ -86,7 +91,14 @@ export function PartList({ list, facts, purpose }: Props) {
       {paidOff.map(({ id }) => (
         <OpenableCard key={id} isOpen title={titleOf(id)} summary={t('part.paidOff')} />
       ))}
-      {plannedFirst.slice(0, drawn).map(cardOf)}
+      <FirstFew items={rows.filter(canWait)} total={rows.length}>
+        {(shown) =>
+          plannedFirst
+            .filter((row) => !canWait(row) || shown.includes(row))
+            .slice(0, drawn)
+            .map(cardOf)
+        }
+      </FirstFew>
       <View style={styles.foot}>
         {hasRoom ? (
           <Button variant="text" icon={Plus} label={t('add')} onPress={actions.add} style={styles.add} />
