@@ -83,16 +83,16 @@ test('a route that keeps failing is tried again after pauses that grow', async (
   await control('fault', { path: '/overview', status: 502, body: '<h1>Bad gateway</h1>' });
   const startTimer = globalThis.setTimeout;
   const pauses = [];
-  // The retries' own pauses are noted and cut short.
-  const timers = jest.spyOn(globalThis, 'setTimeout').mockImplementation((run, pause, ...rest) => {
+  // The retries' own pauses are noted and cut short. With a Jest spy, waitFor would take the timers for fake ones.
+  globalThis.setTimeout = (run, pause, ...rest) => {
     const isRetry = run.name === 'retry';
     if (isRetry) pauses.push(pause);
     return startTimer(run, isRetry ? 100 : pause, ...rest);
-  });
+  };
   await openApp();
   await waitFor(() => expect(pauses.length).toBeGreaterThan(5));
   const calls = await callsTo('/overview');
-  timers.mockRestore();
+  globalThis.setTimeout = startTimer;
   expect(pauses.slice(0, 6)).toEqual([2000, 4000, 8000, 16_000, 30_000, 30_000]);
   expect(calls).toBeLessThanOrEqual(pauses.length + 1);
 });

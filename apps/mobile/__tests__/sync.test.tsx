@@ -50,7 +50,7 @@ test('acceptance 8: a binding that ends in 60 days gives one alert, however ofte
   expect(await screen.findAllByText('A binding ends soon')).toHaveLength(1);
   expect(pushControls.device.shown).toHaveLength(1);
   await press(/A binding ends soon/);
-  await waitFor(() => expect(currentPath()).toBe('/rate-decision'));
+  await waitFor(() => expect(currentPath()).toMatch(/^\/rate-decision\?loan=[\da-f-]{36}$/));
 });
 
 test('acceptance 9: a new number is listed, and one that is absent twice leaves the totals', async () => {
