@@ -68,7 +68,7 @@ test('three typed parts keep themselves current past a binding and a discount, a
   assert.ok((await marks.count()) > 1);
 
   await button(later.page, /^Check your figures/).click();
-  await later.page.getByText(/^Last checked on 6.January/).waitFor();
+  await later.page.getByText(/^Last checked on 6.January.2027\. Compare/).waitFor();
   await part(later.page, 2)
     .getByRole('radiogroup', { name: /^The binding ended on 1.March/ })
     .waitFor();
