@@ -9,6 +9,7 @@ export {
   isDear,
   isEstimated,
   isFixed,
+  meanRateOf,
   type Part,
   type RateEstimate,
   rateHasMoved,

@@ -1,4 +1,4 @@
-import { clamp, INTEREST_UNITS_PER_KRONA, round, sumOf, toThousandths } from '../arithmetic';
+import { clamp, fromThousandths, INTEREST_UNITS_PER_KRONA, round, sumOf, toThousandths } from '../arithmetic';
 import type { StatedLoan } from '../facts';
 import { LIMITS } from '../limits';
 import { ADVICE_THRESHOLDS } from '../score/rules';
@@ -52,6 +52,14 @@ export const balanceOf = (parts: readonly Pick<Part, 'balance'>[]): number =>
 /** A year's interest in kronor times thousandths, which is exact. */
 export const interestUnitsOf = (parts: readonly Part[]): number =>
   sumOf(parts, ({ balance, rate }) => balance * rate);
+
+/** The parts' rate weighted by balance, in percent. Null for no parts. */
+export const meanRateOf = (parts: readonly Part[]): number | null =>
+  parts.length === 0 ? null : fromThousandths(interestUnitsOf(parts) / balanceOf(parts));
+
+/** Earliest first. */
+export const bindingEndsOf = (parts: readonly Part[]): Day[] =>
+  parts.flatMap(({ fixedUntil }) => fixedUntil ?? []).sort();
 
 /** Kronor a year, before tax relief. Negative for a cost. */
 export const interestSaved = (before: readonly Part[], after: readonly Part[]): number =>

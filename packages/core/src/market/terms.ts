@@ -1,6 +1,6 @@
 import { monthsAfter } from '../day';
 import { TERM_DAYS } from '../loans/market-rate';
-import { balanceOf, type Part } from '../loans/part';
+import { balanceOf, bindingEndsOf, type Part } from '../loans/part';
 import { monthlyInterestAt, monthlyInterestOf, totalsOf } from '../score/totals';
 import { type Day, FIXED_TERMS, type FixedTerm, type Market, type Term } from '../types';
 
@@ -17,13 +17,6 @@ export interface Stake {
   outlasts: { day: Day; from: FixedTerm } | null;
 }
 
-/** The day until which at least one of the parts is fixed. */
-export const lastBindingEnd = (parts: readonly Part[]): Day | null =>
-  parts
-    .flatMap(({ fixedUntil }) => fixedUntil ?? [])
-    .sort()
-    .at(-1) ?? null;
-
 /** That loan if it is open. Else what floats or will within three months, or failing that what is free first. */
 export function stakeOf(all: readonly Part[], today: Day, loanId?: string): Stake | null {
   if (all.length === 0) return null;
@@ -31,8 +24,8 @@ export function stakeOf(all: readonly Part[], today: Day, loanId?: string): Stak
   const named = all.filter(({ loan }) => loan.id === loanId);
   const parts = named.length > 0 ? named : all.filter(({ daysLeft }) => daysLeft <= within);
 
-  const start = lastBindingEnd(parts) ?? today;
-  const day = lastBindingEnd(all.filter((part) => !parts.includes(part)));
+  const start = bindingEndsOf(parts).at(-1) ?? today;
+  const day = bindingEndsOf(all.filter((part) => !parts.includes(part))).at(-1);
   const from = day && FIXED_TERMS.find((term) => monthsAfter(start, TERM_MONTHS[term]) > day);
   return {
     parts,

@@ -1,19 +1,12 @@
 import { fromThousandths, toThousandths } from '../../arithmetic';
+import { bindingEndsOf } from '../../loans/part';
 import { fixedShareGap } from '../../score/gaps';
 import { SCORE_RULES } from '../../score/rules';
 import { monthlyInterestAt } from '../../score/totals';
 import { formatDay, formatKronor, formatMonth, formatPoints } from '../../text/format';
 import { formatFixedShare, formatShareRange } from '../../text/shares';
 import { endingCard } from './ending-cards';
-import {
-  amountOf,
-  bindingEndsOf,
-  partsChanged,
-  type Subject,
-  whichParts,
-  type WritersOf,
-  yearlyEffect,
-} from './writer';
+import { amountOf, partsChanged, type Subject, whichParts, type WritersOf, yearlyEffect } from './writer';
 
 function mixOf({ facts, review, say, language }: Subject): string {
   const { riskTolerance } = facts.household;

@@ -1,8 +1,8 @@
 import { daysBetween } from '../../day';
-import { balanceOf } from '../../loans/part';
+import { balanceOf, bindingEndsOf } from '../../loans/part';
 import { SCORE_RULES } from '../../score/rules';
 import { formatDay, formatDecimal, formatKronor } from '../../text/format';
-import { bindingEndsOf, changeInCost, type Draft, rateOf, type Subject, whichParts } from './writer';
+import { changeInCost, type Draft, rateOf, type Subject, whichParts } from './writer';
 
 /** An ending happens by itself, so it is told as what follows from doing nothing, and not as a step. */
 export function endingCard(subject: Subject): Draft {

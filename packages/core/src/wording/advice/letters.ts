@@ -1,6 +1,6 @@
 import { daysBetween } from '../../day';
 import { isUnnamedLender } from '../../lenders';
-import { balanceOf, discountUntil, floats, isDear, type Part } from '../../loans/part';
+import { balanceOf, bindingEndsOf, discountUntil, floats, isDear, type Part } from '../../loans/part';
 import { SCORE_RULES } from '../../score/rules';
 import { formatDay, formatDecimal, formatKronor, formatMonth, formatRate } from '../../text/format';
 import { formatLtv } from '../../text/shares';
@@ -40,10 +40,7 @@ function letterAbout(parts: Part[], voice: Voice): string {
     day !== null && daysBetween(facts.today, day) <= SCORE_RULES.bindingEndsWithinDays;
   const floating = parts.filter(floats);
   const ending = parts.filter(({ fixedUntil }) => isSoon(fixedUntil));
-  const lastEnd = ending
-    .map(({ fixedUntil }) => fixedUntil ?? '')
-    .sort()
-    .at(-1);
+  const lastEnd = bindingEndsOf(ending).at(-1);
   const shareOf = (some: Part[]) => (some.length === parts.length ? say.all : formatKronor(balanceOf(some)));
   const ltv = review.ltv !== null && review.ltv <= 100 && formatLtv(review.ltv, language);
   const fixedAverages = FIXED_TERMS.map((term) =>

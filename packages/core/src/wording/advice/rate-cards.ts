@@ -2,13 +2,12 @@ import { costOverMarket } from '../../advice/rate-rules';
 import { sumOf, toThousandths } from '../../arithmetic';
 import { rateVerdictOf } from '../../explanation/rate';
 import { isUnnamedLender } from '../../lenders';
-import { balanceOf, interestUnitsOf, type Part } from '../../loans/part';
+import { balanceOf, bindingEndsOf, interestUnitsOf, type Part } from '../../loans/part';
 import { strengthOf } from '../../score/points';
 import { formatDay, formatKronor, formatMeanRate, formatRate } from '../../text/format';
 import { endingCard } from './ending-cards';
 import {
   amountOf,
-  bindingEndsOf,
   byLender,
   floatingAverageOf,
   listOf,

@@ -1,8 +1,7 @@
 import type { AdviceCard, AdviceRule } from '../../advice/card';
-import { fromThousandths } from '../../arithmetic';
 import type { MortgageFacts } from '../../facts';
 import { partTitle } from '../../loans/names';
-import { balanceOf, interestUnitsOf, isEstimated, type Part } from '../../loans/part';
+import { isEstimated, meanRateOf, type Part } from '../../loans/part';
 import type { RateDecision } from '../../market/decide-rate';
 import type { Review } from '../../review';
 import { formatKronor, formatMeanRate, formatMonth, formatRate } from '../../text/format';
@@ -60,7 +59,7 @@ export const amountOf = ({ card }: Subject): string => formatKronor(card.amount 
 
 /** The parts' own rate if they share one, else their mean. An estimate is `about`. */
 export function rateOf(parts: readonly Part[], { say, language }: Voice): string {
-  const mean = fromThousandths(interestUnitsOf(parts) / balanceOf(parts));
+  const mean = meanRateOf(parts) ?? 0;
   if (parts.some(isEstimated)) return say.about(formatMeanRate(mean, language));
   const isShared = parts.every(({ rate }) => rate === parts[0]?.rate);
   return isShared ? formatRate(mean, language) : say.meanRate(formatMeanRate(mean, language));
@@ -103,10 +102,6 @@ export const floatingAverageOf = ({ facts, marketDates, language }: Voice) => ({
   rate: formatRate(facts.market.floating, language),
   month: formatMonth(marketDates.floating, language),
 });
-
-/** Earliest first. */
-export const bindingEndsOf = (parts: readonly Part[]): Day[] =>
-  parts.flatMap(({ fixedUntil }) => fixedUntil ?? []).sort();
 
 /** `1 896 kr more a month`. A cost is as plain as a gain. */
 export function changeInCost(extra: number, period: 'month' | 'year', { say }: Voice): Omit<Effect, 'label'> {

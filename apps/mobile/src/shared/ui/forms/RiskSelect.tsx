@@ -6,6 +6,7 @@ import {
   monthlyInterestAt,
   RISK_TOLERANCES,
   type RiskTolerance,
+  shareOfIncome,
   withRatesRisen,
 } from '@mortgage-review/core';
 
@@ -51,7 +52,7 @@ function CostOfRise() {
   const income = context.facts.household.monthlyIncome;
   const cost = monthlyCostOfParts(withRatesRisen(parts, RISE));
   const lines = [t('floating', { more: formatKronor(cost - monthlyCost), cost: formatKronor(cost) })];
-  if (income) lines.push(t('share', { share: formatPercent((100 * cost) / income, language, 0, 0) }));
+  if (income) lines.push(t('share', { share: formatPercent(shareOfIncome(cost, income), language, 0, 0) }));
   return (
     <>
       <Notice mood="warning" title={title} text={lines.join(' ')} />
