@@ -20,7 +20,7 @@ export * from './score/points';
 export * from './score/repayment';
 export * from './score/rules';
 export { marketBenchmark } from './score/score';
-export { monthlyInterestAt, yearlyInterestAt } from './score/totals';
+export { monthlyInterestAt } from './score/totals';
 export * from './text/format';
 export * from './text/parse';
 export * from './text/shares';

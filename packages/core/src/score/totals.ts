@@ -46,6 +46,3 @@ export function monthlyCostAfterTaxOf({ interest, payment }: Totals, borrowers: 
 
 export const monthlyInterestAt = (debt: number, rate: number): number =>
   round((debt * toThousandths(rate)) / UNITS_PER_MONTHLY_KRONA);
-
-export const yearlyInterestAt = (debt: number, rate: number): number =>
-  round((debt * toThousandths(rate)) / INTEREST_UNITS_PER_KRONA);

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { type FieldErrors, type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
+import { type FieldValues, get, type Path, type UseFormReturn } from 'react-hook-form';
 
 import { refusalOf, useFailureText } from '@/shared/lib/api';
 
@@ -12,18 +12,16 @@ export interface Submission {
   failure: string | undefined;
 }
 
-interface Options<Values extends FieldValues> {
+interface Options {
   /** The form's name for a dotted path in the request, where the two differ. */
   fieldFor?: (path: string) => string;
-  /** Called when the form's own check fails, so that a closed section can open. */
-  onInvalid?: (errors: FieldErrors<Values>) => void;
 }
 
 /** Checks the form and sends it, one attempt at a time. A failure leaves what was typed as it is. */
 export function useSubmit<Values extends FieldValues, Parsed>(
   form: UseFormReturn<Values, unknown, Parsed>,
   send: (values: Parsed) => Promise<void>,
-  { fieldFor = (path) => path, onInvalid }: Options<Values> = {},
+  { fieldFor = (path) => path }: Options = {},
 ): Submission {
   const failureText = useFailureText();
   const [failure, setFailure] = useState<string>();
@@ -48,7 +46,7 @@ export function useSubmit<Values extends FieldValues, Parsed>(
     if (underWay.current) return;
     underWay.current = true;
     setFailure(undefined);
-    await form.handleSubmit((values) => send(values).catch(show), onInvalid)();
+    await form.handleSubmit((values) => send(values).catch(show))();
     underWay.current = false;
   }
 
