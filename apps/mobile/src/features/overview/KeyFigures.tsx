@@ -47,7 +47,7 @@ export function KeyFigures({ context: { review, facts } }: { context: ReviewCont
         />
       </View>
       {(review.monthlyAmortization > 0 || !review.amortizationUnknown) && (
-        <RepaymentChart today={facts.today} standing={review} />
+        <RepaymentChart today={facts.today} figures={review} />
       )}
       <Text variant="caption">{cost()}</Text>
     </Card>

@@ -63,7 +63,7 @@ export function Comparison() {
   const verdict = useVerdict();
   const { review, facts } = context;
   const debtFreeText = useDebtFreeText(facts.today);
-  const row = (label: string, textOf: (standing: Figures) => string) => ({
+  const row = (label: string, textOf: (figures: Figures) => string) => ({
     label,
     before: textOf(review),
     after: textOf(after),
@@ -109,7 +109,7 @@ function CurveKey({ text, line }: { text: string; line: ViewStyle }) {
 function Chart() {
   const { context, outcome } = useTrial();
   return (
-    <RepaymentChart today={context.facts.today} standing={context.review} alternative={outcome.figures} />
+    <RepaymentChart today={context.facts.today} figures={context.review} alternative={outcome.figures} />
   );
 }
 

@@ -28,13 +28,13 @@ type FieldKey = (index: number, field: string) => string;
 type Changes = CheckIn['loans'];
 type Outcome = { loan: LoanRow; issues?: undefined } | { issues: readonly Issue[] };
 
-function changedLoan(standing: LoanToday, change: LoanChange): Outcome {
-  const { loan: stored, part } = standing;
+function changedLoan(current: LoanToday, change: LoanChange): Outcome {
+  const { loan: stored, part } = current;
   // A loan that came from a bank may have none, but a known amount cannot be made unknown.
   if (change.monthlyAmortization === null && isTyped(stored) && stored.monthlyAmortization !== null)
     return { issues: [{ path: ['monthlyAmortization'], message: problem('amortization.required') }] };
 
-  const loan = layOver(standing, change);
+  const loan = layOver(current, change);
   // A last payment may exceed the balance that is left alone, or that is today's.
   const balance = loan.balance === stored.balance && !change.balance ? stored.balance : (part?.balance ?? 0);
   const schema = withRelatedRules(loanFieldsSchema, { balance, monthlyAmortization: amortizationOf(stored) });
@@ -97,11 +97,11 @@ export async function editLoans(
   const loans: LoanRow[] = [];
   for (const [index, { id, ...change }] of changes.entries()) {
     const loan = stored.get(id);
-    const standing = loan && { loan, part: partOf(loan, parts), marketDay };
-    const banks = standing ? fieldsSetByBank(standing, change) : [];
+    const current = loan && { loan, part: partOf(loan, parts), marketDay };
+    const banks = current ? fieldsSetByBank(current, change) : [];
     if (banks.length > 0) throw loanRefusal('set_by_bank', ...banks.map((field) => keyOf(index, field)));
 
-    const outcome = standing ? changedLoan(standing, change) : newLoan(household, id, change);
+    const outcome = current ? changedLoan(current, change) : newLoan(household, id, change);
     if (!outcome.issues) loans.push(outcome.loan);
     for (const { path, message } of outcome.issues ?? [])
       issues.push({ path: [keyOf(index, String(path[0]))], message });

@@ -59,13 +59,13 @@ function withTodaysRate(changed: LoanRow, { loan, part: before, marketDay }: Loa
   return rate === after.rate ? changed : { ...changed, rate: fromThousandths(rate), rateDate: today };
 }
 
-function typedLoanAfter(standing: LoanToday, change: LoanChange): LoanRow {
-  const { loan, marketDay } = standing;
+function typedLoanAfter(current: LoanToday, change: LoanChange): LoanRow {
+  const { loan, marketDay } = current;
   const { monthlyAmortization: _payment, ...fields } = change;
   const changed = { ...loan, ...fields };
   if (changed.rateType !== 'fixed') changed.bindingEnd = null;
   if (change.balance !== undefined) changed.balanceDate = marketDay.today;
-  if (change.rate === undefined) return withTodaysRate(changed, standing);
+  if (change.rate === undefined) return withTodaysRate(changed, current);
   return { ...changed, rate: fromThousandths(toThousandths(change.rate)), rateDate: marketDay.today };
 }
 
@@ -79,8 +79,8 @@ function banksLoanAfter({ loan, part }: LoanToday, change: LoanChange): LoanRow 
 }
 
 /** The loan as it is to be stored after a change. Its fields are not yet checked against each other. */
-export function layOver(standing: LoanToday, given: LoanChange): LoanRow {
+export function layOver(current: LoanToday, given: LoanChange): LoanRow {
   const change = given.discount === null ? { discountEnd: null, ...given } : given;
-  const after = isTyped(standing.loan) ? typedLoanAfter : banksLoanAfter;
-  return withPayment(after(standing, change), standing, change);
+  const after = isTyped(current.loan) ? typedLoanAfter : banksLoanAfter;
+  return withPayment(after(current, change), current, change);
 }

@@ -17,28 +17,28 @@ const YEARS_WITH_NO_END = 30;
 
 interface Props {
   today: Day;
-  standing: Figures;
+  figures: Figures;
   /** A second curve, drawn over the first. */
   alternative?: Figures;
 }
 
-export function RepaymentChart({ today, standing, alternative }: Props) {
+export function RepaymentChart({ today, figures, alternative }: Props) {
   const t = useReviewTexts();
   const language = useLanguage();
   const debtFreeText = useDebtFreeText(today);
 
-  const standings = alternative ? [standing, alternative] : [standing];
+  const curves = alternative ? [figures, alternative] : [figures];
   const thisYear = yearOf(today);
   const lastYear = Math.max(
-    ...standings.map(({ debtFreeYear }) => debtFreeYear ?? thisYear + YEARS_WITH_NO_END),
+    ...curves.map(({ debtFreeYear }) => debtFreeYear ?? thisYear + YEARS_WITH_NO_END),
   );
   const years = Math.min(lastYear - thisYear, LONGEST_YEARS_SHOWN);
-  const top = standing.totalDebt;
+  const top = figures.totalDebt;
   const short = (amount: number) =>
     top < 1_000_000 || amount === 0
       ? formatWhole(amount)
       : t('curve.millions', { millions: formatDecimal(amount / 1_000_000, language, 0, 2) });
-  const spoken = standings.map((each) =>
+  const spoken = curves.map((each) =>
     t('curve.line', { debt: formatKronor(each.totalDebt), when: debtFreeText(each) }),
   );
 
@@ -47,7 +47,7 @@ export function RepaymentChart({ today, standing, alternative }: Props) {
       summary={t('curve.summary', { lines: spoken.join(' ') })}
       yLabels={[top, top / 2, 0].map(short)}
       xLabels={[thisYear, thisYear + years].map(String)}
-      lines={standings.map(({ totalDebt, monthlyAmortization }, at) => ({
+      lines={curves.map(({ totalDebt, monthlyAmortization }, at) => ({
         alternative: at > 0,
         points: repaymentCurve(totalDebt, monthlyAmortization, years).map((point) => ({
           x: point.years / years,
