@@ -73,8 +73,17 @@ test('a rate that is changed at the bank brings an alert, which opens the loan',
   await bank.close();
 
   await page.getByRole('tab', { name: 'Overview' }).click();
+  // The overview answers after the alert, so the refresh ends with the alert's toast on screen.
+  const alertShown = page.getByRole('alert').getByText('Your rate has changed').waitFor();
+  await page.route('**/api/sync', async (sync) => {
+    const response = await sync.fetch();
+    await page.route(/\/api\/overview/, (overview) => alertShown.then(() => overview.continue()));
+    await sync.fulfill({ response });
+  });
   await button(page, 'Refresh').click();
-  await page.getByRole('alert').getByText('Your rate has changed').waitFor();
+  await alertShown;
+  await button(page, 'Refresh').and(page.locator(':not([aria-busy=true])')).waitFor();
+  assert.equal(await page.getByRole('alert').getByText('Updated', { exact: true }).count(), 0);
   await button(page, 'Alerts, some unread').click();
   await button(page, /from 3\.15\s% to 3\.45\s%/).waitFor();
   await page.getByRole('alert').getByText('Your rate has changed').waitFor({ state: 'detached' });

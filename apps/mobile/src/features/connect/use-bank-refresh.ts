@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { api, useFailureText, useOffline } from '@/shared/lib/api';
 import { useStoreDispatch } from '@/shared/lib/store';
-import { showToast } from '@/shared/ui';
+import { prepareToast, showToast } from '@/shared/ui';
 
 import { connectApi } from './api';
 import { useConnectTexts } from './texts';
@@ -19,13 +19,14 @@ export function useBankRefresh() {
   async function refresh() {
     if (disabled || refreshing) return;
     setRefreshing(true);
+    const sayRefreshed = prepareToast(t('refreshed'));
     const { data, error } = await sync();
     const fetched = await Promise.all(dispatch(api.util.getRunningQueriesThunk()));
     const failure = error ?? fetched.find((answer) => answer.error)?.error;
     const problems = data?.connections.flatMap(({ message }) => message ?? []) ?? [];
     if (failure) problems.push(failureText(failure));
     if (problems.length > 0) showToast(problems.join('\n'), 'error');
-    else showToast(t('refreshed'));
+    else sayRefreshed();
     setRefreshing(false);
   }
 

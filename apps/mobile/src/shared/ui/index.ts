@@ -13,7 +13,7 @@ export { SwitchRow } from './components/SwitchRow';
 export { Tag } from './components/Tag';
 export { Text } from './components/Text';
 export { TextField } from './components/TextField';
-export { showToast, ToastRoot } from './components/toast';
+export { prepareToast, showToast, ToastRoot } from './components/toast';
 export { KeyboardRoot } from './screens/keyboard';
 export { Page } from './screens/Page';
 export { DetailScreen, ListScreen, TabScreen } from './screens/shells';

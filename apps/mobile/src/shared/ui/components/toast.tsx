@@ -29,6 +29,14 @@ export function showToast(message: string, type: Toast['type'] = 'done', action?
   AccessibilityInfo.announceForAccessibility(message);
 }
 
+/** For work that ends later. Its toast gives way to one that came meanwhile, such as an alert that it raised. */
+export function prepareToast(message: string): () => void {
+  const shownBefore = toastsShown;
+  return () => {
+    if (toastsShown === shownBefore) showToast(message);
+  };
+}
+
 /** Holds the toast, which follows the user from screen to screen. */
 export function ToastRoot({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast>();
