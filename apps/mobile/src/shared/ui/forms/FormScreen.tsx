@@ -13,17 +13,14 @@ import type { Submission } from './use-submit';
 interface Props extends Omit<DetailProps, 'footer'> {
   submission: Submission;
   submitLabel?: string;
-  /** A second button beside the one that submits. */
-  otherAction?: ReactNode;
 }
 
-export function FormScreen({ submission, submitLabel, otherAction, ...screen }: Props) {
+export function FormScreen({ submission, submitLabel, ...screen }: Props) {
   const t = useCommonTexts();
   const footer = (
     <>
       {submission.failure !== undefined && <Notice mood="error" text={submission.failure} />}
       <ButtonRow>
-        {otherAction}
         <Button label={submitLabel ?? t('save')} busy={submission.busy} onPress={submission.submit} />
       </ButtonRow>
     </>
